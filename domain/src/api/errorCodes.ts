@@ -1,0 +1,19 @@
+import type { AttendanceErrorCode } from '../attendance/errorCodes';
+import type { AuthErrorCode } from '../auth/errorCodes';
+import type { FieldErrors } from './fieldErrorCodes';
+
+export type CommonErrorCode =
+  | 'invalid_input'
+  | 'unauthenticated'
+  | 'forbidden'
+  | 'not_found'
+  | 'payload_too_large'
+  | 'rate_limited'
+  | 'internal_error'
+  | 'service_unavailable';
+
+export type ErrorCode = CommonErrorCode | AttendanceErrorCode | AuthErrorCode;
+
+export interface ApiErrorBody {
+  error: { code: ErrorCode; message: string; fieldErrors?: FieldErrors };
+}

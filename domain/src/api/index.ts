@@ -1,0 +1,5 @@
+export * from './errorCodes';
+export * from './fieldErrorCodes';
+export * from './fieldSchemas';
+export * from './paging';
+export * from './validateInput';

@@ -1,0 +1,3 @@
+export * from './account';
+export * from './errorCodes';
+export * from './schemas';

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { emailSchema, nameSchema, phoneSchema } from '../api';
+import { toLatinDigits } from '../text';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MIN = 10;
+
+export const signInCodeSchema = z
+  .string()
+  .transform((text) => toLatinDigits(text).replace(/\s/g, ''))
+  .pipe(z.string().regex(/^\d{6}$/, 'invalid_sign_in_code'));
+
+export const requestCodeSchema = z
+  .object({ phone: phoneSchema.optional(), email: emailSchema.optional() })
+  .refine(({ phone, email }) => (phone === undefined) !== (email === undefined), {
+    path: ['phone'],
+    error: 'invalid_phone_or_email',
+  });
+
+export const verifyCodeSchema = requestCodeSchema.safeExtend({ code: signInCodeSchema });
+
+export const updateProfileSchema = z.object({ name: nameSchema });
+
+export type RequestCodeInput = z.infer<typeof requestCodeSchema>;
+export type VerifyCodeInput = z.infer<typeof verifyCodeSchema>;
+export type UpdateProfileInput = z.infer<typeof updateProfileSchema>;

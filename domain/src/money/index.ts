@@ -1,0 +1,3 @@
+export * from './formatRupees';
+export * from './paise';
+export * from './parseRupees';

@@ -1,0 +1,3 @@
+export * from './resolveScheduleHistory';
+export * from './schedule';
+export * from './workday';

@@ -1,0 +1,3 @@
+export * from './employment';
+export * from './payTerms';
+export * from './roles';

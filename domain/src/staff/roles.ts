@@ -1,0 +1,3 @@
+export type Role = 'owner' | 'manager' | 'staff';
+
+export type StaffStatus = 'invited' | 'active' | 'inactive';

@@ -1,0 +1,42 @@
+import moment from 'moment-timezone';
+
+import type { LocalDate } from './localDate';
+import type { TimeOfDay } from './timeOfDay';
+import { MINUTE_MS } from './units';
+
+// These functions read offsets from the zone object, because building a moment in a time zone
+// costs about 11 µs and they run for every scan and every workday.
+
+export const DEFAULT_TIME_ZONE = 'Asia/Kolkata';
+
+export function isTimeZone(timeZone: string): boolean {
+  return moment.tz.names().includes(timeZone);
+}
+
+/** Returns the instant of a wall-clock time. A `minuteOfDay` from 1440 falls on a later date. */
+export function toInstantMs(date: LocalDate, minuteOfDay: number, timeZone: string): number {
+  const wallClockMs = Date.parse(date) + minuteOfDay * MINUTE_MS;
+
+  return wallClockMs + getZone(timeZone).parse(wallClockMs) * MINUTE_MS;
+}
+
+export function toLocalDate(instantMs: number, timeZone: string): LocalDate {
+  return formatWallClock(instantMs, timeZone).slice(0, 10);
+}
+
+export function formatTimeOfDay(instantMs: number, timeZone: string): TimeOfDay {
+  return formatWallClock(instantMs, timeZone).slice(11, 16);
+}
+
+function formatWallClock(instantMs: number, timeZone: string): string {
+  return new Date(instantMs - getZone(timeZone).utcOffset(instantMs) * MINUTE_MS).toISOString();
+}
+
+function getZone(timeZone: string): moment.MomentZone {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) {
+    throw new Error(`Unknown timeZone=${timeZone}`);
+  }
+
+  return zone;
+}
