@@ -1,0 +1,24 @@
+import { type Migration, sql } from 'kysely';
+
+import { businessesSql } from './001-businesses';
+import { signInSql } from './002-sign-in';
+import { attendanceSql } from './003-attendance';
+import { leaveSql } from './004-leave';
+import { eventsSql } from './005-events';
+
+/** Migrations run in key order. A released migration is never edited. */
+export const migrations: Record<string, Migration> = {
+  '001-businesses': createMigration(businessesSql),
+  '002-sign-in': createMigration(signInSql),
+  '003-attendance': createMigration(attendanceSql),
+  '004-leave': createMigration(leaveSql),
+  '005-events': createMigration(eventsSql),
+};
+
+function createMigration(statements: string): Migration {
+  return {
+    async up(db) {
+      await sql.raw(statements).execute(db);
+    },
+  };
+}
