@@ -1,5 +1,6 @@
 import type { AttendanceErrorCode } from '../attendance/errorCodes';
 import type { AuthErrorCode } from '../auth/errorCodes';
+import type { StaffErrorCode } from '../staff/errorCodes';
 import type { FieldErrors } from './fieldErrorCodes';
 
 export type CommonErrorCode =
@@ -12,7 +13,7 @@ export type CommonErrorCode =
   | 'internal_error'
   | 'service_unavailable';
 
-export type ErrorCode = CommonErrorCode | AttendanceErrorCode | AuthErrorCode;
+export type ErrorCode = CommonErrorCode | AttendanceErrorCode | AuthErrorCode | StaffErrorCode;
 
 export interface ApiErrorBody {
   error: { code: ErrorCode; message: string; fieldErrors?: FieldErrors };

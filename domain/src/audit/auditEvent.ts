@@ -1,3 +1,4 @@
+import type { Schedule } from '../schedule';
 import type { PayTerms, Role } from '../staff';
 import type { LocalDate } from '../time';
 
@@ -6,4 +7,10 @@ export type AuditEvent =
   | { action: 'sign_in_code_shared' }
   | { action: 'pay_changed'; effectiveFrom: LocalDate; previous: PayTerms; next: PayTerms }
   | { action: 'role_changed'; role: Role }
+  | { action: 'schedule_changed'; effectiveFrom: LocalDate; schedule: Schedule | null }
+  | { action: 'staff_transferred'; effectiveFrom: LocalDate; outletName: string }
+  | { action: 'staff_deactivated'; endDate: LocalDate }
+  | { action: 'staff_reactivated'; rejoinDate: LocalDate }
+  | { action: 'join_date_changed'; previous: LocalDate; next: LocalDate }
+  | { action: 'phone_changed'; previous: string | null; next: string | null }
   | { action: 'checkpoint_moved'; checkpointName: string; distanceM: number };

@@ -1,0 +1,6 @@
+export type StaffErrorCode =
+  | 'invalid_invite_code'
+  | 'invite_expired'
+  | 'already_member'
+  | 'invite_already_accepted'
+  | 'staff_inactive';
