@@ -1,0 +1,1 @@
+export type BusinessErrorCode = 'business_name_mismatch' | 'pay_cycle_day_locked';

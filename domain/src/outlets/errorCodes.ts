@@ -1,0 +1,1 @@
+export type OutletErrorCode = 'holiday_exists' | 'outlet_has_staff';

@@ -1,0 +1,4 @@
+export * from './checkpoint';
+export * from './errorCodes';
+export * from './holiday';
+export * from './outlet';
