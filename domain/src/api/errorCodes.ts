@@ -1,5 +1,7 @@
 import type { AttendanceErrorCode } from '../attendance/errorCodes';
 import type { AuthErrorCode } from '../auth/errorCodes';
+import type { BusinessErrorCode } from '../businesses/errorCodes';
+import type { OutletErrorCode } from '../outlets/errorCodes';
 import type { StaffErrorCode } from '../staff/errorCodes';
 import type { FieldErrors } from './fieldErrorCodes';
 
@@ -13,7 +15,13 @@ export type CommonErrorCode =
   | 'internal_error'
   | 'service_unavailable';
 
-export type ErrorCode = CommonErrorCode | AttendanceErrorCode | AuthErrorCode | StaffErrorCode;
+export type ErrorCode =
+  | CommonErrorCode
+  | AttendanceErrorCode
+  | AuthErrorCode
+  | BusinessErrorCode
+  | OutletErrorCode
+  | StaffErrorCode;
 
 export interface ApiErrorBody {
   error: { code: ErrorCode; message: string; fieldErrors?: FieldErrors };
