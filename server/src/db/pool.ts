@@ -1,0 +1,33 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const TEXT_ARRAY_OID: number = 1009;
+const DATE_ARRAY_OID: number = 1182;
+
+/** By default pg returns `date` as a Date in the process's time zone and `bigint` as a string. */
+function createTypeParsers(): pg.CustomTypesConfig {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.DATE, String);
+  types.setTypeParser(DATE_ARRAY_OID, pg.types.getTypeParser(TEXT_ARRAY_OID));
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  return types;
+}
+
+export function createPool(databaseUrl: string, maxConnections: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: maxConnections,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types: createTypeParsers(),
+  });
+
+  // An `error` event with no listener ends the process. The pool only relays idle clients' errors.
+  pool.on('error', (err) => logger.debug({ err }, 'Idle database connection removed from pool'));
+  pool.on('connect', (client) => {
+    client.on('error', (err) => logger.warn({ err }, 'Database connection lost'));
+  });
+
+  return pool;
+}

@@ -1,0 +1,5 @@
+export type { AccessContext, Actor, ActorMembership } from './actor';
+export * from './businessGuards';
+export * from './outletGuards';
+export * from './selectCurrentOutletId';
+export * from './staffGuards';

@@ -1,0 +1,39 @@
+import type { SharedSignInCode } from '@dinbahi/domain/auth';
+
+import type { ServerContext } from '../../context';
+import { ApiError } from '../../http/ApiError';
+import { createForbiddenError, type StaffAccess } from '../access';
+import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { issueSignInCode } from './signInCodes';
+import { deleteSignInRequest } from './signInRequests';
+
+/** Issues a code for the owner to send by SMS. Its session opens only this staff record. */
+export async function shareSignInCode(
+  { db, clock, realtime }: ServerContext,
+  { membership, staff }: StaffAccess,
+): Promise<SharedSignInCode> {
+  const { id: staffId, businessId, phone } = staff;
+  if (staff.role === 'owner' || staff.status === 'inactive') {
+    throw createForbiddenError(`staffId=${staffId} to be an invited or active employee`);
+  }
+  if (!phone) {
+    throw new ApiError(409, 'staff_has_no_phone', `staffId=${staffId} has no phone number`);
+  }
+
+  const now = clock.now();
+  const { code, expiresAt } = await db.transaction().execute(async (transaction) => {
+    const issuedCode = await issueSignInCode(transaction, { authId: phone, staffId }, now);
+    await deleteSignInRequest(transaction, staffId);
+    await recordAuditEntry(transaction, {
+      businessId,
+      actorStaffId: membership.staffId,
+      subjectStaffId: staffId,
+      event: { action: 'sign_in_code_shared' },
+      createdAt: now,
+    });
+    return issuedCode;
+  });
+
+  realtime.publish({ topic: 'signInRequests', businessId });
+  return { code, phone, expiresAt: expiresAt.toISOString() };
+}

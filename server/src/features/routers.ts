@@ -1,0 +1,17 @@
+import type { Router } from 'express';
+
+import type { ServerContext } from '../context';
+import { createAccountRouter, createSignInRouter } from './auth/routes';
+
+/** Routes that need no session. */
+export function createPublicRouters(context: ServerContext): Router[] {
+  return [createSignInRouter(context)];
+}
+
+/** Routes that run after authentication has set `request.actor`. */
+export function createAuthenticatedRouters(context: ServerContext): Router[] {
+  return [
+    // Express tries the routers in order, so the busiest come first.
+    createAccountRouter(context),
+  ];
+}

@@ -1,0 +1,7 @@
+import type { Job } from '../jobs/Job';
+import { deleteExpiredSignInDataJob } from './auth/deleteExpiredSignInDataJob';
+
+export const jobs: Job[] = [
+  // A job that is not listed here stays in the queue.
+  deleteExpiredSignInDataJob,
+];

@@ -1,0 +1,23 @@
+import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+
+import { isInvalidValueError } from './db/errors';
+
+/**
+ * Keeps an allowlist of fields. Libraries attach request data to their errors, such as pg's
+ * `detail` with the whole row and body-parser's `body`.
+ */
+function serializeError(error: unknown): object {
+  if (!(error instanceof Error)) {
+    return { type: typeof error };
+  }
+
+  const summary = { type: error.constructor.name, code: 'code' in error ? error.code : undefined };
+  // PostgreSQL quotes the invalid value in the message, and the stack repeats the message.
+  return isInvalidValueError(error)
+    ? summary
+    : { ...summary, message: error.message, stack: error.stack };
+}
+
+export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: serializeError } }, destination);
+}

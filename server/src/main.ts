@@ -1,0 +1,31 @@
+import { fileURLToPath } from 'node:url';
+
+import { parseConfig } from './config';
+import { exitWithStartupError } from './exitWithStartupError';
+import { createLogger } from './logger';
+import { createSmtpMailer } from './mail/mailer';
+import { createSocketPushGateway } from './push/createSocketPushGateway';
+import { startServer } from './startServer';
+import { stopOnSignals } from './stopOnSignals';
+
+try {
+  const config = parseConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+
+  const server = await startServer({
+    databaseUrl: config.DATABASE_URL,
+    port: config.PORT,
+    trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    sessionRequestsPerMinute: config.SESSION_REQUESTS_PER_MINUTE,
+    webDirectory: fileURLToPath(new URL('../../app/dist', import.meta.url)),
+    clock: { now: () => new Date() },
+    logger,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    createPushGateway: createSocketPushGateway,
+  });
+
+  stopOnSignals(server.stop);
+  logger.info({ url: server.url }, 'Server listening');
+} catch (error) {
+  exitWithStartupError(error);
+}

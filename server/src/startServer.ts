@@ -1,0 +1,79 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import type { Clock } from '@dinbahi/domain/time';
+import type { Logger } from 'pino';
+
+import type { ServerContext } from './context';
+import { createDatabase } from './db/database';
+import { migrateDatabase } from './db/migrateDatabase';
+import { createPool } from './db/pool';
+import { jobs } from './features/tasks';
+import { createHttpApp, type HttpSettings } from './http/createHttpApp';
+import { drainHttpServer } from './http/drainHttpServer';
+import { startJobRunner } from './jobs/startJobRunner';
+import type { Mailer } from './mail/mailer';
+import type { PushGateway, PushGatewayDependencies } from './push/PushGateway';
+import { acceptConnections } from './realtime/acceptConnections';
+import { createAdapterPool } from './realtime/createAdapterPool';
+import { createRealtime } from './realtime/realtime';
+import { createSocketServer } from './realtime/socketServer';
+
+const MAX_DATABASE_CONNECTIONS = 16;
+
+/** Longer than the 60-second idle timeout of common proxies, so that the proxy closes first. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+export interface ServerDependencies extends HttpSettings {
+  databaseUrl: string;
+  /** 0 selects a free port. */
+  port: number;
+  /** The address to listen on. The default is every interface. */
+  host?: string;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  createPushGateway(dependencies: PushGatewayDependencies): PushGateway;
+}
+
+export interface RunningServer {
+  url: string;
+  context: ServerContext;
+  /** Finishes the requests and jobs in progress, then closes every connection. */
+  stop(): Promise<void>;
+}
+
+/** Migrates the database, then serves HTTP and Socket.IO and runs background jobs. */
+export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
+  const { databaseUrl, clock, logger, mailer } = dependencies;
+
+  const pool = createPool(databaseUrl, MAX_DATABASE_CONNECTIONS, logger);
+  const db = createDatabase(pool);
+  await migrateDatabase(pool, logger);
+
+  const adapterPool = await createAdapterPool(databaseUrl, logger);
+  const io = createSocketServer(adapterPool, logger);
+  const realtime = createRealtime(io);
+  const pushGateway = dependencies.createPushGateway({ db, clock, realtime });
+  const context: ServerContext = { db, pool, clock, logger, mailer, pushGateway, realtime };
+  acceptConnections(io, context);
+
+  const jobRunner = await startJobRunner(context, databaseUrl, jobs);
+
+  const httpServer = createServer(createHttpApp(context, dependencies));
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  io.attach(httpServer);
+  await once(httpServer.listen(dependencies.port, dependencies.host), 'listening');
+
+  return {
+    url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
+    context,
+    async stop() {
+      await Promise.all([drainHttpServer(httpServer), io.close(), jobRunner.stop()]);
+      realtime.flush();
+      await pool.end();
+      await adapterPool.end();
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export * from './builders';
+export * from './connectSocket';
+export * from './createApiClient';
+export * from './startTestServer';
