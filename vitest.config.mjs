@@ -1,7 +1,28 @@
 import { defineConfig } from 'vitest/config';
 
+// Behind UTC and with daylight saving, so code that uses the process's time zone fails.
+const FOREIGN_TIME_ZONE = 'America/Los_Angeles';
+
+const DOMAIN_TESTS = ['domain/src/**/*.test.ts'];
+
 export default defineConfig({
   test: {
-    projects: [{ test: { name: 'domain', include: ['domain/src/**/*.test.ts'] } }],
+    projects: [
+      { test: { name: 'domain', include: DOMAIN_TESTS, env: { TZ: 'UTC' } } },
+      {
+        test: { name: 'domain-los-angeles', include: DOMAIN_TESTS, env: { TZ: FOREIGN_TIME_ZONE } },
+      },
+      {
+        test: {
+          name: 'server',
+          include: ['server/src/**/*.test.ts', 'dev/server/src/**/*.test.ts'],
+          env: { TZ: FOREIGN_TIME_ZONE },
+          globalSetup: 'server/test/globalSetup.ts',
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
+    ],
   },
 });

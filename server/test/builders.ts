@@ -41,11 +41,20 @@ export async function signInUser(server: TestServer, userId: string, scopeStaffI
 
 /** Creates a signed-in user who has no staff record. */
 export async function createUser(server: TestServer, { name = '', email = generateEmail() } = {}) {
-  const user = await insertRow(server, 'users', { authId: email, email, name, createdAt: CREATED_AT });
+  const user = await insertRow(server, 'users', {
+    authId: email,
+    email,
+    name,
+    createdAt: CREATED_AT,
+  });
   return { email, ...(await signInUser(server, user.id)) };
 }
 
-export async function createOutlet(server: TestServer, { businessId }, { schedule, ...columns } = {}) {
+export async function createOutlet(
+  server: TestServer,
+  { businessId },
+  { schedule, ...columns } = {},
+) {
   const outlet = await insertRow(server, 'outlets', {
     businessId,
     name: 'Vijay Nagar',
@@ -77,7 +86,10 @@ export async function createCheckpoint(server: TestServer, { outletId }, columns
 }
 
 /** Creates a signed-in owner with a business and one outlet. */
-export async function createOwner(server: TestServer, { name = 'Anil Agrawal', business, outlet } = {}) {
+export async function createOwner(
+  server: TestServer,
+  { name = 'Anil Agrawal', business, outlet } = {},
+) {
   const user = await createUser(server, { name });
   const { id: businessId } = await insertRow(server, 'businesses', {
     ownerId: user.userId,

@@ -37,7 +37,10 @@ function toReceivedEmail(to: string, mail: ParsedMail): ReceivedEmail {
 }
 
 /** Starts an SMTP server on loopback that keeps every message in memory. */
-export async function startMailSink({ port = 0, onEmail }: MailSinkOptions = {}): Promise<MailSink> {
+export async function startMailSink({
+  port = 0,
+  onEmail,
+}: MailSinkOptions = {}): Promise<MailSink> {
   const emails: ReceivedEmail[] = [];
 
   const smtpServer = new SMTPServer({

@@ -1,9 +1,7 @@
 /** The IPC messages between `spawnTestServer` and the process that runs `testEntry`. */
 
 export type TestCommand =
-  | { name: 'setTime'; time: string | number }
-  | { name: 'listEmails' }
-  | { name: 'listPushes' };
+  { name: 'setTime'; time: string | number } | { name: 'listEmails' } | { name: 'listPushes' };
 
 export interface TestRequest {
   requestId: number;

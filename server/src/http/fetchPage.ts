@@ -42,7 +42,11 @@ export async function fetchPage<Schema, Table extends keyof Schema, Row>(
   if (cursor) {
     const lastSortKey = decodeCursor(cursor, keys.length);
     const operator = direction === 'asc' ? '>' : '<';
-    pageQuery = pageQuery.where(sql`(${sql.join(keys)})`, operator, sql`(${sql.join(lastSortKey)})`);
+    pageQuery = pageQuery.where(
+      sql`(${sql.join(keys)})`,
+      operator,
+      sql`(${sql.join(lastSortKey)})`,
+    );
   }
 
   // The key is read as text because a Date would drop a timestamp's microseconds.

@@ -14,9 +14,15 @@ export const signInSql = `
     auth_id text not null,
     staff_id uuid unique references staff on delete cascade,
     code_hash text not null,
+    expires_at timestamptz not null,
+    unique (auth_id, code_hash)
+  );
+
+  create table sign_in_failures (
+    auth_id text primary key,
+    failure_count integer not null,
     expires_at timestamptz not null
   );
-  create index on sign_in_codes (auth_id);
 
   create table sign_in_requests (
     staff_id uuid primary key references staff on delete cascade,

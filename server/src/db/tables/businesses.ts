@@ -6,7 +6,7 @@ import type { Generated } from 'kysely';
 export interface BusinessTables {
   users: {
     id: Generated<string>;
-    /** The normalised e-mail address or E.164 phone number that signs in. */
+    /** The e-mail address that signs in, or `staff:<staffId>` for a user made by a shared code. */
     authId: string;
     name: Generated<string>;
     phone: string | null;

@@ -16,5 +16,6 @@ export interface SignInTables {
     codeHash: string;
     expiresAt: Date;
   };
+  signInFailures: { authId: string; failureCount: number; expiresAt: Date };
   signInRequests: { staffId: string; requestedAt: Date };
 }

@@ -60,7 +60,12 @@ export async function resolveEmailUser(db: Database, email: string, now: Date): 
  * number, so the number identifies no user: a record without a user gets one of its own.
  */
 export async function resolveStaffUser(db: Database, staffId: string, now: Date): Promise<string> {
-  const { name, phone, status, userId: linkedUserId } = await db
+  const {
+    name,
+    phone,
+    status,
+    userId: linkedUserId,
+  } = await db
     .selectFrom('staff')
     .select(['name', 'phone', 'status', 'userId'])
     .where('id', '=', staffId)
@@ -73,6 +78,10 @@ export async function resolveStaffUser(db: Database, staffId: string, now: Date)
   const userId =
     linkedUserId ??
     (await findOrCreateUser(db, { authId: `staff:${staffId}`, name, phone, createdAt: now }));
-  await db.updateTable('staff').set({ userId, status: 'active' }).where('id', '=', staffId).execute();
+  await db
+    .updateTable('staff')
+    .set({ userId, status: 'active' })
+    .where('id', '=', staffId)
+    .execute();
   return userId;
 }

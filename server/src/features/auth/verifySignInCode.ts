@@ -57,7 +57,12 @@ export async function verifySignInCode(
   if (actor.scopeStaffId) {
     // The record may have changed from invited to active.
     for (const { businessId, outletId, staffId } of actor.memberships) {
-      context.realtime.publish({ topic: 'staff', businessId, outletId: outletId ?? undefined, staffId });
+      context.realtime.publish({
+        topic: 'staff',
+        businessId,
+        outletId: outletId ?? undefined,
+        staffId,
+      });
     }
   }
   return { token, ...(await loadAccount(context.db, actor)) };
