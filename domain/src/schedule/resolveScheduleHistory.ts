@@ -14,11 +14,14 @@ export interface OwnSchedule extends EffectiveDated {
   schedule: Schedule | null;
 }
 
+export interface ScheduledAssignment extends OutletAssignment {
+  outletSchedules: readonly DatedSchedule[];
+}
+
 /** Every list is sorted by `effectiveFrom`. */
 export interface ScheduleSources {
-  assignments: readonly OutletAssignment[];
+  assignments: readonly ScheduledAssignment[];
   ownSchedules: readonly OwnSchedule[];
-  schedulesByOutletId: ReadonlyMap<string, readonly DatedSchedule[]>;
 }
 
 /** Returns the schedules that apply to one person over `range`, starting at `range.from`. */
@@ -26,9 +29,7 @@ export function resolveScheduleHistory(
   sources: ScheduleSources,
   range: DateRange,
 ): DatedSchedule[] {
-  const outletSchedules = sources.assignments.flatMap(
-    ({ outletId }) => sources.schedulesByOutletId.get(outletId) ?? [],
-  );
+  const outletSchedules = sources.assignments.flatMap((assignment) => assignment.outletSchedules);
   const changeDates = [...sources.assignments, ...sources.ownSchedules, ...outletSchedules]
     .map(({ effectiveFrom }) => effectiveFrom)
     .filter((date) => isDateInRange(date, range));
@@ -44,7 +45,7 @@ function resolveSchedule(sources: ScheduleSources, date: LocalDate): Schedule {
     return ownSchedule;
   }
 
-  const { outletId } = getEffectiveEntry(sources.assignments, date);
+  const { outletSchedules } = getEffectiveEntry(sources.assignments, date);
 
-  return getEffectiveEntry(sources.schedulesByOutletId.get(outletId) ?? [], date).schedule;
+  return getEffectiveEntry(outletSchedules, date).schedule;
 }

@@ -22,11 +22,15 @@ export interface WorkCalendar {
   schedules: readonly DatedSchedule[];
 }
 
-/** The span whose scans count for `date`: from `startMs` up to, but not including, `endMs`. */
-export interface Workday {
-  date: LocalDate;
+/** From `startMs` up to, but not including, `endMs`. */
+export interface TimeSpan {
   startMs: number;
   endMs: number;
+}
+
+/** The span whose scans count for `date`. */
+export interface Workday extends TimeSpan {
+  date: LocalDate;
   schedule: Schedule;
   shiftStartMs: number;
   shiftMin: number;
@@ -38,12 +42,19 @@ export function getWorkday(calendar: WorkCalendar, date: LocalDate): Workday {
 
   return {
     date,
-    startMs: getWorkdayEndMs(calendar, addDays(date, -1)),
-    endMs: getWorkdayEndMs(calendar, date),
+    ...getWorkdaySpan(calendar, { from: date, to: date }),
     schedule,
     shiftStartMs: toInstantMs(date, toMinuteOfDay(schedule.shiftStart), calendar.timeZone),
     shiftMin: getShiftLengthMin(schedule),
     isWeeklyOff: schedule.weeklyOff.includes(getWeekday(date)),
+  };
+}
+
+/** Returns the span from the start of the first workday of `range` to the end of its last. */
+export function getWorkdaySpan(calendar: WorkCalendar, range: DateRange): TimeSpan {
+  return {
+    startMs: getWorkdayEndMs(calendar, addDays(range.from, -1)),
+    endMs: getWorkdayEndMs(calendar, range.to),
   };
 }
 

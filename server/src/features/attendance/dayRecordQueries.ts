@@ -1,0 +1,102 @@
+import type { DayCorrection, DayLeave, PunchFlag, PunchSummary } from '@dinbahi/domain/attendance';
+import type { DateRange, LocalDate } from '@dinbahi/domain/time';
+
+import type { Database } from '../../db/database';
+import { matchIds, toEpochMs } from '../../db/expressions';
+import type { StaffDaysFilter } from './loadStaffCalendars';
+
+export interface SummaryRecord extends PunchSummary {
+  staffId: string;
+  date: LocalDate;
+  flags: PunchFlag[];
+}
+
+export interface CorrectionRecord {
+  staffId: string;
+  date: LocalDate;
+  correction: DayCorrection;
+}
+
+export interface LeaveRecord extends DateRange {
+  staffId: string;
+  leave: DayLeave;
+}
+
+export interface HolidayRecord {
+  outletId: string | null;
+  date: LocalDate;
+}
+
+export function listSummaryRecords(
+  db: Database,
+  { staffIds, range }: StaffDaysFilter,
+): Promise<SummaryRecord[]> {
+  return db
+    .selectFrom('attendanceDays')
+    .select([
+      'staffId',
+      'date',
+      toEpochMs('firstIn').as('firstInMs'),
+      toEpochMs<number | null>('lastOut').as('lastOutMs'),
+      toEpochMs<number | null>('openIn').as('openInMs'),
+      'workedMin',
+      'gapMin',
+      'flags',
+    ])
+    .where(matchIds('staffId', staffIds))
+    .where((eb) => eb.between('date', range.from, range.to))
+    .execute();
+}
+
+export async function listCorrectionRecords(
+  db: Database,
+  { staffIds, range }: StaffDaysFilter,
+): Promise<CorrectionRecord[]> {
+  const rows = await db
+    .selectFrom('attendanceCorrections')
+    .select([
+      'staffId',
+      'date',
+      'class',
+      toEpochMs('inAt').as('inMs'),
+      toEpochMs('outAt').as('outMs'),
+    ])
+    .where(matchIds('staffId', staffIds))
+    .where((eb) => eb.between('date', range.from, range.to))
+    .execute();
+
+  return rows.map((row) => ({
+    staffId: row.staffId,
+    date: row.date,
+    correction: row.class ? { class: row.class } : { inMs: row.inMs, outMs: row.outMs },
+  }));
+}
+
+export async function listApprovedLeaveRecords(
+  db: Database,
+  { staffIds, range }: StaffDaysFilter,
+): Promise<LeaveRecord[]> {
+  const rows = await db
+    .selectFrom('leaveRequests')
+    .innerJoin('leaveTypes', 'leaveTypes.id', 'leaveTypeId')
+    .select(['staffId', 'fromDate as from', 'toDate as to', 'paid', 'halfDay'])
+    .where(matchIds('staffId', staffIds))
+    .where('status', '=', 'approved')
+    .where('toDate', '>=', range.from)
+    .where('fromDate', '<=', range.to)
+    .execute();
+
+  return rows.map(({ paid, halfDay, ...row }) => ({ ...row, leave: { paid, halfDay } }));
+}
+
+export function listHolidayRecords(
+  db: Database,
+  { businessId, range }: StaffDaysFilter,
+): Promise<HolidayRecord[]> {
+  return db
+    .selectFrom('holidays')
+    .select(['outletId', 'date'])
+    .where('businessId', '=', businessId)
+    .where((eb) => eb.between('date', range.from, range.to))
+    .execute();
+}

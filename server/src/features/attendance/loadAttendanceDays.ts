@@ -1,0 +1,113 @@
+import {
+  type AttendanceDay,
+  classifyAttendanceDay,
+  EMPTY_PUNCH_SUMMARY,
+} from '@dinbahi/domain/attendance';
+import { groupBy } from '@dinbahi/domain/collections';
+import { listWorkdays, type WorkCalendar, type Workday } from '@dinbahi/domain/schedule';
+import { isEmployedOnDate } from '@dinbahi/domain/staff';
+import {
+  type DateRange,
+  getEffectiveEntry,
+  isDateInRange,
+  type LocalDate,
+} from '@dinbahi/domain/time';
+
+import type { Database } from '../../db/database';
+import {
+  type CorrectionRecord,
+  type HolidayRecord,
+  type LeaveRecord,
+  listApprovedLeaveRecords,
+  listCorrectionRecords,
+  listHolidayRecords,
+  listSummaryRecords,
+  type SummaryRecord,
+} from './dayRecordQueries';
+import { loadStaffCalendars, type StaffCalendar, type StaffDaysFilter } from './loadStaffCalendars';
+
+interface StaffRecords {
+  calendar: StaffCalendar;
+  summaries: SummaryRecord[];
+  corrections: CorrectionRecord[];
+  leaves: LeaveRecord[];
+  holidays: HolidayRecord[];
+}
+
+/**
+ * Returns each person's employed days of `range` in date order, keyed by staff id. Every screen,
+ * report and payslip reads attendance through this function, so they cannot disagree.
+ */
+export async function loadAttendanceDays(
+  db: Database,
+  { nowMs, ...filter }: StaffDaysFilter & { nowMs: number },
+): Promise<Map<string, AttendanceDay[]>> {
+  const calendars = await loadStaffCalendars(db, filter);
+  const summaries = groupBy(await listSummaryRecords(db, filter), (row) => row.staffId);
+  const corrections = groupBy(await listCorrectionRecords(db, filter), (row) => row.staffId);
+  const leaves = groupBy(await listApprovedLeaveRecords(db, filter), (row) => row.staffId);
+  const holidays = await listHolidayRecords(db, filter);
+
+  const getWorkdays = createWorkdayCache(filter.range);
+  const daysByStaffId = new Map<string, AttendanceDay[]>();
+
+  for (const calendar of calendars) {
+    const records = {
+      calendar,
+      summaries: summaries.get(calendar.staffId) ?? [],
+      corrections: corrections.get(calendar.staffId) ?? [],
+      leaves: leaves.get(calendar.staffId) ?? [],
+      holidays,
+    };
+    daysByStaffId.set(calendar.staffId, classifyWorkdays(getWorkdays(calendar), records, nowMs));
+  }
+
+  return daysByStaffId;
+}
+
+/** Most people share a schedule, so workdays are resolved once for each distinct history. */
+function createWorkdayCache(range: DateRange): (calendar: WorkCalendar) => Workday[] {
+  const workdaysByHistory = new Map<string, Workday[]>();
+
+  return (calendar) => {
+    const key = JSON.stringify(calendar.schedules);
+    const workdays = workdaysByHistory.get(key) ?? listWorkdays(calendar, range);
+    workdaysByHistory.set(key, workdays);
+
+    return workdays;
+  };
+}
+
+function classifyWorkdays(
+  workdays: Workday[],
+  records: StaffRecords,
+  nowMs: number,
+): AttendanceDay[] {
+  const summaryByDate = new Map(records.summaries.map((row) => [row.date, row]));
+  const correctionByDate = new Map(records.corrections.map((row) => [row.date, row.correction]));
+
+  return workdays
+    .filter(({ date }) => isEmployedOnDate(records.calendar.employment, date))
+    .map((workday) => {
+      const summary = summaryByDate.get(workday.date);
+
+      return classifyAttendanceDay({
+        workday,
+        summary: summary ?? EMPTY_PUNCH_SUMMARY,
+        punchFlags: summary?.flags ?? [],
+        isHoliday: isHoliday(workday.date, records),
+        leave: records.leaves.find((row) => isDateInRange(workday.date, row))?.leave ?? null,
+        correction: correctionByDate.get(workday.date) ?? null,
+        nowMs,
+      });
+    });
+}
+
+function isHoliday(date: LocalDate, { holidays, calendar }: StaffRecords): boolean {
+  return holidays.some(
+    (holiday) =>
+      holiday.date === date &&
+      (holiday.outletId === null ||
+        holiday.outletId === getEffectiveEntry(calendar.assignments, date).outletId),
+  );
+}

@@ -1,0 +1,65 @@
+import { groupBy } from '@dinbahi/domain/collections';
+import { addDays, isDateInRange, type LocalDate, padRange } from '@dinbahi/domain/time';
+
+import type { Database } from '../../db/database';
+import { matchIds } from '../../db/expressions';
+import { deriveWorkdays } from './deriveWorkdays';
+import { loadStaffCalendars, type StaffDaysFilter } from './loadStaffCalendars';
+import { lockStaff } from './lockStaff';
+import { deleteSummaryRecords, listValidPunches, saveSummaryRecords } from './summaryQueries';
+
+/** Bounds the number of punches in memory. */
+const STAFF_BATCH_SIZE = 500;
+
+/** Covers any time zone's offset plus a workday that runs into the next date. */
+const PUNCH_PADDING_DAYS = 3;
+
+interface RebuildScope {
+  businessId: string;
+  staffIds: readonly string[];
+  from: LocalDate;
+}
+
+/** Derives `attendance_days` again after a change of schedule or outlet that starts on `from`. */
+export async function rebuildAttendanceDays(
+  transaction: Database,
+  { businessId, staffIds, from }: RebuildScope,
+): Promise<void> {
+  await lockStaff(transaction, staffIds);
+
+  const { lastDate } = await transaction
+    .selectFrom('attendanceDays')
+    .select((eb) => eb.fn.max<LocalDate | null>('date').as('lastDate'))
+    .where(matchIds('staffId', staffIds))
+    .where('date', '>=', addDays(from, -1))
+    .executeTakeFirstOrThrow();
+  if (lastDate === null) {
+    return;
+  }
+
+  // New workday bounds can move a punch to the date before or after its previous one.
+  const range = padRange({ from, to: lastDate }, 1);
+
+  for (let offset = 0; offset < staffIds.length; offset += STAFF_BATCH_SIZE) {
+    const batchIds = staffIds.slice(offset, offset + STAFF_BATCH_SIZE);
+    await rebuildBatch(transaction, { businessId, staffIds: batchIds, range });
+  }
+}
+
+async function rebuildBatch(transaction: Database, filter: StaffDaysFilter): Promise<void> {
+  const punchRange = padRange(filter.range, PUNCH_PADDING_DAYS);
+  const punches = await listValidPunches(transaction, filter.staffIds, {
+    startMs: Date.parse(punchRange.from),
+    endMs: Date.parse(punchRange.to),
+  });
+  const punchesByStaffId = groupBy(punches, (punch) => punch.staffId);
+
+  const calendars = await loadStaffCalendars(transaction, filter);
+  const summaries = calendars
+    .map((calendar) => deriveWorkdays(calendar, punchesByStaffId.get(calendar.staffId) ?? []))
+    .flatMap((derived) => derived.summaries)
+    .filter(({ date }) => isDateInRange(date, filter.range));
+
+  await deleteSummaryRecords(transaction, filter);
+  await saveSummaryRecords(transaction, summaries);
+}
