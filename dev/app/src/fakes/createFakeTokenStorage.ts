@@ -1,0 +1,15 @@
+import type { TokenStorage } from '@dinbahi/app/src/device/tokenStorage/TokenStorage';
+
+export function createFakeTokenStorage(): TokenStorage {
+  let storedToken: string | null = null;
+
+  return {
+    getToken: async () => storedToken,
+    async setToken(token) {
+      storedToken = token;
+    },
+    async deleteToken() {
+      storedToken = null;
+    },
+  };
+}
