@@ -1,8 +1,10 @@
+import type { AdvanceErrorCode } from '../advances/errorCodes';
 import type { AttendanceErrorCode } from '../attendance/errorCodes';
 import type { AuthErrorCode } from '../auth/errorCodes';
 import type { BusinessErrorCode } from '../businesses/errorCodes';
 import type { OutletErrorCode } from '../outlets/errorCodes';
 import type { StaffErrorCode } from '../staff/errorCodes';
+import type { PayrollErrorCode } from '../payroll/errorCodes';
 import type { FieldErrors } from './fieldErrorCodes';
 
 export type CommonErrorCode =
@@ -17,8 +19,10 @@ export type CommonErrorCode =
 
 export type ErrorCode =
   | CommonErrorCode
+  | AdvanceErrorCode
   | AttendanceErrorCode
   | AuthErrorCode
+  | PayrollErrorCode
   | BusinessErrorCode
   | OutletErrorCode
   | StaffErrorCode;

@@ -1,6 +1,6 @@
 import type { Schedule } from '../schedule';
 import type { PayTerms, Role } from '../staff';
-import type { LocalDate } from '../time';
+import type { LocalDate, Month } from '../time';
 
 /** What an audit entry records, beside who did it, to whom and when. */
 export type AuditEvent =
@@ -13,4 +13,20 @@ export type AuditEvent =
   | { action: 'staff_reactivated'; rejoinDate: LocalDate }
   | { action: 'join_date_changed'; previous: LocalDate; next: LocalDate }
   | { action: 'phone_changed'; previous: string | null; next: string | null }
-  | { action: 'checkpoint_moved'; checkpointName: string; distanceM: number };
+  | { action: 'checkpoint_moved'; checkpointName: string; distanceM: number }
+  | {
+      action: 'advance_recorded' | 'advance_repaid' | 'advance_voided';
+      advanceId: string;
+      amountPaise: number;
+    }
+  | {
+      action: 'adjustment_added' | 'adjustment_removed';
+      month: Month;
+      label: string;
+      amountPaise: number;
+      isRecurring: boolean;
+    }
+  | { action: 'advance_recovery_changed'; month: Month; amountPaise: number | null }
+  | { action: 'period_difference_dismissed'; month: Month; amountPaise: number }
+  | { action: 'period_difference_restored'; month: Month }
+  | { action: 'payroll_finalised'; outletName: string; month: Month; totalNetPaise: number };

@@ -5,6 +5,7 @@ import { signInSql } from './002-sign-in';
 import { attendanceSql } from './003-attendance';
 import { leaveSql } from './004-leave';
 import { eventsSql } from './005-events';
+import { payrollSql } from './006-payroll';
 
 /** Migrations run in key order. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -13,6 +14,7 @@ export const migrations: Record<string, Migration> = {
   '003-attendance': createMigration(attendanceSql),
   '004-leave': createMigration(leaveSql),
   '005-events': createMigration(eventsSql),
+  '006-payroll': createMigration(payrollSql),
 };
 
 function createMigration(statements: string): Migration {

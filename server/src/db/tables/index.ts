@@ -2,7 +2,8 @@ import type { AttendanceTables } from './attendance';
 import type { BusinessTables } from './businesses';
 import type { EventTables } from './events';
 import type { LeaveTables } from './leave';
+import type { PayrollTables } from './payroll';
 import type { SignInTables } from './signIn';
 
 export interface Tables
-  extends AttendanceTables, BusinessTables, EventTables, LeaveTables, SignInTables {}
+  extends AttendanceTables, BusinessTables, EventTables, LeaveTables, PayrollTables, SignInTables {}

@@ -1,0 +1,1 @@
+export type AdvanceErrorCode = 'advance_has_entries';

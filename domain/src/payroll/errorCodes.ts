@@ -1,0 +1,6 @@
+export type PayrollErrorCode =
+  | 'payroll_period_closed'
+  | 'payroll_run_final'
+  | 'payroll_total_changed'
+  | 'payroll_month_out_of_order'
+  | 'payroll_period_not_started';
