@@ -1,0 +1,6 @@
+export * from './createI18n';
+export * from './formatDates';
+export * from './formatDistance';
+export * from './formatTimes';
+export * from './languages';
+export * from './translateErrorCode';
