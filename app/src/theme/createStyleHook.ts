@@ -1,4 +1,4 @@
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAppTheme, type AppTheme } from './themes';
 
@@ -9,7 +9,7 @@ export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   const stylesByTheme = new WeakMap<AppTheme, Styles>();
 
   function getStyles(theme: AppTheme): Styles {
-    const styles = stylesByTheme.get(theme) ?? buildStyles(theme);
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
     stylesByTheme.set(theme, styles);
     return styles;
   }

@@ -8,6 +8,7 @@ export const common = {
   approve: 'Approve',
   back: 'Back',
   cancel: 'Cancel',
+  checkMarkedFields: 'Check the marked fields.',
   choose: 'Choose',
   clear: 'Clear {{label}}',
   clearSearch: 'Clear search',

@@ -8,6 +8,7 @@ export const common: typeof en.common = {
   approve: 'मंज़ूर करें',
   back: 'वापस',
   cancel: 'रहने दें',
+  checkMarkedFields: 'निशान लगी जगहें जाँच लें।',
   choose: 'चुनें',
   clear: '{{label}} हटाएँ',
   clearSearch: 'खोज हटाएँ',

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { createStyleHook, floatingShadow, radii, spacing } from '../../theme';
+import { AppText } from '../display/AppText';
+import { IconTile } from '../display/IconTile';
+import type { ToastTone } from './showToast';
+import { TONE_ICONS } from './toneIcons';
+
+const TOAST_CONFIG: ToastConfig = {
+  success: (toast) => <ToastCard {...toast} tone="success" />,
+  error: (toast) => <ToastCard {...toast} tone="error" />,
+  info: (toast) => <ToastCard {...toast} tone="info" />,
+};
+
+/** Displays what `showToast` is given. Mount it once, after the navigator. */
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+
+  return <Toast config={TOAST_CONFIG} topOffset={top + spacing.gap} />;
+}
+
+interface ToastCardProps {
+  tone: ToastTone;
+  text1?: string;
+  isVisible: boolean;
+}
+
+function ToastCard({ tone, text1, isVisible }: ToastCardProps): ReactElement | null {
+  const styles = useStyles();
+  if (!text1) return null;
+
+  return (
+    <View aria-hidden={!isVisible} style={styles.card}>
+      <IconTile icon={TONE_ICONS[tone]} tone={tone} size={32} />
+      <AppText variant="rowTitle" style={styles.message}>
+        {text1}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, dark }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    maxWidth: '90%',
+    padding: spacing.gap,
+    paddingRight: spacing.cardPadding,
+    borderRadius: radii.card,
+    backgroundColor: dark ? colors.tabBar : colors.surface,
+    boxShadow: floatingShadow,
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,120 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing, type IconName, type Tone } from '../../theme';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../display/AppText';
+import { Avatar } from '../display/Avatar';
+import { Icon } from '../display/Icon';
+import { IconTile } from '../display/IconTile';
+import { StatusChip, type StatusChipProps } from '../display/StatusChip';
+
+export interface RowProps {
+  title: string;
+  detail?: string;
+  /** Truncates `title` and `detail`. Without it they wrap. */
+  maxLines?: number;
+  icon?: IconName;
+  /** The tone of the icon tile. */
+  tone?: Tone;
+  avatarName?: string;
+  chip?: StatusChipProps;
+  /** A figure at the right: a time or an amount. */
+  value?: string;
+  /** Rendered outside the pressable area, so it may hold controls of its own. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  onPress?: () => unknown;
+}
+
+export function Row({ trailing, onPress, ...content }: RowProps): ReactElement {
+  const { title, detail, chip, value, isDestructive } = content;
+  const label = [title, detail, chip?.label, value].filter(Boolean).join(', ');
+  const hasChevron = !chip && !value && !trailing && !isDestructive;
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable label={label} onPress={onPress} style={styles.main}>
+          <RowContent {...content} />
+          {hasChevron && <Icon name="next" tone="neutral" size={16} />}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={label} style={styles.main}>
+          <RowContent {...content} />
+        </View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+function RowContent({
+  title,
+  detail,
+  maxLines,
+  icon,
+  tone,
+  avatarName,
+  chip,
+  value,
+  isDestructive,
+}: RowProps): ReactElement {
+  return (
+    <>
+      {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : tone} />}
+      {avatarName !== undefined && <Avatar name={avatarName} />}
+      <View style={styles.texts}>
+        <AppText
+          variant="rowTitle"
+          tone={isDestructive ? 'error' : undefined}
+          numberOfLines={maxLines}
+        >
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="detail" tone="neutral" numberOfLines={maxLines}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {chip || value ? (
+        <View style={styles.figures}>
+          {chip && <StatusChip {...chip} />}
+          {value ? (
+            <AppText variant="value" align="right">
+              {value}
+            </AppText>
+          ) : null}
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: spacing.cardPadding,
+  },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: sizes.control,
+    paddingVertical: 11,
+  },
+  texts: { flex: 1, gap: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+    rowGap: 2,
+    maxWidth: '42%',
+  },
+});

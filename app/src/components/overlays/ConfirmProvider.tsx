@@ -1,0 +1,86 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { Keyboard } from 'react-native';
+
+import { ConfirmDialog, type ConfirmDialogProps, type ConfirmOptions } from './ConfirmDialog';
+
+interface ConfirmActions {
+  confirm: (options: ConfirmOptions) => Promise<boolean>;
+  /** Returns a function that unregisters the host. */
+  registerHost: (hostId: string) => () => void;
+}
+
+interface ActiveDialog {
+  dialog?: ReactElement;
+  hostId?: string;
+}
+
+const ActionsContext = createContext<ConfirmActions | null>(null);
+const ActiveDialogContext = createContext<ActiveDialog>({});
+
+export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
+  const [requests, setRequests] = useState<ConfirmDialogProps[]>([]);
+  const [hostIds, setHostIds] = useState<string[]>([]);
+
+  const actions = useMemo<ConfirmActions>(
+    () => ({
+      confirm: (options) =>
+        new Promise((resolve) => {
+          function onAnswer(isConfirmed: boolean): void {
+            setRequests((current) => current.filter((request) => request.onAnswer !== onAnswer));
+            resolve(isConfirmed);
+          }
+
+          Keyboard.dismiss();
+          setRequests((current) => [...current, { ...options, onAnswer }]);
+        }),
+      registerHost: (hostId) => {
+        setHostIds((current) => [...current, hostId]);
+        return () => setHostIds((current) => current.filter((id) => id !== hostId));
+      },
+    }),
+    [],
+  );
+
+  const dialog = requests[0] && <ConfirmDialog {...requests[0]} />;
+  const hostId = hostIds.at(-1);
+
+  return (
+    <ActionsContext value={actions}>
+      <ActiveDialogContext value={{ dialog, hostId }}>{children}</ActiveDialogContext>
+      {hostId === undefined && dialog}
+    </ActionsContext>
+  );
+}
+
+/** Shows the dialog inside a native modal, which would otherwise cover it. The newest host wins. */
+export function ConfirmDialogHost(): ReactElement | undefined {
+  const id = useId();
+  const { registerHost } = useConfirmActions();
+  const { dialog, hostId } = use(ActiveDialogContext);
+
+  useEffect(() => registerHost(id), [registerHost, id]);
+
+  return hostId === id ? dialog : undefined;
+}
+
+/** Returns a function that shows a dialog and resolves to whether the user confirmed. */
+export function useConfirm(): ConfirmActions['confirm'] {
+  return useConfirmActions().confirm;
+}
+
+function useConfirmActions(): ConfirmActions {
+  const actions = use(ActionsContext);
+  if (!actions) {
+    throw new Error('useConfirm and BottomSheet require a ConfirmProvider ancestor');
+  }
+  return actions;
+}

@@ -1,0 +1,2 @@
+export { buildTabOptions } from './buildTabOptions';
+export { FloatingTabBar } from './FloatingTabBar';
