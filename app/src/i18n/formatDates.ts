@@ -22,7 +22,7 @@ export function formatWeekday(
   weekday: number,
   width: keyof typeof WEEKDAY_KEYS = 'long',
 ): string {
-  return t(`${WEEKDAY_KEYS[width]}.${weekday}`);
+  return t(WEEKDAY_KEYS[width], { returnObjects: true })[weekday] ?? '';
 }
 
 /** Formats as `September 2026`. */
@@ -71,7 +71,7 @@ function getMonthName(
   date: LocalDate | Month,
   key: 'formats.months' | 'formats.shortMonths',
 ): string {
-  return t(`${key}.${Number(date.slice(5, 7)) - 1}`);
+  return t(key, { returnObjects: true })[Number(date.slice(5, 7)) - 1] ?? '';
 }
 
 function getDayOfMonth(date: LocalDate): number {
