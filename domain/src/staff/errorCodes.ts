@@ -3,4 +3,4 @@ export type StaffErrorCode =
   | 'invite_expired'
   | 'already_member'
   | 'invite_already_accepted'
-  | 'staff_inactive';
+  | 'staff_not_active';

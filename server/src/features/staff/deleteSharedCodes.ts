@@ -1,0 +1,8 @@
+import type { Database } from '../../db/database';
+import { deleteSignInRequest } from '../auth/signInRequests';
+
+/** Deletes the record's unused sign-in code and its request for one. */
+export async function deleteSharedCodes(transaction: Database, staffId: string): Promise<void> {
+  await transaction.deleteFrom('signInCodes').where('staffId', '=', staffId).execute();
+  await deleteSignInRequest(transaction, staffId);
+}

@@ -1,0 +1,24 @@
+import type { ChangeTopic } from '@dinbahi/domain/realtime';
+import type { Staff } from '@dinbahi/domain/staff';
+
+import type { Realtime } from '../../realtime/realtime';
+
+/** Every topic whose responses include a staff record's name, dates, outlet or pay. */
+const DEPENDENT_TOPICS: ChangeTopic[] = [
+  'staff',
+  'attendance',
+  'payroll',
+  'outlets',
+  'account',
+  'signInRequests',
+];
+
+export function publishStaffChange(
+  realtime: Realtime,
+  { id: staffId, businessId, outletId }: Staff,
+  topics = DEPENDENT_TOPICS,
+): void {
+  for (const topic of topics) {
+    realtime.publish({ topic, businessId, outletId, staffId });
+  }
+}
