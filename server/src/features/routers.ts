@@ -2,6 +2,8 @@ import type { Router } from 'express';
 
 import type { ServerContext } from '../context';
 import { createAccountRouter, createSignInRouter } from './auth/routes';
+import { createInvitesRouter } from './invites/routes';
+import { createStaffRouter } from './staff/routes';
 
 /** Routes that need no session. */
 export function createPublicRouters(context: ServerContext): Router[] {
@@ -13,5 +15,7 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
   return [
     // Express tries the routers in order, so the busiest come first.
     createAccountRouter(context),
+    createStaffRouter(context),
+    createInvitesRouter(context),
   ];
 }
