@@ -1,4 +1,5 @@
 export * from './builders';
 export * from './connectSocket';
 export * from './createApiClient';
+export * from './punches';
 export * from './startTestServer';

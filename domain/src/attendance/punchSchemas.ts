@@ -34,7 +34,7 @@ export type PunchResult =
       /** Null if the item had no string `id`. */
       id: string | null;
       status: 'rejected';
-      reason: PunchRejectionReason | 'forbidden' | 'staff_deactivated';
+      reason: PunchRejectionReason | 'forbidden';
       fieldErrors?: FieldErrors;
     };
 

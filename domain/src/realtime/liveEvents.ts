@@ -25,7 +25,7 @@ export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
 export interface ChangeEvent {
   topic: ChangeTopic;
   businessId: string;
-  outletId?: string;
+  outletId?: string | null;
   staffId?: string;
 }
 

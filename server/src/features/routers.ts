@@ -1,9 +1,11 @@
 import type { Router } from 'express';
 
 import type { ServerContext } from '../context';
+import { createAttendanceRouter } from './attendance/routes';
 import { createAccountRouter, createSignInRouter } from './auth/routes';
 import { createInvitesRouter } from './invites/routes';
 import { createStaffRouter } from './staff/routes';
+import { createPunchesRouter } from './punches/routes';
 
 /** Routes that need no session. */
 export function createPublicRouters(context: ServerContext): Router[] {
@@ -14,6 +16,8 @@ export function createPublicRouters(context: ServerContext): Router[] {
 export function createAuthenticatedRouters(context: ServerContext): Router[] {
   return [
     // Express tries the routers in order, so the busiest come first.
+    createPunchesRouter(context),
+    createAttendanceRouter(context),
     createAccountRouter(context),
     createStaffRouter(context),
     createInvitesRouter(context),

@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 import { matchIds } from '../../db/expressions';
+import { createNotFoundError } from '../../http/ApiError';
 
 /** An instant can belong to the workday of an adjacent date, whose bounds need one date more. */
 const SCHEDULE_PADDING_DAYS = 2;
@@ -42,8 +43,12 @@ export interface StaffDaysFilter {
   range: DateRange;
 }
 
-export interface StaffCalendar extends WorkCalendar {
+export interface StaffKey {
+  businessId: string;
   staffId: string;
+}
+
+export interface StaffCalendar extends StaffKey, WorkCalendar {
   employment: Employment;
   assignments: OutletAssignment[];
 }
@@ -73,10 +78,25 @@ export async function loadStaffCalendars(
   const scheduleRange = padRange(range, SCHEDULE_PADDING_DAYS);
 
   return rows.map((row) => ({
+    businessId,
     staffId: row.id,
     employment: { joinDate: row.joinDate, endDate: row.endDate, gaps: row.gaps },
     assignments: row.assignments,
     timeZone: row.timeZone,
     schedules: resolveScheduleHistory(row, scheduleRange),
   }));
+}
+
+/** Like `loadStaffCalendars` for one person. Throws 404 for an owner. */
+export async function loadStaffCalendar(
+  db: Database,
+  { businessId, staffId }: StaffKey,
+  range: DateRange,
+): Promise<StaffCalendar> {
+  const [calendar] = await loadStaffCalendars(db, { businessId, staffIds: [staffId], range });
+  if (!calendar) {
+    throw createNotFoundError('staffId', staffId);
+  }
+
+  return calendar;
 }

@@ -1,0 +1,109 @@
+import {
+  type AttendanceDay,
+  getTodayStatus,
+  isPresentStatus,
+  type OutletToday,
+  type TodayCounts,
+  type TodayEntry,
+} from '@dinbahi/domain/attendance';
+import { type LocalDate, padRange, toLocalDate } from '@dinbahi/domain/time';
+import { sql } from 'kysely';
+
+import type { Database } from '../../db/database';
+import { type AccessContext, selectOutletIdOnDate } from '../access';
+import { loadAttendanceDays } from './loadAttendanceDays';
+import { toOptionalIsoString } from './toOptionalIsoString';
+
+interface OutletKey {
+  businessId: string;
+  outletId: string;
+  timeZone: string;
+}
+
+interface StaffName {
+  staffId: string;
+  name: string;
+}
+
+interface RunningDay extends StaffName {
+  day: AttendanceDay;
+}
+
+export async function loadOutletToday(
+  { db, clock }: AccessContext,
+  outlet: OutletKey,
+): Promise<OutletToday> {
+  const nowMs = clock.now().getTime();
+  const date = toLocalDate(nowMs, outlet.timeZone);
+
+  const staff = await listOutletStaff(db, outlet, date);
+  const daysByStaffId = await loadAttendanceDays(db, {
+    businessId: outlet.businessId,
+    staffIds: staff.map(({ staffId }) => staffId),
+    range: padRange({ from: date, to: date }, 1),
+    nowMs,
+  });
+
+  const runningDays = staff
+    .flatMap((person) => {
+      const day = daysByStaffId.get(person.staffId)?.find(({ phase }) => phase === 'running');
+      return day ? [{ ...person, day }] : [];
+    })
+    .sort((a, b) => (b.day.firstInMs ?? 0) - (a.day.firstInMs ?? 0));
+
+  const checkpointNames = await loadFirstCheckpointNames(db, runningDays);
+  const entries = runningDays.map(({ staffId, name, day }) => ({
+    staffId,
+    name,
+    date: day.date,
+    status: getTodayStatus(day),
+    class: day.class,
+    late: day.lateMin > 0,
+    firstIn: toOptionalIsoString(day.firstInMs),
+    lastOut: toOptionalIsoString(day.lastOutMs),
+    checkpointName: checkpointNames.get(staffId) ?? null,
+  }));
+
+  return { date, counts: countEntries(entries), entries };
+}
+
+function listOutletStaff(db: Database, outlet: OutletKey, date: LocalDate): Promise<StaffName[]> {
+  return db
+    .selectFrom('staff')
+    .select(['id as staffId', 'name'])
+    .where('businessId', '=', outlet.businessId)
+    .where(selectOutletIdOnDate(date), '=', outlet.outletId)
+    .orderBy('name')
+    .orderBy('id')
+    .execute();
+}
+
+/** Returns the name of the checkpoint of each person's first `in`, keyed by staff id. */
+async function loadFirstCheckpointNames(
+  db: Database,
+  runningDays: RunningDay[],
+): Promise<Map<string, string>> {
+  const staffIds = runningDays.map(({ staffId }) => staffId);
+  const firstIns = runningDays.map(({ day }) => toOptionalIsoString(day.firstInMs));
+
+  const { rows } = await sql<{ staffId: string; name: string }>`
+    select staff_id, checkpoints.name
+    from unnest(${staffIds}::uuid[], ${firstIns}::timestamptz[]) as first_in (staff_id, at)
+    join punches using (staff_id, at)
+    join checkpoints on checkpoints.id = punches.checkpoint_id
+    where punches.status = 'valid'
+  `.execute(db);
+
+  return new Map(rows.map(({ staffId, name }) => [staffId, name]));
+}
+
+function countEntries(entries: TodayEntry[]): TodayCounts {
+  return {
+    present: entries.filter(({ status }) => isPresentStatus(status)).length,
+    absent: entries.filter(({ status }) => status === 'absent').length,
+    late: entries.filter(({ late }) => late).length,
+    onLeave: entries.filter(({ status }) => status === 'leave').length,
+    notInYet: entries.filter(({ status }) => status === 'not_in_yet').length,
+    off: entries.filter(({ status }) => status === 'off').length,
+  };
+}

@@ -1,0 +1,3 @@
+export function toOptionalIsoString(instantMs: number | null): string | null {
+  return instantMs === null ? null : new Date(instantMs).toISOString();
+}
