@@ -19,8 +19,8 @@ export const createBusinessSchema = z.object({
 
 /** `timeZone` is immutable, because every stored workday date depends on it. */
 export const updateBusinessSchema = z.object({
-  name: nameSchema,
-  payCycleDay: payCycleDaySchema,
+  name: nameSchema.optional(),
+  payCycleDay: payCycleDaySchema.optional(),
 });
 
 export const deleteBusinessSchema = z.object({ confirmationName: nameSchema });

@@ -37,8 +37,6 @@ export interface Outlet extends Geofence, Schedule {
   address: string;
   /** The first schedule change dated after today. */
   nextSchedule: DatedSchedule | null;
-  /** Records of any status that are assigned to the outlet today or from a later date. */
-  staffCount: number;
   checkpointCount: number;
 }
 
