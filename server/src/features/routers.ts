@@ -3,9 +3,13 @@ import type { Router } from 'express';
 import type { ServerContext } from '../context';
 import { createAttendanceRouter } from './attendance/routes';
 import { createAccountRouter, createSignInRouter } from './auth/routes';
+import { createBusinessesRouter } from './businesses/routes';
+import { createCheckpointsRouter } from './checkpoints/routes';
+import { createHolidaysRouter } from './holidays/routes';
 import { createInvitesRouter } from './invites/routes';
-import { createStaffRouter } from './staff/routes';
+import { createOutletsRouter } from './outlets/routes';
 import { createPunchesRouter } from './punches/routes';
+import { createStaffRouter } from './staff/routes';
 
 /** Routes that need no session. */
 export function createPublicRouters(context: ServerContext): Router[] {
@@ -21,5 +25,9 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     createAccountRouter(context),
     createStaffRouter(context),
     createInvitesRouter(context),
+    createBusinessesRouter(context),
+    createCheckpointsRouter(context),
+    createHolidaysRouter(context),
+    createOutletsRouter(context),
   ];
 }
