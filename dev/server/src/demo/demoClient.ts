@@ -1,0 +1,43 @@
+import type { SignInResult } from '@dinbahi/domain/auth';
+
+import { findSignInCode } from '../findSignInCode';
+import type { DevServer } from '../startDevServer';
+
+/** Calls the API as one user. Any status other than 2xx throws. */
+export interface DemoClient {
+  get<Result>(path: string): Promise<Result>;
+  post<Result>(path: string, body?: object): Promise<Result>;
+  put<Result>(path: string, body: object): Promise<Result>;
+}
+
+function createDemoClient(server: DevServer, token = ''): DemoClient {
+  async function sendRequest<Result>(method: string, path: string, body?: object): Promise<Result> {
+    const response = await fetch(server.url + path, {
+      method,
+      headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
+      body: JSON.stringify(body),
+    });
+
+    const text = await response.text();
+    if (!response.ok) {
+      throw new Error(`Demo request ${method} ${path} failed with ${response.status} ${text}`);
+    }
+    return JSON.parse(text || 'null');
+  }
+
+  return {
+    get: (path) => sendRequest('GET', path),
+    post: (path, body) => sendRequest('POST', path, body),
+    put: (path, body) => sendRequest('PUT', path, body),
+  };
+}
+
+export async function signInByEmail(server: DevServer, email: string): Promise<DemoClient> {
+  const anonymousClient = createDemoClient(server);
+
+  await anonymousClient.post('/auth/request', { email });
+  const code = findSignInCode(server.emails, email);
+  const { token } = await anonymousClient.post<SignInResult>('/auth/verify', { email, code });
+
+  return createDemoClient(server, token);
+}

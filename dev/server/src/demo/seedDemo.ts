@@ -1,0 +1,49 @@
+import {
+  addMonths,
+  DEFAULT_TIME_ZONE,
+  getMonth,
+  getMonthRange,
+  toInstantMs,
+  toLocalDate,
+} from '@dinbahi/domain/time';
+
+import type { DevServer } from '../startDevServer';
+import type { Demo } from './Demo';
+import { DEMO_OWNER, INVITED_PERSON } from './people';
+import { seedBusiness } from './seedBusiness';
+import { seedPunches } from './seedPunches';
+import { invitePerson, seedStaff } from './seedStaff';
+
+/** Run in order, each with the clock at `demo.nowMs`. */
+const FEATURE_SEEDS: ((demo: Demo) => Promise<unknown>)[] = [
+  seedPunches,
+  (demo) => invitePerson(demo, INVITED_PERSON),
+];
+
+export async function isDemoSeeded(server: DevServer): Promise<boolean> {
+  const owner = await server.context.db
+    .selectFrom('users')
+    .select('id')
+    .where('authId', '=', DEMO_OWNER.email)
+    .executeTakeFirst();
+  return owner !== undefined;
+}
+
+/** Creates the demo business through the API, and leaves the server's clock frozen at `nowMs`. */
+export async function seedDemo(server: DevServer, nowMs: number): Promise<Demo> {
+  const today = toLocalDate(nowMs, DEFAULT_TIME_ZONE);
+  const startDate = getMonthRange(addMonths(getMonth(today), -2)).from;
+
+  server.clock.setTime(toInstantMs(startDate, 0, DEFAULT_TIME_ZONE));
+  const demoBusiness = await seedBusiness(server);
+  const staff = await seedStaff(server, demoBusiness);
+  const demo: Demo = { ...demoBusiness, server, staff, startDate, today, nowMs };
+
+  for (const seedFeature of FEATURE_SEEDS) {
+    server.clock.setTime(nowMs);
+    await seedFeature(demo);
+  }
+
+  server.clock.setTime(nowMs);
+  return demo;
+}

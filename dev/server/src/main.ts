@@ -1,0 +1,50 @@
+import { exitWithStartupError } from '@dinbahi/server/exitWithStartupError';
+import { stopOnSignals } from '@dinbahi/server/stopOnSignals';
+
+import { startCheckpointListServer } from './checkpointListServer';
+import { createDevelopmentDatabaseIfMissing, DEVELOPMENT_DATABASE_URL } from './databases';
+import { isDemoSeeded, seedDemo } from './demo/seedDemo';
+import { API_PORT, CHECKPOINT_LIST_PORT } from './devAddresses';
+import { printInstructions } from './printInstructions';
+import { startDevServer, type DevServer } from './startDevServer';
+import { startMetroServers } from './startMetroServers';
+
+async function startSeededServer(): Promise<DevServer> {
+  await createDevelopmentDatabaseIfMissing();
+
+  let isSeeding = true;
+  const server = await startDevServer({
+    databaseUrl: DEVELOPMENT_DATABASE_URL,
+    port: API_PORT,
+    host: '0.0.0.0',
+    onEmail({ to, subject }) {
+      if (!isSeeding) {
+        console.log(`[mail] ${to}: ${subject}`);
+      }
+    },
+  });
+
+  if (!(await isDemoSeeded(server))) {
+    console.log('Creating the demo business...');
+    await seedDemo(server, Date.now());
+  }
+  isSeeding = false;
+
+  server.clock.followSystemTime();
+  return server;
+}
+
+const server = await startSeededServer().catch(exitWithStartupError);
+const checkpointList = await startCheckpointListServer(
+  server.context.db,
+  CHECKPOINT_LIST_PORT,
+).catch(exitWithStartupError);
+const metroServers = startMetroServers(checkpointList.url);
+
+stopOnSignals(async () => {
+  await Promise.all([metroServers.stop(), checkpointList.stop(), server.stop()]);
+});
+printInstructions();
+
+await metroServers.exited;
+process.kill(process.pid, 'SIGTERM');

@@ -1,0 +1,23 @@
+import { expect, it } from 'vitest';
+
+import { parseConfig } from './config';
+
+const ENVIRONMENT = {
+  DATABASE_URL: 'postgres://localhost/dinbahi',
+  SMTP_URL: 'smtp://localhost:2525',
+  MAIL_FROM: 'Dinbahi <no-reply@example.com>',
+};
+
+it('trusts no proxy by default', () => {
+  expect(parseConfig(ENVIRONMENT).TRUSTED_PROXY_COUNT).toBe(0);
+});
+
+it.each([undefined, ''])('names a required variable whose value is %j', (value) => {
+  expect(() => parseConfig({ ...ENVIRONMENT, SMTP_URL: value })).toThrow(/^SMTP_URL is not set$/);
+});
+
+it('names an invalid variable without printing its value', () => {
+  expect(() => parseConfig({ ...ENVIRONMENT, DATABASE_URL: 'mysql://root:secret@host' })).toThrow(
+    new Error('DATABASE_URL is invalid (expected a postgres:// URL)'),
+  );
+});

@@ -1,0 +1,253 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  createApiClient,
+  createOwner,
+  createStaff,
+  generatePhone,
+  startTestServer,
+} from '../../../test';
+
+const server = await startTestServer();
+
+async function createEmployment(staffOptions = {}) {
+  const owner = await createOwner(server);
+  return { owner, staff: await createStaff(server, owner, staffOptions) };
+}
+
+async function shareCode({ owner, staff }) {
+  const response = await owner.client.post(`/staff/${staff.staffId}/sign-in-code`).expect(200);
+  return { phone: response.body.phone, code: response.body.code };
+}
+
+function requestCode(phone) {
+  return server.anonymousClient.post('/auth/request', { phone });
+}
+
+function verifyCode(credentials) {
+  return server.anonymousClient.post('/auth/verify', credentials);
+}
+
+async function signInWithSharedCode(employment) {
+  const { body } = await verifyCode(await shareCode(employment)).expect(200);
+  return { account: body, client: createApiClient(server, body.token) };
+}
+
+async function listRequests({ client, businessId }) {
+  const response = await client.get(`/businesses/${businessId}/sign-in-requests`);
+  return response.body.signInRequests;
+}
+
+function updateStaff({ staffId }, columns) {
+  return server.db.updateTable('staff').set(columns).where('id', '=', staffId).execute();
+}
+
+describe('a sign-in request by phone', () => {
+  it('is listed for the owner', async () => {
+    const { owner, staff } = await createEmployment({ phone: '+919876543210' });
+
+    await requestCode('98765 43210');
+
+    expect(await listRequests(owner)).toEqual([
+      {
+        staffId: staff.staffId,
+        staffName: 'Ravi Kumar',
+        phone: '+919876543210',
+        requestedAt: '2026-09-22T03:30:00.000Z',
+      },
+    ]);
+  });
+
+  it('notifies only the owner, once for two requests in a row', async () => {
+    const { owner, staff } = await createEmployment();
+    await createStaff(server, owner, { role: 'manager' });
+
+    await requestCode(staff.phone);
+    await requestCode(staff.phone);
+
+    expect(server.pushes).toMatchObject([
+      { userId: owner.userId, data: { type: 'sign_in_requested', staffId: owner.staffId } },
+    ]);
+  });
+
+  it('gets the same answer for a known and an unknown number', async () => {
+    const { staff } = await createEmployment();
+
+    const known = await requestCode(staff.phone);
+    const unknown = await requestCode(generatePhone());
+
+    expect([known.status, known.body]).toEqual([200, {}]);
+    expect([unknown.status, unknown.body]).toEqual([200, {}]);
+  });
+
+  it('leaves the list when the owner shares a code', async () => {
+    const { owner, staff } = await createEmployment();
+    await requestCode(staff.phone);
+
+    await shareCode({ owner, staff });
+
+    expect(await listRequests(owner)).toEqual([]);
+  });
+
+  it('does not replace an unexpired shared code', async () => {
+    const credentials = await shareCode(await createEmployment());
+
+    await requestCode(credentials.phone);
+
+    expect((await verifyCode(credentials)).status).toBe(200);
+  });
+});
+
+describe('POST /staff/:staffId/sign-in-code', () => {
+  it('records who shared a code with whom', async () => {
+    const { owner, staff } = await createEmployment();
+
+    await shareCode({ owner, staff });
+
+    const entries = server.db.selectFrom('auditEntries').where('businessId', '=', owner.businessId);
+    expect(await entries.selectAll().execute()).toMatchObject([
+      {
+        actorStaffId: owner.staffId,
+        subjectStaffId: staff.staffId,
+        event: { action: 'sign_in_code_shared' },
+      },
+    ]);
+  });
+
+  it('refuses a manager', async () => {
+    const { owner, staff } = await createEmployment();
+    const manager = await createStaff(server, owner, { role: 'manager' });
+
+    expect((await manager.client.post(`/staff/${staff.staffId}/sign-in-code`)).status).toBe(403);
+  });
+
+  it("refuses the owner's own record", async () => {
+    const owner = await createOwner(server);
+    await updateStaff(owner, { phone: generatePhone() });
+
+    expect((await owner.client.post(`/staff/${owner.staffId}/sign-in-code`)).status).toBe(403);
+  });
+
+  it('refuses a record with no phone number', async () => {
+    const { owner, staff } = await createEmployment({ phone: null });
+
+    const response = await owner.client.post(`/staff/${staff.staffId}/sign-in-code`);
+
+    expect(response.body.error.code).toBe('staff_has_no_phone');
+  });
+});
+
+describe('a shared code', () => {
+  it('activates an invited record', async () => {
+    const { owner, staff } = await createEmployment({ status: 'invited' });
+
+    const { account } = await signInWithSharedCode({ owner, staff });
+
+    expect(account.memberships).toMatchObject([{ staffId: staff.staffId }]);
+  });
+
+  it('signs in as the same user each time, who owns the offline queue', async () => {
+    const employment = await createEmployment({ status: 'invited' });
+
+    const first = await signInWithSharedCode(employment);
+    const second = await signInWithSharedCode(employment);
+
+    expect(second.account.user.id).toBe(first.account.user.id);
+  });
+
+  it("is void after the record's number changes", async () => {
+    const { owner, staff } = await createEmployment();
+    const credentials = await shareCode({ owner, staff });
+
+    await updateStaff(staff, { phone: generatePhone() });
+
+    expect((await verifyCode(credentials)).body.error.code).toBe('invalid_code');
+  });
+
+  it('gets 403 after the record is deactivated', async () => {
+    const { owner, staff } = await createEmployment();
+    const credentials = await shareCode({ owner, staff });
+
+    await updateStaff(staff, { status: 'inactive' });
+
+    expect((await verifyCode(credentials)).status).toBe(403);
+  });
+});
+
+describe('a shared-code session', () => {
+  it("opens none of the linked user's other businesses", async () => {
+    const { owner, staff } = await createEmployment({ user: await createOwner(server) });
+
+    const { account } = await signInWithSharedCode({ owner, staff });
+
+    expect(account.memberships).toMatchObject([{ staffId: staff.staffId }]);
+  });
+
+  it("does not show the linked user's name or address", async () => {
+    const employment = await createEmployment({ user: await createOwner(server) });
+
+    const { account } = await signInWithSharedCode(employment);
+
+    expect(account.user).toMatchObject({ name: 'Ravi Kumar', email: null });
+  });
+
+  it('cannot rename the account', async () => {
+    const { client } = await signInWithSharedCode(await createEmployment());
+
+    const response = await client.patch('/me', { name: 'Changed' });
+
+    expect(response.body.error.code).toBe('full_session_required');
+  });
+
+  it('ends when the record is unlinked from its user', async () => {
+    const { owner, staff } = await createEmployment();
+    const { client } = await signInWithSharedCode({ owner, staff });
+
+    await updateStaff(staff, { userId: null });
+
+    expect((await client.get('/me')).status).toBe(401);
+  });
+});
+
+describe('two businesses with the same number', () => {
+  async function createEmployments() {
+    const staffOptions = { phone: generatePhone(), status: 'invited' };
+    return [await createEmployment(staffOptions), await createEmployment(staffOptions)];
+  }
+
+  it('keep their own codes', async () => {
+    const [first, second] = await createEmployments();
+    const credentials = await shareCode(first);
+
+    await signInWithSharedCode(second);
+
+    expect((await verifyCode(credentials)).body.scopeStaffId).toBe(first.staff.staffId);
+  });
+
+  it('get separate users', async () => {
+    const [first, second] = await Promise.all(
+      (await createEmployments()).map(signInWithSharedCode),
+    );
+
+    expect(second.account.user.id).not.toBe(first.account.user.id);
+  });
+
+  it("do not share a record's deactivation", async () => {
+    const [first, second] = await createEmployments();
+    await signInWithSharedCode(second);
+    await updateStaff(second.staff, { status: 'inactive' });
+
+    expect((await verifyCode(await shareCode(first))).status).toBe(200);
+  });
+
+  it("cannot reset the number's failure count with their own code", async () => {
+    const [first, second] = await createEmployments();
+    const wrongCredentials = { phone: first.staff.phone, code: '000000' };
+    await Promise.all(Array.from({ length: 4 }, () => verifyCode(wrongCredentials)));
+
+    await signInWithSharedCode(second);
+    await verifyCode(wrongCredentials);
+
+    expect((await verifyCode(wrongCredentials)).body.error.code).toBe('sign_in_locked');
+  });
+});
