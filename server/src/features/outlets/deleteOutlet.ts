@@ -14,16 +14,22 @@ export async function deleteOutlet(
   const now = clock.now();
 
   await db.transaction().execute(async (transaction) => {
+    // Adding or transferring staff takes a key-share lock on the outlet, which this lock excludes.
+    await transaction
+      .selectFrom('outlets')
+      .select('id')
+      .where('id', '=', outletId)
+      .forUpdate()
+      .execute();
+    if (await hasStaff(transaction, outletId, toLocalDate(now.getTime(), timeZone))) {
+      throw new ApiError(409, 'outlet_has_staff', `outletId=${outletId} has staff records`);
+    }
+
     await transaction
       .updateTable('outlets')
       .set({ deletedAt: now })
       .where('id', '=', outletId)
       .execute();
-
-    if (await hasStaff(transaction, outletId, toLocalDate(now.getTime(), timeZone))) {
-      throw new ApiError(409, 'outlet_has_staff', `outletId=${outletId} has staff records`);
-    }
-
     await transaction
       .updateTable('checkpoints')
       .set({ deactivatedAt: now })
