@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import {
+  createCheckpoint,
   createOutlet,
   createOwner,
   createStaff,
   DEFAULT_SCHEDULE,
+  scanCheckpoint,
   startTestServer,
 } from '../../../test';
 import { listAuditEvents } from './test/builders';
@@ -109,7 +111,9 @@ describe('PUT /staff/:staffId/schedule', () => {
 
   it('pairs existing punches again under a backdated night shift', async () => {
     const { owner, staff, path } = await createRecord();
-    await syncPunches(server, staff, ['2026-09-21T22:00:00+05:30', '2026-09-22T06:00:00+05:30']);
+    const checkpoint = await createCheckpoint(server, owner);
+    await scanCheckpoint(server, { staff, checkpoint }, '2026-09-21 22:00');
+    await scanCheckpoint(server, { staff, checkpoint }, '2026-09-22 06:00');
 
     await owner.client
       .put(`${path}/schedule`, { schedule: NIGHT_SCHEDULE, effectiveFrom: '2026-09-21' })
