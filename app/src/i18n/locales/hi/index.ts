@@ -1,2 +1,3 @@
 export { common } from './common';
 export { formats } from './formats';
+export { staff } from './staff';
