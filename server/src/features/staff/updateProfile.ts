@@ -45,9 +45,6 @@ async function applyJoinDateChange(
     throw createInvalidInputError({ joinDate: 'invalid_date' });
   }
 
-  const from = joinDate < staff.joinDate ? joinDate : staff.joinDate;
-  await assertPeriodOpen(transaction, { staffIds: [staff.id], from });
-
   // The first entries follow an earlier join date, so that a change from that date replaces them.
   for (const table of ['payTerms', 'outletAssignments'] as const) {
     const firstDate = transaction
@@ -64,6 +61,10 @@ async function applyJoinDateChange(
       .where('effectiveFrom', '>', joinDate)
       .execute();
   }
+
+  // The check reads the outlet assignment, so it runs after the assignment has moved.
+  const from = joinDate < staff.joinDate ? joinDate : staff.joinDate;
+  await assertPeriodOpen(transaction, { staffIds: [staff.id], from });
   await recordAuditEvent({ action: 'join_date_changed', previous: staff.joinDate, next: joinDate });
 }
 
