@@ -25,6 +25,6 @@ export interface Files {
   share(file: LocalFile): Promise<void>;
   /** Copies `file` to a directory that the user picks. Resolves to false when they cancel. */
   save(file: LocalFile): Promise<boolean>;
-  /** Adds `file` as a multipart part. */
+  /** Adds `file` as a multipart part. React Native percent-encodes the file name. */
   appendToFormData(formData: FormData, fieldName: string, file: LocalFile): void;
 }

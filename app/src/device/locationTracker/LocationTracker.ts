@@ -11,7 +11,8 @@ export type LocationHandler = (fixes: LocationFix[]) => Promise<void>;
 export interface LocationTracker {
   /**
    * Call once from the entry file: `handler` also runs with no screen mounted.
-   * iOS delivers fixes at its own rate, so `handler` must throttle them.
+   * Android delivers a fix about every 10 minutes, sometimes early. iOS delivers far more, so
+   * `handler` must throttle them.
    */
   defineHandler(handler: LocationHandler): void;
   /** Rejects unless the app is in the foreground and has location permission. */

@@ -1,0 +1,35 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { deleteCacheDirectory } from './cacheDirectory';
+import { describePhoto } from './describeFile';
+import { downloadFile } from './downloadFile';
+import type { Files } from './Files';
+import { saveFile } from './saveFile';
+
+function getPhotoFile(photoId: string): File {
+  return new File(Paths.document, `photo-${photoId}.jpg`);
+}
+
+export const nativeFiles: Files = {
+  download: downloadFile,
+  clearCache: async () => deleteCacheDirectory(),
+  persistPhoto: (photoId, photo) =>
+    new File(photo.uri).copy(getPhotoFile(photoId), { overwrite: true }),
+  async getPersistedPhoto(photoId) {
+    const file = getPhotoFile(photoId);
+    return file.exists ? describePhoto(file.uri) : null;
+  },
+  async deletePersistedPhoto(photoId) {
+    const file = getPhotoFile(photoId);
+    if (file.exists) {
+      file.delete();
+    }
+  },
+  share: ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
+  save: saveFile,
+  appendToFormData(formData, fieldName, { uri, name, mimeType }) {
+    // React Native's FormData streams a part of this shape from disk. The DOM types omit it.
+    formData.append(fieldName, { uri, name, type: mimeType } as unknown as Blob);
+  },
+};
