@@ -1,3 +1,4 @@
+export { attendance } from './attendance';
 export { business } from './business';
 export { checkpoints } from './checkpoints';
 export { common } from './common';
@@ -5,4 +6,5 @@ export { formats } from './formats';
 export { holidays } from './holidays';
 export { outlets } from './outlets';
 export { staff } from './staff';
+export { today } from './today';
 export { web } from './web';
