@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import type { Pool } from 'pg';
 
+import { enablePreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
 /** A Kysely transaction is also a Database, so query functions accept either. */
@@ -8,7 +9,7 @@ export type Database = Kysely<Tables>;
 
 export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -4,6 +4,7 @@ import type { Clock } from '@dinbahi/domain/time';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
+import { PREPARE } from '../../db/preparedStatements';
 import { selectBusinessDate, selectOutletIdOnDate } from './selectCurrentOutletId';
 import { hashSessionToken } from './sessionToken';
 
@@ -44,6 +45,7 @@ async function listActorRows({ db, clock }: AccessContext, token: string): Promi
     left join businesses on businesses.id = staff.business_id
     where sessions.token_hash = ${hashSessionToken(token)}
     order by staff.created_at, staff.id
+    ${PREPARE}
   `.execute(db);
 
   return rows;

@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
+
+import { startTestServer } from '../../test';
+import { PREPARE } from './preparedStatements';
+
+const { db } = await startTestServer();
+
+it('returns dates as strings and bigints as numbers', async () => {
+  const { rows } = await sql`
+    select date '2026-06-10' as join_date, array[date '2026-06-10'] as dates, 3000000000 as net_paise
+  `.execute(db);
+
+  expect(rows).toEqual([{ joinDate: '2026-06-10', dates: ['2026-06-10'], netPaise: 3000000000 }]);
+});
+
+it('prepares a marked query once, and no other query', async () => {
+  const { rows } = await db.connection().execute(async (connection) => {
+    await sql`select ${1}::int as sample ${PREPARE}`.execute(connection);
+    await sql`select ${2}::int as sample ${PREPARE}`.execute(connection);
+    await sql`select ${3}::int as sample`.execute(connection);
+    return sql`select statement from pg_prepared_statements`.execute(connection);
+  });
+
+  expect(rows).toEqual([{ statement: 'select $1::int as sample /* prepare */' }]);
+});
