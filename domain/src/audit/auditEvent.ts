@@ -15,7 +15,7 @@ export type AuditEvent =
   | { action: 'phone_changed'; previous: string | null; next: string | null }
   | { action: 'checkpoint_moved'; checkpointName: string; distanceM: number }
   | {
-      action: 'advance_recorded' | 'advance_repaid' | 'advance_voided';
+      action: 'advance_recorded' | 'advance_repaid' | 'advance_voided' | 'repayment_removed';
       advanceId: string;
       amountPaise: number;
     }

@@ -1,5 +1,5 @@
+import { sumBy } from '../collections';
 import type { Adjustment, WageLines } from './payslip';
-import { sumBy } from './sumBy';
 
 /** Recurring allowances and deductions pause in a period that pays nothing. */
 export function listApplicableAdjustments(

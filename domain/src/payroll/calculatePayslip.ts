@@ -1,8 +1,8 @@
+import { sumBy } from '../collections';
 import { listApplicableAdjustments, sumAmounts } from './adjustments';
 import { calculateWages, getEarnedPaise, type WageInput } from './calculateWages';
 import type { Adjustment, PayslipCalculation } from './payslip';
 import { type OpenAdvance, recoverAdvances } from './recoverAdvances';
-import { sumBy } from './sumBy';
 
 export interface PayslipInput extends WageInput {
   adjustments: readonly Adjustment[];

@@ -1,9 +1,9 @@
+import { sumBy } from '../collections';
 import type { DatedPayTerms } from '../staff';
 import { countDays, type DateRange, getEffectiveEntry } from '../time';
 import { calculateDayPay, type DayPay } from './calculateDayPay';
 import { roundSum, ZERO } from './fraction';
 import type { AttendanceTotals, PayDay, PayslipDay, PayslipRate, WageLines } from './payslip';
-import { sumBy } from './sumBy';
 
 export interface WageInput {
   period: DateRange;

@@ -9,5 +9,4 @@ export * from './payslip';
 export * from './recoverAdvances';
 export * from './responses';
 export * from './schemas';
-export * from './sumBy';
 export * from './toPayDay';

@@ -31,6 +31,7 @@ export interface PayslipSummary extends PayslipAmounts {
   workedMin: number;
   advanceBalancePaise: number;
   isOverDeductionCap: boolean;
+  hasPeriodDifference: boolean;
 }
 
 export type PayrollWarningKind = 'open_reviews' | 'pending_leave' | 'days_before_added';
@@ -44,13 +45,18 @@ export interface PayrollWarning {
   staffNames: string[];
 }
 
-/** Response of `GET /outlets/:outletId/payroll-runs/:month`, and of its `/finalise`. */
-export interface PayrollRunSummary extends PayrollRunHeader {
+export interface PayrollRun extends PayrollRunHeader {
   totalNetPaise: number;
-  payslips: PayslipSummary[];
+  /** In name order. */
+  payslips: Payslip[];
   /** True for a draft with a workday that has not ended. */
   hasRemainingDays: boolean;
   warnings: PayrollWarning[];
+}
+
+/** Response of `GET /outlets/:outletId/payroll-runs/:month`, and of its `/finalise`. */
+export interface PayrollRunSummary extends Omit<PayrollRun, 'payslips'> {
+  payslips: PayslipSummary[];
 }
 
 /** Response of `GET /outlets/:outletId/payroll-months`. */

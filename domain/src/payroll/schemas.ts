@@ -21,12 +21,11 @@ export const createAdjustmentSchema = z.object({
   isRecurring: z.boolean().default(false),
 });
 
-/** A field that is left out keeps its value, and null clears it. */
-export const payslipOverridesSchema = z.object({
-  recoveryOverridePaise: paiseSchema.nullable().optional(),
-  dismissedDifferencePaise: z.int().nullable().optional(),
-});
+/** Null returns to the advances' own instalments. */
+export const advanceRecoverySchema = z.object({ amountPaise: paiseSchema.nullable() });
+
+/** The proposed amount that the owner saw and leaves out, or null to include it again. */
+export const dismissedDifferenceSchema = z.object({ amountPaise: z.int().nullable() });
 
 export type FinalisePayrollInput = z.infer<typeof finalisePayrollSchema>;
 export type CreateAdjustmentInput = z.infer<typeof createAdjustmentSchema>;
-export type PayslipOverridesInput = z.infer<typeof payslipOverridesSchema>;

@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 
 import type { ServerContext } from '../context';
+import { createAdvancesRouter } from './advances/routes';
 import { createAttendanceRouter } from './attendance/routes';
 import { createAccountRouter, createSignInRouter } from './auth/routes';
 import { createBusinessesRouter } from './businesses/routes';
@@ -8,6 +9,7 @@ import { createCheckpointsRouter } from './checkpoints/routes';
 import { createHolidaysRouter } from './holidays/routes';
 import { createInvitesRouter } from './invites/routes';
 import { createOutletsRouter } from './outlets/routes';
+import { createPayrollRouter } from './payroll/routes';
 import { createPunchesRouter } from './punches/routes';
 import { createStaffRouter } from './staff/routes';
 
@@ -24,6 +26,8 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     createAttendanceRouter(context),
     createAccountRouter(context),
     createStaffRouter(context),
+    createPayrollRouter(context),
+    createAdvancesRouter(context),
     createInvitesRouter(context),
     createBusinessesRouter(context),
     createCheckpointsRouter(context),

@@ -1,0 +1,100 @@
+import type { AttendanceDay } from '@dinbahi/domain/attendance';
+import {
+  type AutomaticAdjustment,
+  calculatePayslip,
+  getPayPeriod,
+  type Payslip,
+  type PayslipInput,
+  toPayDay,
+} from '@dinbahi/domain/payroll';
+
+import type { Database } from '../../db/database';
+import { loadOpenAdvances } from '../advances/queries';
+import { loadAttendanceDays } from '../attendance/loadAttendanceDays';
+import {
+  loadCarriedDeductions,
+  loadManualAdjustments,
+  loadPayslipOverrides,
+} from './adjustmentQueries';
+import { type DraftFilter, type DraftStaff, listDraftStaff } from './listDraftStaff';
+import { loadPeriodDifferences } from './loadPeriodDifferences';
+import type { PayrollScope } from './payrollScope';
+
+interface DraftSource {
+  staff: DraftStaff;
+  attendanceDays: AttendanceDay[];
+  input: PayslipInput;
+  dismissedDifference: AutomaticAdjustment | null;
+}
+
+export interface DraftPayslip extends DraftSource {
+  payslip: Payslip;
+}
+
+/** Computes an outlet's draft payslips, or one person's, in a fixed number of queries. */
+export async function loadDraftPayslips(
+  db: Database,
+  scope: PayrollScope,
+  filter: DraftFilter,
+): Promise<DraftPayslip[]> {
+  const sources = await loadDraftSources(db, scope, await listDraftStaff(db, scope, filter));
+
+  return sources.filter(needsPayslip).map((source) => ({
+    ...source,
+    payslip: {
+      id: null,
+      staffId: source.staff.id,
+      staffName: source.staff.name,
+      ...calculatePayslip(source.input),
+    },
+  }));
+}
+
+async function loadDraftSources(
+  db: Database,
+  scope: PayrollScope,
+  draftStaff: readonly DraftStaff[],
+): Promise<DraftSource[]> {
+  const { month, nowMs } = scope;
+  const { businessId, payCycleDay } = scope.business;
+  const period = getPayPeriod(month, payCycleDay);
+  const staffIds = draftStaff.map((staff) => staff.id);
+
+  const differences = await loadPeriodDifferences(db, scope, draftStaff);
+  const attendance = await loadAttendanceDays(db, { businessId, staffIds, range: period, nowMs });
+  const manualAdjustments = await loadManualAdjustments(db, staffIds, month);
+  const carriedDeductions = await loadCarriedDeductions(db, staffIds, month);
+  const overridesByStaffId = await loadPayslipOverrides(db, staffIds, month);
+  const advances = await loadOpenAdvances(db, staffIds, period.to);
+
+  return draftStaff.map((staff) => {
+    const attendanceDays = attendance.get(staff.id) ?? [];
+    const overrides = overridesByStaffId.get(staff.id);
+    const difference = differences.get(staff.id) ?? null;
+    const isDismissed = difference?.amountPaise === overrides?.dismissedDifferencePaise;
+
+    const input: PayslipInput = {
+      period,
+      days: attendanceDays.map((day) => toPayDay(day, scope.includeRemainingDays)),
+      payTerms: staff.payTerms,
+      adjustments: [
+        ...(difference && !isDismissed ? [difference] : []),
+        ...(carriedDeductions.get(staff.id) ?? []),
+        ...(manualAdjustments.get(staff.id) ?? []),
+      ],
+      advances: advances.get(staff.id) ?? [],
+      recoveryOverridePaise: overrides?.recoveryOverridePaise ?? null,
+    };
+
+    return { staff, attendanceDays, input, dismissedDifference: isDismissed ? difference : null };
+  });
+}
+
+/** A carried deduction alone does not keep someone who has left in every later run. */
+function needsPayslip({ input, dismissedDifference }: DraftSource): boolean {
+  return (
+    input.days.length > 0 ||
+    dismissedDifference !== null ||
+    input.adjustments.some(({ kind }) => kind === 'period_difference' || kind === 'one_time')
+  );
+}
