@@ -96,7 +96,7 @@ import UserEdit from 'iconsax-react-native/dist/cjs/UserEdit';
 import UserRemove from 'iconsax-react-native/dist/cjs/UserRemove';
 import UserTick from 'iconsax-react-native/dist/cjs/UserTick';
 import VolumeHigh from 'iconsax-react-native/dist/cjs/VolumeHigh';
-import Wallet from 'iconsax-react-native/dist/cjs/Wallet';
+import Wallet2 from 'iconsax-react-native/dist/cjs/Wallet2';
 import Warning2 from 'iconsax-react-native/dist/cjs/Warning2';
 
 export const icons = {
@@ -194,7 +194,7 @@ export const icons = {
   userEdit: UserEdit,
   userRemove: UserRemove,
   view: Eye,
-  wallet: Wallet,
+  wallet: Wallet2,
   warning: Warning2,
   work: Briefcase,
 };

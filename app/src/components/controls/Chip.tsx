@@ -10,10 +10,12 @@ interface ChipProps {
   label: string;
   icon?: IconName;
   isSelected: boolean;
+  /** Puts the icon above the label, for a narrow cell of a grid. */
+  isStacked?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ icon, isSelected, ...pressableProps }: ChipProps): ReactElement {
+export function Chip({ icon, isSelected, isStacked, ...pressableProps }: ChipProps): ReactElement {
   const styles = useStyles();
   const tone = isSelected ? 'primary' : undefined;
   const iconName = isSelected ? 'check' : icon;
@@ -22,9 +24,9 @@ export function Chip({ icon, isSelected, ...pressableProps }: ChipProps): ReactE
     <ScalePressable
       {...pressableProps}
       aria-checked={isSelected}
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={[styles.chip, isStacked && styles.stackedChip, isSelected && styles.selectedChip]}
     >
-      {iconName && <Icon name={iconName} tone={tone} size={16} isBold={isSelected} />}
+      {iconName && <Icon name={iconName} tone={tone ?? 'neutral'} size={16} isBold={isSelected} />}
       <AppText variant="rowTitle" tone={tone} style={styles.label}>
         {pressableProps.label}
       </AppText>
@@ -48,6 +50,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.field,
     backgroundColor: colors.surfaceVariant,
   },
+  stackedChip: { flexDirection: 'column', gap: 2, paddingHorizontal: 0, paddingVertical: 6 },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   label: { flexShrink: 1 },
 }));

@@ -3,11 +3,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { createStyleHook, floatingShadow, radii, spacing } from '../../theme';
+import { createStyleHook, floatingShadow, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../display/AppText';
 import { IconTile } from '../display/IconTile';
 import type { ToastTone } from './showToast';
 import { TONE_ICONS } from './toneIcons';
+
+// Clears the tab bar, and a pinned footer button.
+const BOTTOM_OFFSET = sizes.tabBarInset + sizes.tabBarHeight + spacing.gap;
 
 const TOAST_CONFIG: ToastConfig = {
   success: (toast) => <ToastCard {...toast} tone="success" />,
@@ -17,9 +20,9 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Displays what `showToast` is given. Mount it once, after the navigator. */
 export function ToastHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
 
-  return <Toast config={TOAST_CONFIG} topOffset={top + spacing.gap} />;
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
 }
 
 interface ToastCardProps {
@@ -42,7 +45,7 @@ function ToastCard({ tone, text1, isVisible }: ToastCardProps): ReactElement | n
   );
 }
 
-const useStyles = createStyleHook(({ colors, dark }) => ({
+const useStyles = createStyleHook(({ colors }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -51,8 +54,8 @@ const useStyles = createStyleHook(({ colors, dark }) => ({
     padding: spacing.gap,
     paddingRight: spacing.cardPadding,
     borderRadius: radii.card,
-    backgroundColor: dark ? colors.tabBar : colors.surface,
+    backgroundColor: colors.tabBar,
     boxShadow: floatingShadow,
   },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, color: colors.onTabBarSelected },
 }));

@@ -29,6 +29,8 @@ export function WeekdaysField({ name, ...labelProps }: FieldProps): ReactElement
           <View key={weekday} style={styles.cell}>
             <Chip
               role="checkbox"
+              icon="addCircle"
+              isStacked
               label={formatWeekday(t, weekday, 'short')}
               isSelected={weekdays.includes(weekday)}
               onPress={() => toggleWeekday(weekday)}
@@ -42,5 +44,5 @@ export function WeekdaysField({ name, ...labelProps }: FieldProps): ReactElement
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  cell: { minWidth: '25%', padding: 3 },
+  cell: { width: '25%', padding: 3 },
 });

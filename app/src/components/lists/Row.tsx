@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing, type IconName, type Tone } from '../../theme';
 import { Touchable } from '../controls/Touchable';
@@ -8,6 +8,9 @@ import { Avatar } from '../display/Avatar';
 import { Icon } from '../display/Icon';
 import { IconTile } from '../display/IconTile';
 import { StatusChip, type StatusChipProps } from '../display/StatusChip';
+
+// In a narrower window, relative to the text size, the chip goes below the value.
+const MIN_INLINE_FIGURES_WIDTH = 360;
 
 export interface RowProps {
   title: string;
@@ -78,17 +81,24 @@ function RowContent({
           </AppText>
         ) : null}
       </View>
-      {chip || value ? (
-        <View style={styles.figures}>
-          {chip && <StatusChip {...chip} />}
-          {value ? (
-            <AppText variant="value" align="right">
-              {value}
-            </AppText>
-          ) : null}
-        </View>
-      ) : null}
+      {chip || value ? <RowFigures chip={chip} value={value} /> : null}
     </>
+  );
+}
+
+function RowFigures({ chip, value }: Pick<RowProps, 'chip' | 'value'>): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = width / fontScale >= MIN_INLINE_FIGURES_WIDTH;
+
+  return (
+    <View style={[styles.figures, isInline && styles.inlineFigures]}>
+      {value ? (
+        <AppText variant="value" align="right">
+          {value}
+        </AppText>
+      ) : null}
+      {chip && <StatusChip {...chip} />}
+    </View>
   );
 }
 
@@ -108,13 +118,11 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   texts: { flex: 1, gap: 1 },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
+  figures: { alignItems: 'flex-end', rowGap: 2, maxWidth: '44%' },
+  inlineFigures: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: 12,
-    rowGap: 2,
-    maxWidth: '42%',
   },
 });

@@ -8,7 +8,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog, type ConfirmDialogProps, type ConfirmOptions } from './ConfirmDialog';
 
@@ -19,7 +19,7 @@ interface ConfirmActions {
 }
 
 interface ActiveDialog {
-  dialog?: ReactElement;
+  request?: ConfirmDialogProps;
   hostId?: string;
 }
 
@@ -50,26 +50,36 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
     [],
   );
 
-  const dialog = requests[0] && <ConfirmDialog {...requests[0]} />;
+  const request = requests[0];
   const hostId = hostIds.at(-1);
+  const isDialogAtRoot = request !== undefined && hostId === undefined;
 
   return (
     <ActionsContext value={actions}>
-      <ActiveDialogContext value={{ dialog, hostId }}>{children}</ActiveDialogContext>
-      {hostId === undefined && dialog}
+      <View aria-hidden={isDialogAtRoot} collapsable={false} style={styles.content}>
+        <ActiveDialogContext value={{ request, hostId }}>{children}</ActiveDialogContext>
+      </View>
+      {isDialogAtRoot && <ConfirmDialog {...request} />}
     </ActionsContext>
   );
 }
 
 /** Shows the dialog inside a native modal, which would otherwise cover it. The newest host wins. */
-export function ConfirmDialogHost(): ReactElement | undefined {
+export function ConfirmDialogHost(): ReactElement | null {
   const id = useId();
   const { registerHost } = useConfirmActions();
-  const { dialog, hostId } = use(ActiveDialogContext);
+  const { request, hostId } = use(ActiveDialogContext);
 
   useEffect(() => registerHost(id), [registerHost, id]);
 
-  return hostId === id ? dialog : undefined;
+  return request && hostId === id ? <ConfirmDialog {...request} /> : null;
+}
+
+/** Returns a function that cancels the open dialog, or undefined when none is open. */
+export function useCancelOpenDialog(): (() => void) | undefined {
+  const { request } = use(ActiveDialogContext);
+
+  return request && (() => request.onAnswer(false));
 }
 
 /** Returns a function that shows a dialog and resolves to whether the user confirmed. */
@@ -84,3 +94,7 @@ function useConfirmActions(): ConfirmActions {
   }
   return actions;
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -14,7 +14,7 @@ import {
 } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
-import { ConfirmDialogHost } from './ConfirmProvider';
+import { ConfirmDialogHost, useCancelOpenDialog } from './ConfirmProvider';
 
 const SLIDE_DISTANCE = 80;
 
@@ -34,6 +34,7 @@ interface SheetFrameProps extends SheetProps {
 export function SheetFrame(props: SheetFrameProps): ReactElement | null {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const cancelOpenDialog = useCancelOpenDialog();
   if (!props.isOpen) return null;
 
   return (
@@ -41,7 +42,7 @@ export function SheetFrame(props: SheetFrameProps): ReactElement | null {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={() => props.onClose()}
+      onRequestClose={cancelOpenDialog ?? props.onClose}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={() => props.onClose()} style={styles.scrim} />
       <KeyboardAvoidingView
