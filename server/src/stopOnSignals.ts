@@ -12,7 +12,7 @@ export function stopOnSignals(stop: () => Promise<void>): void {
 
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS);
     await stop();
-    process.exit(0);
+    process.exit();
   }
 
   process.on('SIGTERM', handleSignal);

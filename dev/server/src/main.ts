@@ -41,10 +41,15 @@ const checkpointList = await startCheckpointListServer(
 ).catch(exitWithStartupError);
 const metroServers = startMetroServers(checkpointList.url);
 
+let isStopping = false;
 stopOnSignals(async () => {
+  isStopping = true;
   await Promise.all([metroServers.stop(), checkpointList.stop(), server.stop()]);
 });
 printInstructions();
 
 await metroServers.exited;
-process.kill(process.pid, 'SIGTERM');
+if (!isStopping) {
+  process.exitCode = 1;
+  process.kill(process.pid, 'SIGTERM');
+}

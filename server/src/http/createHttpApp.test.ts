@@ -1,8 +1,15 @@
-import { expect, it } from 'vitest';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { afterAll, expect, it } from 'vitest';
 
 import { createApiClient, createOwner, startTestServer } from '../../test';
 
-const server = await startTestServer();
+const webDirectory = await mkdtemp(path.join(tmpdir(), 'dinbahi-web-'));
+afterAll(() => rm(webDirectory, { recursive: true }));
+
+const server = await startTestServer({ webDirectory });
 const { client } = await createOwner(server);
 
 function getOutcome({ status, body }) {
@@ -11,6 +18,12 @@ function getOutcome({ status, body }) {
 
 it('answers /health without a token', async () => {
   expect((await server.anonymousClient.get('/health')).body).toEqual({ status: 'ok' });
+});
+
+it('serves the web version without a token', async () => {
+  await writeFile(path.join(webDirectory, 'index.html'), '<title>Dinbahi</title>');
+
+  expect((await server.anonymousClient.get('/')).text).toBe('<title>Dinbahi</title>');
 });
 
 it.each([undefined, 'unknown-token'])('answers 401 for token=%s', async (token) => {

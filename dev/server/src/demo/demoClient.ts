@@ -5,6 +5,7 @@ import type { DevServer } from '../startDevServer';
 
 /** Calls the API as one user. Any status other than 2xx throws. */
 export interface DemoClient {
+  token: string;
   get<Result>(path: string): Promise<Result>;
   post<Result>(path: string, body?: object): Promise<Result>;
   put<Result>(path: string, body: object): Promise<Result>;
@@ -26,6 +27,7 @@ function createDemoClient(server: DevServer, token = ''): DemoClient {
   }
 
   return {
+    token,
     get: (path) => sendRequest('GET', path),
     post: (path, body) => sendRequest('POST', path, body),
     put: (path, body) => sendRequest('PUT', path, body),
