@@ -1,0 +1,35 @@
+import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+
+import type { KeyValueStorage } from '../device/storage/KeyValueStorage';
+import { api } from '../services/api';
+import { authSlice, type AuthState } from './authSlice';
+import { preferencesSlice, type PreferencesState } from './preferencesSlice';
+import { readCacheSlice, type ReadCacheState } from './readCacheSlice';
+
+export type RootState = {
+  api: ReturnType<typeof api.reducer>;
+  auth: AuthState;
+  preferences: PreferencesState;
+  readCache: ReadCacheState;
+};
+
+export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> {
+  /** Stores a slice under its own key, without the fields in `blacklist`. */
+  function persistSlice<State>(
+    { name, reducer }: { name: string; reducer: Reducer<State> },
+    blacklist: string[] = [],
+  ): Reducer<State> {
+    // After a timeout, redux-persist would overwrite the stored state with the initial one.
+    const config = { key: name, storage, blacklist, timeout: 0 };
+
+    return persistReducer(config, reducer) as unknown as Reducer<State>;
+  }
+
+  return combineReducers({
+    api: api.reducer,
+    auth: persistSlice(authSlice, ['token', 'isSessionExpired']),
+    preferences: persistSlice(preferencesSlice),
+    readCache: persistSlice(readCacheSlice),
+  });
+}

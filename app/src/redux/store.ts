@@ -1,0 +1,77 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { CoreDeviceServices, DeviceServices } from '../device/DeviceServices';
+import { api } from '../services/api';
+import { createHttpClient, type HttpClient } from '../services/httpClient';
+import { addReadCacheListeners } from './readCacheListeners';
+import { createRootReducer, type RootState } from './rootReducer';
+import { addSessionListeners } from './session';
+
+interface ThunkExtra<Device> {
+  device: Device;
+  apiUrl: string;
+  httpClient: HttpClient;
+}
+
+export type AppDispatch<Device = DeviceServices> = ThunkDispatch<
+  RootState,
+  ThunkExtra<Device>,
+  UnknownAction
+>;
+
+export type AppStore<Device = DeviceServices> = { dispatch: AppDispatch<Device> } & Store<RootState>;
+
+export type AppThunk<Result = void, Device = DeviceServices> = ThunkAction<
+  Result,
+  RootState,
+  ThunkExtra<Device>,
+  UnknownAction
+>;
+
+/** A thunk that also runs in the web version. */
+export type CoreThunk<Result = void> = AppThunk<Result, CoreDeviceServices>;
+
+export type StartListening = TypedStartListening<
+  RootState,
+  AppDispatch<CoreDeviceServices>,
+  ThunkExtra<CoreDeviceServices>
+>;
+
+export function createStore<Device extends CoreDeviceServices>(
+  device: Device,
+  apiUrl: string,
+): AppStore<Device> {
+  const extra: ThunkExtra<Device> = { device, apiUrl, httpClient: createHttpClient(apiUrl) };
+
+  const listeners = createListenerMiddleware<
+    RootState,
+    AppDispatch<CoreDeviceServices>,
+    ThunkExtra<CoreDeviceServices>
+  >({ extra });
+  addSessionListeners(listeners.startListening);
+  addReadCacheListeners(listeners.startListening);
+
+  return configureStore({
+    reducer: createRootReducer(device.storage),
+    devTools: false,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        // Both checks walk the whole state on each action, which stalls a list of 1,000 staff.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+    // The default waits for an animation frame, which a background task never gets.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+}

@@ -1,0 +1,92 @@
+import type { AppNotification } from '@dinbahi/domain/notifications';
+import {
+  CHANGE_TOPICS,
+  type ChangeTopic,
+  type ServerToClientEvents,
+} from '@dinbahi/domain/realtime';
+import { SECOND_MS } from '@dinbahi/domain/time';
+import { createAction } from '@reduxjs/toolkit';
+import debounce from 'lodash.debounce';
+import { io, type Socket } from 'socket.io-client';
+
+import type { Unsubscribe } from '../device/Unsubscribe';
+import { selectToken } from '../redux/authSlice';
+import type { AppRuntime } from '../redux/createAppRuntime';
+import { observeStore } from '../redux/observeStore';
+import { api } from './api';
+
+const INVALIDATION_INTERVAL_MS = 2 * SECOND_MS;
+const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
+
+export const notificationReceived = createAction<AppNotification>('live/notificationReceived');
+
+function openConnection({ apiUrl, device, store }: AppRuntime, token: string): Unsubscribe {
+  const changedTopics = new Set<ChangeTopic>();
+  const flushChanges = debounce(
+    () => {
+      store.dispatch(api.util.invalidateTags([...changedTopics]));
+      changedTopics.clear();
+    },
+    INVALIDATION_INTERVAL_MS,
+    { leading: true, maxWait: INVALIDATION_INTERVAL_MS },
+  );
+
+  function invalidateTopics(topics: readonly ChangeTopic[]): void {
+    topics.forEach((topic) => changedTopics.add(topic));
+    flushChanges();
+  }
+
+  const socket: Socket<ServerToClientEvents> = io(apiUrl, {
+    auth: { token },
+    forceNew: true,
+    transports: ['websocket'],
+    reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
+  });
+  const reconnectLater = debounce(() => socket.connect(), MAX_RECONNECT_DELAY_MS);
+  let mayHaveMissedEvents = false;
+
+  socket.on('change', ({ topic }) => invalidateTopics([topic]));
+  socket.on('notification', (notification) => store.dispatch(notificationReceived(notification)));
+  socket.on('connect', () => {
+    if (mayHaveMissedEvents) {
+      invalidateTopics(CHANGE_TOPICS);
+    }
+    mayHaveMissedEvents = true;
+  });
+
+  // Socket.IO does not reconnect after the server closes or refuses a connection, which it does
+  // when the user's access changes. Fetching the account then shows the change or ends the session.
+  socket.on('disconnect', (reason) => {
+    if (reason === 'io server disconnect') {
+      socket.connect();
+    }
+  });
+  socket.on('connect_error', () => {
+    mayHaveMissedEvents = true;
+    if (!socket.active) {
+      invalidateTopics(['account']);
+      reconnectLater();
+    }
+  });
+
+  const unsubscribeFromConnectivity = device.connectivity.subscribe((isOnline) => {
+    if (isOnline && mayHaveMissedEvents && !socket.connected) {
+      // Skips the rest of the reconnection backoff.
+      socket.disconnect().connect();
+    }
+  });
+
+  return () => {
+    unsubscribeFromConnectivity();
+    socket.disconnect();
+    flushChanges.cancel();
+    reconnectLater.cancel();
+  };
+}
+
+/** Keeps one Socket.IO connection open while a user is signed in, and refetches what changes. */
+export function startLiveUpdates(runtime: AppRuntime): Unsubscribe {
+  return observeStore(runtime.store, selectToken, (token) =>
+    token === null ? undefined : openConnection(runtime, token),
+  );
+}
