@@ -33,6 +33,8 @@ export const authSlice = createSlice({
     selectIsSignedIn: (state) => state.token !== null,
     selectIsSessionExpired: (state) => state.isSessionExpired,
     selectAccount: (state) => state.account,
+    /** False for a session from a code that an owner shared, which opens one staff record only. */
+    selectIsFullSession: (state) => state.account?.scopeStaffId === null,
     selectUserId: (state) => state.account?.user.id ?? null,
   },
 });
@@ -40,6 +42,7 @@ export const authSlice = createSlice({
 export const { accountLoaded, signedIn, signedOut } = authSlice.actions;
 export const {
   selectAccount,
+  selectIsFullSession,
   selectIsSessionExpired,
   selectIsSignedIn,
   selectToken,

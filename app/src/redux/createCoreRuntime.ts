@@ -2,7 +2,8 @@ import type { i18n as I18n } from 'i18next';
 import { persistStore, type Persistor } from 'redux-persist';
 
 import type { CoreDeviceServices } from '../device/DeviceServices';
-import { createI18n, resolveLanguage } from '../i18n';
+import type { Locale } from '../device/locale/Locale';
+import { createI18n, LANGUAGES, type Language } from '../i18n';
 import { api } from '../services/api';
 import { observeStore } from './observeStore';
 import { selectLanguage } from './preferencesSlice';
@@ -21,6 +22,14 @@ export interface CoreRuntime<Device = CoreDeviceServices> {
   stop(): Promise<void>;
 }
 
+function getSystemLanguage(locale: Locale): Language {
+  const supportedLanguages = locale
+    .getLanguageCodes()
+    .flatMap((code) => LANGUAGES.filter((language) => language === code));
+
+  return supportedLanguages[0] ?? 'en';
+}
+
 function rehydrateStore<Device>(store: AppStore<Device>): Promise<Persistor> {
   return new Promise((resolve) => {
     const persistor = persistStore(store, null, () => resolve(persistor));
@@ -35,7 +44,7 @@ export function createCoreRuntime<Device extends CoreDeviceServices>(
   const store = createStore(device, apiUrl);
   const rehydrated = rehydrateStore(store);
 
-  const systemLanguage = resolveLanguage(device.locale.getLanguageCodes());
+  const systemLanguage = getSystemLanguage(device.locale);
   const i18n = createI18n(systemLanguage);
   const stopObservingLanguage = observeStore(store, selectLanguage, (language) => {
     void i18n.changeLanguage(language ?? systemLanguage);

@@ -27,7 +27,9 @@ export type AppDispatch<Device = DeviceServices> = ThunkDispatch<
   UnknownAction
 >;
 
-export type AppStore<Device = DeviceServices> = { dispatch: AppDispatch<Device> } & Store<RootState>;
+export type AppStore<Device = DeviceServices> = {
+  dispatch: AppDispatch<Device>;
+} & Store<RootState>;
 
 export type AppThunk<Result = void, Device = DeviceServices> = ThunkAction<
   Result,

@@ -6,8 +6,10 @@ import { toResponseError, type RequestError } from './requestError';
 const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
 const UPLOAD_TIMEOUT_MS = 180 * SECOND_MS;
 
-export interface ApiRequest
-  extends Pick<AxiosRequestConfig, 'data' | 'headers' | 'params' | 'signal' | 'timeout'> {
+export interface ApiRequest extends Pick<
+  AxiosRequestConfig,
+  'data' | 'headers' | 'params' | 'signal' | 'timeout'
+> {
   url: string;
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 }

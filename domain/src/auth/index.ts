@@ -1,3 +1,4 @@
 export * from './account';
 export * from './errorCodes';
+export * from './formSchemas';
 export * from './schemas';

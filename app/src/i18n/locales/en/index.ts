@@ -1,10 +1,15 @@
+export { account } from './account';
 export { attendance } from './attendance';
+export { auth } from './auth';
 export { business } from './business';
 export { checkpoints } from './checkpoints';
 export { common } from './common';
+export { failures } from './failures';
 export { formats } from './formats';
 export { holidays } from './holidays';
+export { onboarding } from './onboarding';
 export { outlets } from './outlets';
 export { staff } from './staff';
+export { tabs } from './tabs';
 export { today } from './today';
 export { web } from './web';

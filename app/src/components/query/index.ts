@@ -1,0 +1,7 @@
+export { QueryContent } from './QueryContent';
+export { QueryFallback } from './QueryFallback';
+export { QueryListScreen } from './QueryListScreen';
+export { getQueryData, refreshQuery, type QueryResult } from './queryResult';
+export { QueryScreen } from './QueryScreen';
+export { QuerySectionListScreen } from './QuerySectionListScreen';
+export { QueryStaleNote } from './QueryStaleNote';

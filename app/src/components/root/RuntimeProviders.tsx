@@ -1,0 +1,62 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import type { CoreRuntime } from '../../redux/createCoreRuntime';
+import { useAppSelector } from '../../redux/hooks';
+import { selectThemePreference } from '../../redux/preferencesSlice';
+import { ThemeProvider } from '../../theme';
+import { ToastHost } from '../feedback/ToastHost';
+import { ConfirmProvider } from '../overlays/ConfirmProvider';
+import { ErrorBoundary } from './ErrorBoundary';
+
+function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
+  const themePreference = useAppSelector(selectThemePreference);
+
+  return (
+    <ThemeProvider preference={themePreference}>
+      <ErrorBoundary>
+        <ConfirmProvider>
+          {children}
+          <ToastHost />
+        </ConfirmProvider>
+      </ErrorBoundary>
+    </ThemeProvider>
+  );
+}
+
+interface RuntimeProvidersProps {
+  runtime: CoreRuntime;
+  children: ReactNode;
+}
+
+/** The providers of the phone app and the web version. Renders once the state is restored. */
+export function RuntimeProviders({
+  runtime,
+  children,
+}: RuntimeProvidersProps): ReactElement | null {
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    // If secure storage cannot be read, the app starts signed out instead of not at all.
+    void runtime.restored.finally(() => setIsRestored(true));
+  }, [runtime]);
+
+  if (!isRestored) {
+    return null;
+  }
+
+  return (
+    <StoreProvider store={runtime.store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <I18nextProvider i18n={runtime.i18n}>
+            <ThemedRoot>{children}</ThemedRoot>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </StoreProvider>
+  );
+}

@@ -1,0 +1,40 @@
+export const auth = {
+  tagline: 'Attendance, leave and salary',
+  greetings: {
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+  },
+  signInPrompt: 'Sign in with a 6-digit code.',
+  phoneOrEmail: 'Phone number or e-mail',
+  getCode: 'Get code',
+  joinByQr: 'Join by QR',
+  joinByQrDetail: "Scan the code on your employer's phone",
+  enterCode: 'Enter the code',
+  code: '6-digit code',
+  signIn: 'Sign in',
+  email: {
+    message: 'We sent a code to your e-mail',
+    detail: 'It works for {{minutes}} minutes. Check your spam folder too.',
+    resend: 'Send a new code',
+    resent: 'New code sent',
+  },
+  sms: {
+    message: 'Your employer sends you the code by SMS',
+    detail: 'Ask them to open Dinbahi and tap "Send code". It works for {{minutes}} minutes.',
+    resend: 'Ask again',
+    resent: 'Asked again',
+  },
+  resendCountdown: '{{label}} ({{seconds}} s)',
+  ownerUsesEmail: 'Own a business? Use e-mail',
+  ownerUsesEmailDetail: 'Owners get their code by e-mail, not by SMS.',
+  errors: {
+    invalid_code: 'This code is wrong or too old. Check it, or get a new one.',
+    sign_in_locked: 'Too many wrong codes. Try again in 15 minutes.',
+    staff_deactivated: 'Your employer has closed your access. Ask them to turn it on again.',
+    full_session_required: 'Sign in with your e-mail to do this.',
+    staff_has_no_phone: 'Add a mobile number for this person first.',
+    mail_unavailable:
+      'We could not send the e-mail. Check the address, or try again in a few minutes.',
+  },
+};

@@ -1,0 +1,36 @@
+import type * as en from '../en';
+
+export const account: typeof en.account = {
+  business: 'बिज़नेस',
+  role: 'पद',
+  outlet: 'आउटलेट',
+  roles: {
+    owner: 'मालिक',
+    manager: 'मैनेजर',
+    staff: 'स्टाफ़',
+  },
+  manage: 'कामकाज',
+  myWork: 'मेरा काम',
+  account: 'खाता',
+  profile: 'प्रोफ़ाइल',
+  yourName: 'आपका नाम',
+  staffNameHint: 'हाज़िरी और सैलरी स्लिप में {{staffName}} लिखा आएगा। उसे बदलने के लिए मालिक से कहें।',
+  businesses: 'आपके बिज़नेस',
+  businessesDetail: 'बदलें, नया बनाएँ या जुड़ें',
+  currentBusiness: 'चुना हुआ',
+  addBusiness: 'नया बिज़नेस जोड़ें',
+  joinWithInvite: 'इनवाइट कोड से जुड़ें',
+  settings: 'सेटिंग',
+  language: 'भाषा',
+  theme: 'थीम',
+  themes: {
+    system: 'फ़ोन जैसी',
+    light: 'लाइट',
+    dark: 'डार्क',
+  },
+  speakScanResult: 'स्कैन का नतीजा बोलकर बताएँ',
+  signOut: 'साइन आउट करें',
+  signOutTitle: 'दिनबही से साइन आउट करें?',
+  signOutEmail: 'दोबारा साइन इन के लिए ई-मेल पर नया कोड मँगाना होगा।',
+  signOutSharedCode: 'दोबारा साइन इन के लिए मालिक से नया कोड लेना होगा।',
+};

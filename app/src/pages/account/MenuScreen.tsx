@@ -1,0 +1,42 @@
+import { CommonActions } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GroupedList, Row, Screen } from '../../components';
+import { useMembership } from '../../hooks/useMembership';
+import { useAppNavigation } from '../../navigation';
+import { AccountMenu } from './AccountMenu';
+import { MENU_SECTIONS } from './menuSections';
+import { ProfileSummary } from './ProfileSummary';
+import { SettingsMenu } from './SettingsMenu';
+import { SignOutMenu } from './SignOutMenu';
+
+/** The last tab: "Me" for staff, and "More" for owners and managers. */
+export function MenuScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { role } = useMembership();
+
+  return (
+    <Screen title={t(role === 'staff' ? 'tabs.Me' : 'tabs.More')}>
+      <ProfileSummary />
+      {MENU_SECTIONS.map((section) => (
+        <GroupedList key={section.titleKey} title={t(section.titleKey)}>
+          {section.items
+            .filter(({ roles }) => roles.includes(role))
+            .map(({ route, icon, titleKey }) => (
+              <Row
+                key={route}
+                icon={icon}
+                title={t(titleKey)}
+                onPress={() => navigation.dispatch(CommonActions.navigate(route))}
+              />
+            ))}
+        </GroupedList>
+      ))}
+      <AccountMenu />
+      <SettingsMenu />
+      <SignOutMenu />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { updateProfileSchema } from '@dinbahi/domain/auth';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, FormScreen, showToast, TextField } from '../../components';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useMembership } from '../../hooks/useMembership';
+import type { AppScreenProps } from '../../navigation';
+import { selectAccount } from '../../redux/authSlice';
+import { useAppSelector } from '../../redux/hooks';
+import { useUpdateProfileMutation } from '../../services/accountApi';
+
+export function ProfileScreen({ navigation }: AppScreenProps<'Profile'>): ReactElement {
+  const { t } = useTranslation();
+  const { role, staffName } = useMembership();
+  const user = useAppSelector(selectAccount)?.user;
+  const [updateProfile] = useUpdateProfileMutation();
+
+  const form = useApiForm({
+    schema: updateProfileSchema,
+    initialValues: { name: user?.name || staffName },
+    async onSubmit(input) {
+      await updateProfile(input).unwrap();
+      showToast(t('common.saved'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('account.profile')}
+      subtitle={user?.email ?? undefined}
+      submitLabel={t('common.save')}
+    >
+      <Card variant="form">
+        <TextField
+          name="name"
+          label={t('account.yourName')}
+          hint={role === 'owner' ? undefined : t('account.staffNameHint', { staffName })}
+          kind="name"
+          icon="user"
+          autoComplete="name"
+        />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Role } from '@dinbahi/domain/staff';
+import type { ParseKeys } from 'i18next';
+
+import type { AppParamList } from '../../navigation';
+import type { IconName } from '../../theme';
+
+interface MenuItem {
+  /** A route that needs no parameters. */
+  route: keyof AppParamList;
+  icon: IconName;
+  titleKey: ParseKeys;
+  roles: Role[];
+}
+
+const BUSINESS_ITEMS: MenuItem[] = [];
+
+const OWN_WORK_ITEMS: MenuItem[] = [];
+
+export const MENU_SECTIONS: { titleKey: ParseKeys; items: MenuItem[] }[] = [
+  { titleKey: 'account.manage', items: BUSINESS_ITEMS },
+  { titleKey: 'account.myWork', items: OWN_WORK_ITEMS },
+];

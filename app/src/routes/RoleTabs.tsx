@@ -1,0 +1,48 @@
+import type { Role } from '@dinbahi/domain/staff';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMembership } from '../hooks/useMembership';
+import type { TabParamList } from '../navigation';
+import { MenuScreen } from '../pages/account/MenuScreen';
+import type { IconName } from '../theme';
+import { buildTabOptions, FloatingTabBar } from './tabBar';
+
+interface TabDefinition {
+  name: keyof TabParamList;
+  icon: IconName;
+  component: ComponentType;
+  roles: Role[];
+}
+
+/** In display order. */
+const TABS: TabDefinition[] = [
+  { name: 'More', icon: 'more', component: MenuScreen, roles: ['owner', 'manager'] },
+  { name: 'Me', icon: 'user', component: MenuScreen, roles: ['staff'] },
+];
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function RoleTabs(): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useMembership();
+  const badgeCounts: Partial<Record<keyof TabParamList, number>> = {};
+
+  return (
+    <Tab.Navigator tabBar={(props) => <FloatingTabBar {...props} />}>
+      {TABS.filter(({ roles }) => roles.includes(role)).map(({ name, icon, component }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={buildTabOptions({
+            title: t(`tabs.${name}`),
+            icon,
+            badgeCount: badgeCounts[name],
+          })}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,65 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+
+import { Screen } from '../components';
+import { QueryFallback } from '../components/query';
+import { useDevice } from '../device/DeviceProvider';
+import { MembershipContext } from '../hooks/useMembership';
+import type { AppParamList } from '../navigation';
+import { selectAccount, selectIsSignedIn, selectUserId } from '../redux/authSlice';
+import { useAppSelector } from '../redux/hooks';
+import type { RootState } from '../redux/rootReducer';
+import { selectMembership } from '../redux/selectMembership';
+import { useGetAccountQuery } from '../services/accountApi';
+import { useNavigationTheme } from '../theme';
+import { AppStack } from './AppStack';
+import { OnboardingStack } from './OnboardingStack';
+import { SignedOutStack } from './SignedOutStack';
+import { useInviteLink } from './useInviteLink';
+
+/** Changes with the user, the business and the role, so that no screen outlives its access. */
+function selectNavigationKey(state: RootState): string {
+  const membership = selectMembership(state);
+
+  return [selectUserId(state), membership?.staffId, membership?.role].join(':');
+}
+
+function SignedInNavigator(): ReactElement {
+  const accountQuery = useGetAccountQuery();
+  const account = useAppSelector(selectAccount);
+  const membership = useAppSelector(selectMembership);
+
+  if (!account) {
+    return (
+      <Screen isCentered>
+        <QueryFallback query={accountQuery} />
+      </Screen>
+    );
+  }
+  if (!membership) {
+    return <OnboardingStack />;
+  }
+
+  return (
+    <MembershipContext value={membership}>
+      <AppStack />
+    </MembershipContext>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { splash } = useDevice();
+  const theme = useNavigationTheme();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const navigationKey = useAppSelector(selectNavigationKey);
+  const navigationRef = useNavigationContainerRef<AppParamList>();
+
+  useInviteLink(navigationRef);
+  useEffect(() => splash.hide(), [splash]);
+
+  return (
+    <NavigationContainer key={navigationKey} ref={navigationRef} theme={theme}>
+      {isSignedIn ? <SignedInNavigator /> : <SignedOutStack />}
+    </NavigationContainer>
+  );
+}

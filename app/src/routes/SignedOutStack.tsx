@@ -1,0 +1,27 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import type { SignedOutParamList } from '../navigation';
+import { SignInCodeScreen } from '../pages/auth/SignInCodeScreen';
+import { SignInScreen } from '../pages/auth/SignInScreen';
+
+const Stack = createNativeStackNavigator<SignedOutParamList>();
+
+export function SignedOutStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="SignIn">
+        {({ navigation }) => (
+          <SignInScreen
+            onCodeRequested={(recipient) => navigation.navigate('SignInCode', { recipient })}
+          />
+        )}
+      </Stack.Screen>
+      <Stack.Screen name="SignInCode">
+        {({ navigation, route }) => (
+          <SignInCodeScreen recipient={route.params.recipient} onBack={() => navigation.goBack()} />
+        )}
+      </Stack.Screen>
+    </Stack.Navigator>
+  );
+}
