@@ -17,3 +17,8 @@ export function isEmployedOnDate(employment: Employment, date: LocalDate): boole
 
   return hasJoined && !hasLeft && !employment.gaps.some((gap) => isDateInRange(date, gap));
 }
+
+/** A change applies from today, or from the join date of someone who has not started yet. */
+export function getDefaultEffectiveFrom(joinDate: LocalDate, today: LocalDate): LocalDate {
+  return today < joinDate ? joinDate : today;
+}

@@ -1,8 +1,9 @@
-import type {
-  SetOwnScheduleInput,
-  SetPayTermsInput,
-  StaffDetail,
-  TransferStaffInput,
+import {
+  getDefaultEffectiveFrom,
+  type SetOwnScheduleInput,
+  type SetPayTermsInput,
+  type StaffDetail,
+  type TransferStaffInput,
 } from '@dinbahi/domain/staff';
 import { getEffectiveEntry, type LocalDate } from '@dinbahi/domain/time';
 
@@ -14,12 +15,11 @@ import { assertPeriodOpen } from '../payroll/assertPeriodOpen';
 import { changeStaff, type StaffChange } from './changeStaff';
 import { lockOutlet } from './lockOutlet';
 
-/** Defaults to today, or to the join date of someone who has not started yet. */
 async function resolveEffectiveFrom(
   { transaction, staff, today }: StaffChange,
   requestedDate: LocalDate | undefined,
 ): Promise<LocalDate> {
-  const from = requestedDate ?? (today < staff.joinDate ? staff.joinDate : today);
+  const from = requestedDate ?? getDefaultEffectiveFrom(staff.joinDate, today);
   if (from < staff.joinDate) {
     throw createInvalidInputError({ effectiveFrom: 'date_before_joining' });
   }

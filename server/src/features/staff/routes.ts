@@ -1,4 +1,5 @@
 import {
+  canEditStaff,
   createStaffSchema,
   deactivateStaffSchema,
   reactivateStaffSchema,
@@ -16,9 +17,9 @@ import type { ServerContext } from '../../context';
 import { getPathId } from '../../http/getPathId';
 import { parseInput } from '../../http/parseInput';
 import {
+  createForbiddenError,
   requireBusinessSupervisor,
   requireOutletSupervisor,
-  requireOwnerRole,
   requireStaffOwner,
   requireStaffSelfOrSupervisor,
   requireStaffSupervisor,
@@ -31,15 +32,14 @@ import { setRole } from './setRole';
 import { deactivateStaff, reactivateStaff } from './statusChanges';
 import { updateProfile } from './updateProfile';
 
-/** Only the owner changes a manager's record, so two managers cannot raise each other's pay. */
 async function requireStaffEditor(context: ServerContext, request: Request): Promise<StaffAccess> {
   const access = await requireStaffSupervisor(
     context,
     request.actor,
     getPathId(request, 'staffId'),
   );
-  if (access.staff.role === 'manager') {
-    requireOwnerRole(access.membership);
+  if (!canEditStaff(access.membership.role, access.staff.role)) {
+    throw createForbiddenError(`role=owner to change a record with role=${access.staff.role}`);
   }
   return access;
 }

@@ -72,10 +72,12 @@ export const staff = {
     notJoined: 'Not using the app yet',
     notJoinedDetail: 'Send the invite, or mark their attendance yourself.',
     leftOn: 'Left on {{date}}',
-    joinedOn: 'Joining date {{date}}',
+    joinedOn: 'Since {{date}}',
     work: 'Work and pay',
     access: 'App access',
-    call: 'Call {{name}}',
+    editDetail: 'Name, phone, e-mail, joining date, field staff',
+    changesOn: 'Changes on {{date}}',
+    call: 'Call',
     noDialer: 'This device cannot make calls.',
   },
   role: {
@@ -97,7 +99,7 @@ export const staff = {
       'Scans still saved on their phone will not arrive after this. Tap a day to correct it.',
     confirmTitle: 'Deactivate {{name}}?',
     confirmMessage: 'They lose access to the app now. Their records stay.',
-    done: '{{name}} is deactivated',
+    confirm: 'Yes, deactivate',
     changeEndDate: 'Change last working day',
   },
   reactivate: {
@@ -105,7 +107,6 @@ export const staff = {
     rejoinDate: 'Back at work from',
     rejoinDateHint:
       'They left on {{date}}. The days between are not paid and not counted as absent.',
-    done: '{{name}} is back',
   },
   invite: {
     title: 'Send invite',
@@ -115,6 +116,7 @@ export const staff = {
     reissue: 'Make a new code',
     reissueTitle: 'Make a new code?',
     reissueMessage: 'The code {{code}} will stop working.',
+    reissueConfirm: 'Replace the code',
     sendSms: 'Send by SMS',
     sendEmail: 'Send by e-mail',
     joinByQr: 'Join by QR',
