@@ -9,13 +9,26 @@ import { requireStaffSupervisor } from '../access';
 import { acceptInvite } from './acceptInvite';
 import { reissueInvite } from './reissueInvite';
 
-const ACCEPT_RATE_LIMIT: RateLimit = { name: 'invite_accept', maxRequests: 10, windowSeconds: 900 };
+const ACCOUNT_RATE_LIMIT: RateLimit = {
+  name: 'invite_account',
+  maxRequests: 10,
+  windowSeconds: 900,
+};
+
+/** Bounds guesses spread over many accounts, and still lets 1,000 staff join from one Wi-Fi. */
+const ADDRESS_RATE_LIMIT: RateLimit = {
+  name: 'invite_address',
+  maxRequests: 1500,
+  windowSeconds: 900,
+};
 
 export function createInvitesRouter(context: ServerContext): Router {
   const router = Router();
 
   router.post('/invites/accept', async (request, response) => {
-    await enforceRateLimit(context, ACCEPT_RATE_LIMIT, request.actor.userId);
+    const { scopeStaffId, userId } = request.actor;
+    await enforceRateLimit(context, ACCOUNT_RATE_LIMIT, scopeStaffId ?? userId);
+    await enforceRateLimit(context, ADDRESS_RATE_LIMIT, String(request.ip));
     const { inviteCode } = parseInput(acceptInviteSchema, request.body);
 
     response.json(await acceptInvite(context, request.actor, inviteCode));

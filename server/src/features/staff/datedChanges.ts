@@ -108,6 +108,9 @@ export function transferStaff(
       .insertInto('outletAssignments')
       .values({ staffId: staff.id, effectiveFrom, outletId })
       .execute();
+
+    // The new outlet has final runs of its own.
+    await assertPeriodOpen(transaction, { staffIds: [staff.id], from: effectiveFrom });
     await rebuildDays(change, effectiveFrom);
     await recordAuditEvent({ action: 'staff_transferred', effectiveFrom, outletName: outlet.name });
   });
