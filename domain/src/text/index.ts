@@ -1,1 +1,2 @@
+export * from './formatPhone';
 export * from './toLatinDigits';
