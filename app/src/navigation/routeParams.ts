@@ -1,4 +1,5 @@
 import type { RequestCodeInput } from '@dinbahi/domain/auth';
+import type { Outlet } from '@dinbahi/domain/outlets';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type SignedOutParamList = {
@@ -31,4 +32,14 @@ export type AppParamList = {
   // Account
   Businesses: undefined;
   Profile: undefined;
+
+  // Business and outlets
+  BusinessSettings: undefined;
+  DeleteBusiness: undefined;
+  Outlets: undefined;
+  Outlet: { outletId: string };
+  OutletForm: { outlet: Outlet } | undefined;
+  Checkpoints: undefined;
+  Checkpoint: { checkpointId: string; outletId: string; outletName: string };
+  Holidays: undefined;
 };

@@ -4,8 +4,16 @@ import type { ReactElement } from 'react';
 import type { AppParamList } from '../navigation';
 import { BusinessesScreen } from '../pages/account/BusinessesScreen';
 import { ProfileScreen } from '../pages/account/ProfileScreen';
+import { BusinessSettingsScreen } from '../pages/business/BusinessSettingsScreen';
+import { DeleteBusinessScreen } from '../pages/business/DeleteBusinessScreen';
+import { CheckpointScreen } from '../pages/checkpoints/CheckpointScreen';
+import { CheckpointsScreen } from '../pages/checkpoints/CheckpointsScreen';
+import { HolidaysScreen } from '../pages/holidays/HolidaysScreen';
 import { AcceptInviteScreen } from '../pages/onboarding/AcceptInviteScreen';
 import { CreateBusinessScreen } from '../pages/onboarding/CreateBusinessScreen';
+import { OutletFormScreen } from '../pages/outlets/OutletFormScreen';
+import { OutletScreen } from '../pages/outlets/OutletScreen';
+import { OutletsScreen } from '../pages/outlets/OutletsScreen';
 import { RoleTabs } from './RoleTabs';
 
 const Stack = createNativeStackNavigator<AppParamList>();
@@ -20,6 +28,16 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="CreateBusiness" component={CreateBusinessScreen} />
       <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+
+      {/* Business and outlets */}
+      <Stack.Screen name="BusinessSettings" component={BusinessSettingsScreen} />
+      <Stack.Screen name="DeleteBusiness" component={DeleteBusinessScreen} />
+      <Stack.Screen name="Outlets" component={OutletsScreen} />
+      <Stack.Screen name="Outlet" component={OutletScreen} />
+      <Stack.Screen name="OutletForm" component={OutletFormScreen} />
+      <Stack.Screen name="Checkpoints" component={CheckpointsScreen} />
+      <Stack.Screen name="Checkpoint" component={CheckpointScreen} />
+      <Stack.Screen name="Holidays" component={HolidaysScreen} />
     </Stack.Navigator>
   );
 }

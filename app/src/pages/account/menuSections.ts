@@ -12,7 +12,17 @@ interface MenuItem {
   roles: Role[];
 }
 
-const BUSINESS_ITEMS: MenuItem[] = [];
+const BUSINESS_ITEMS: MenuItem[] = [
+  { route: 'Outlets', icon: 'outlet', titleKey: 'outlets.title', roles: ['owner', 'manager'] },
+  {
+    route: 'Checkpoints',
+    icon: 'qrCode',
+    titleKey: 'checkpoints.title',
+    roles: ['owner', 'manager'],
+  },
+  { route: 'Holidays', icon: 'holiday', titleKey: 'holidays.title', roles: ['owner', 'manager'] },
+  { route: 'BusinessSettings', icon: 'settings', titleKey: 'business.title', roles: ['owner'] },
+];
 
 const OWN_WORK_ITEMS: MenuItem[] = [];
 

@@ -1,8 +1,6 @@
 export const business = {
   title: 'Business settings',
-  name: 'Business name',
-  payCycleDay: 'Pay month starts on day',
-  payPeriod: 'This pay month: {{dates}}. You can change this until you first finalise payroll.',
+  payCycleDayUnlocked: 'You can change this until you first finalise payroll.',
   payCycleDayLocked: 'Fixed, because payroll has been finalised',
   timeZone: 'Time zone',
   deletion: {
@@ -20,6 +18,6 @@ export const business = {
   },
   errors: {
     business_name_mismatch: 'That is not the name of this business. Type it again.',
-    pay_cycle_day_locked: 'The pay month cannot change after payroll has been finalised.',
+    pay_cycle_day_locked: 'The salary month cannot change after payroll has been finalised.',
   },
 };

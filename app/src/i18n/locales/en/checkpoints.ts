@@ -9,6 +9,7 @@ export const checkpoints = {
   qrCode: 'QR code for {{name}}',
   print: 'Print poster',
   share: 'Share PDF',
+  shareDetail: 'Send the poster to a print shop',
   posterFailed: 'Could not make the poster. Try again.',
   atOutlet: "Fixed at the outlet's location",
   atOwnPosition: 'Fixed where it was last moved',
@@ -23,7 +24,6 @@ export const checkpoints = {
     message:
       'Hang the poster at its new place first. The first scan in the next 30 minutes fixes it there.',
     confirm: 'Allow for 30 minutes',
-    unlocked: 'Unlocked',
     countdown: 'Unlocked for {{time}}',
     countdownDetail: 'The next scan sets its new place.',
   },

@@ -5,6 +5,8 @@ export const outlets = {
   edit: 'Edit outlet',
   save: 'Save outlet',
   noCheckpoint: 'No QR code',
+  checkpointCount_one: '{{count}} QR code',
+  checkpointCount_other: '{{count}} QR codes',
   empty: {
     title: 'Create your first outlet',
     message: 'An outlet is a shop, office or site where your staff work.',
@@ -68,6 +70,7 @@ export const outlets = {
     breakQuestionHint: 'Turn this on so that a lunch break does not make it a half day.',
     breakLength: 'Break length',
     weeklyOff: 'Weekly off',
+    none: 'None',
     effectiveFrom: 'New shift applies from',
     effectiveFromHint: 'Days before this date stay as they were.',
     next: 'Shift changes on {{date}}',

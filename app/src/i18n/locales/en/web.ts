@@ -1,11 +1,9 @@
 export const web = {
   title: 'Print QR posters',
-  business: 'Business',
   choose: 'Choose checkpoints',
   print_one: 'Print {{count}} poster',
   print_other: 'Print {{count}} posters',
   printHint: 'Each poster is one A4 page. To keep a file, choose Save as PDF in the print window.',
-  signOut: 'Sign out',
   noCheckpoints: {
     title: 'No checkpoints yet',
     message: 'Add one in the Dinbahi app on your phone, under More, then refresh this page.',

@@ -7,6 +7,8 @@ export const outlets: typeof en.outlets = {
   edit: 'आउटलेट बदलें',
   save: 'आउटलेट सेव करें',
   noCheckpoint: 'QR कोड नहीं',
+  checkpointCount_one: '{{count}} QR कोड',
+  checkpointCount_other: '{{count}} QR कोड',
   empty: {
     title: 'अपना पहला आउटलेट बनाएँ',
     message: 'आउटलेट यानी वह दुकान, ऑफ़िस या साइट जहाँ आपका स्टाफ़ काम करता है।',
@@ -70,6 +72,7 @@ export const outlets: typeof en.outlets = {
     breakQuestionHint: 'इसे चालू करें ताकि खाने के ब्रेक से आधा दिन न लगे।',
     breakLength: 'ब्रेक कितनी देर का',
     weeklyOff: 'हफ़्ते की छुट्टी',
+    none: 'नहीं',
     effectiveFrom: 'नई शिफ़्ट कब से',
     effectiveFromHint: 'इस तारीख से पहले के दिन जैसे थे वैसे रहेंगे।',
     next: '{{date}} से शिफ़्ट बदलेगी',

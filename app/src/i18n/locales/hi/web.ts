@@ -2,12 +2,10 @@ import type * as en from '../en';
 
 export const web: typeof en.web = {
   title: 'QR पोस्टर प्रिंट करें',
-  business: 'बिज़नेस',
   choose: 'चेकपॉइंट चुनें',
   print_one: '{{count}} पोस्टर प्रिंट करें',
   print_other: '{{count}} पोस्टर प्रिंट करें',
   printHint: 'हर पोस्टर एक A4 पन्ने का है। फ़ाइल चाहिए तो प्रिंट विंडो में Save as PDF चुनें।',
-  signOut: 'साइन आउट',
   noCheckpoints: {
     title: 'अभी कोई चेकपॉइंट नहीं',
     message: 'फ़ोन पर दिनबही ऐप में चेकपॉइंट जोड़ें, फिर यह पेज रिफ़्रेश करें।',

@@ -1,0 +1,73 @@
+import { updateBusinessSchema } from '@dinbahi/domain/businesses';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  FormScreen,
+  GroupedList,
+  IntegerField,
+  Row,
+  showToast,
+  TextField,
+} from '../../components';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useMembership } from '../../hooks/useMembership';
+import { useAppNavigation } from '../../navigation';
+import {
+  useGetBusinessSettingsQuery,
+  useUpdateBusinessMutation,
+} from '../../services/businessesApi';
+
+export function BusinessSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { businessId, businessName, payCycleDay, timeZone } = useMembership();
+  const { currentData: settings } = useGetBusinessSettingsQuery(businessId);
+  const [updateBusiness] = useUpdateBusinessMutation();
+  const form = useApiForm({
+    schema: updateBusinessSchema.required(),
+    initialValues: { name: businessName, payCycleDay },
+    async onSubmit(input) {
+      await updateBusiness({ businessId, ...input }).unwrap();
+      showToast(t('common.saved'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen form={form} title={t('business.title')} submitLabel={t('common.save')}>
+      <Card variant="form">
+        <TextField name="name" label={t('onboarding.businessName')} kind="name" icon="business" />
+        {!settings?.isPayCycleDayLocked && (
+          <IntegerField
+            name="payCycleDay"
+            label={t('onboarding.payCycleDay')}
+            hint={`${t('onboarding.payCycleDayHint')} ${t('business.payCycleDayUnlocked')}`}
+            icon="calendar"
+          />
+        )}
+      </Card>
+      <GroupedList>
+        {settings?.isPayCycleDayLocked && (
+          <Row
+            icon="lock"
+            tone="info"
+            title={t('onboarding.payCycleDay')}
+            detail={t('business.payCycleDayLocked')}
+            value={String(payCycleDay)}
+          />
+        )}
+        <Row icon="clock" tone="info" title={t('business.timeZone')} detail={timeZone} />
+      </GroupedList>
+      <GroupedList>
+        <Row
+          icon="delete"
+          title={t('business.deletion.action')}
+          isDestructive
+          onPress={() => navigation.navigate('DeleteBusiness')}
+        />
+      </GroupedList>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { OutletList } from '@dinbahi/domain/outlets';
+import type { ReactElement } from 'react';
+
+import { type QueryResult, QueryScreen } from '../../components/query';
+import { NoOutletState } from './NoOutletState';
+
+interface NoOutletScreenProps {
+  title: string;
+  query: QueryResult<OutletList>;
+}
+
+/** Replaces a screen that needs an outlet while the list is loading, has failed or is empty. */
+export function NoOutletScreen({ title, query }: NoOutletScreenProps): ReactElement {
+  return (
+    <QueryScreen title={title} query={query}>
+      {() => <NoOutletState />}
+    </QueryScreen>
+  );
+}
