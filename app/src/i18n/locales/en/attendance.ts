@@ -10,7 +10,6 @@ export const attendance = {
   noScans: 'No scans on this day',
   scanRejected: 'Scan not counted',
   correctedBy: 'Set by {{name}}',
-  needsReview: 'Needs a look',
   paidLeave: 'Paid leave',
   unpaidLeave: 'Unpaid leave',
   emptyMonth: {
@@ -46,6 +45,16 @@ export const attendance = {
     clock_skew: 'The phone’s clock was wrong',
     revoked_checkpoint_secret: 'Scanned a code that was later revoked',
   } satisfies Record<DayFlag, string>,
+  rejections: {
+    invalid_punch: 'The scan could not be read',
+    timestamp_expired: 'Sent more than 2 days late',
+    timestamp_in_future: 'The phone’s clock was ahead',
+    unknown_checkpoint: 'Not a code of this business',
+    inactive_checkpoint: 'The code was no longer in use',
+    invalid_checkpoint_secret: 'An old code',
+    mock_location: 'The phone used a fake location',
+    moved: 'Too far from the code’s place',
+  } satisfies Record<AttendanceErrorCode, string>,
   errors: {
     invalid_punch: 'This scan could not be read. Scan again.',
     timestamp_expired: 'This scan arrived more than 2 days late. Ask your employer to add it.',

@@ -10,7 +10,6 @@ export const attendance: typeof en.attendance = {
   noScans: 'इस दिन कोई स्कैन नहीं',
   scanRejected: 'स्कैन नहीं गिना गया',
   correctedBy: '{{name}} ने लगाई',
-  needsReview: 'देखना बाकी',
   paidLeave: 'पैसे वाली छुट्टी',
   unpaidLeave: 'बिना पैसे की छुट्टी',
   emptyMonth: {
@@ -45,6 +44,16 @@ export const attendance: typeof en.attendance = {
     worked_on_leave: 'छुट्टी में काम किया',
     clock_skew: 'फ़ोन की घड़ी ग़लत थी',
     revoked_checkpoint_secret: 'जो कोड स्कैन किया, वह बाद में रद्द हुआ',
+  },
+  rejections: {
+    invalid_punch: 'स्कैन पढ़ा नहीं गया',
+    timestamp_expired: '2 दिन से ज़्यादा देर से भेजा',
+    timestamp_in_future: 'फ़ोन की घड़ी आगे थी',
+    unknown_checkpoint: 'यह कोड इस बिज़नेस का नहीं',
+    inactive_checkpoint: 'कोड बंद हो चुका था',
+    invalid_checkpoint_secret: 'पुराना कोड',
+    mock_location: 'फ़ोन में नकली लोकेशन थी',
+    moved: 'कोड की जगह से बहुत दूर',
   },
   errors: {
     invalid_punch: 'यह स्कैन पढ़ा नहीं जा सका। फिर से स्कैन करें।',
