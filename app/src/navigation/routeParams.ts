@@ -1,5 +1,6 @@
 import type { RequestCodeInput } from '@dinbahi/domain/auth';
 import type { Outlet } from '@dinbahi/domain/outlets';
+import type { LocalDate } from '@dinbahi/domain/time';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type SignedOutParamList = {
@@ -28,6 +29,9 @@ export type AppParamList = {
   Welcome: undefined;
   CreateBusiness: undefined;
   AcceptInvite: { inviteCode: string } | undefined;
+
+  // Attendance
+  MyAttendance: { date: LocalDate } | undefined;
 
   // Account
   Businesses: undefined;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { AppParamList } from '../navigation';
 import { BusinessesScreen } from '../pages/account/BusinessesScreen';
 import { ProfileScreen } from '../pages/account/ProfileScreen';
+import { MyAttendanceScreen } from '../pages/attendance/MyAttendanceScreen';
 import { BusinessSettingsScreen } from '../pages/business/BusinessSettingsScreen';
 import { DeleteBusinessScreen } from '../pages/business/DeleteBusinessScreen';
 import { CheckpointScreen } from '../pages/checkpoints/CheckpointScreen';
@@ -22,6 +23,9 @@ export function AppStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={RoleTabs} />
+
+      {/* Attendance */}
+      <Stack.Screen name="MyAttendance" component={MyAttendanceScreen} />
 
       {/* Account */}
       <Stack.Screen name="Businesses" component={BusinessesScreen} />

@@ -24,7 +24,14 @@ const BUSINESS_ITEMS: MenuItem[] = [
   { route: 'BusinessSettings', icon: 'settings', titleKey: 'business.title', roles: ['owner'] },
 ];
 
-const OWN_WORK_ITEMS: MenuItem[] = [];
+const OWN_WORK_ITEMS: MenuItem[] = [
+  {
+    route: 'MyAttendance',
+    icon: 'calendarCheck',
+    titleKey: 'attendance.myTitle',
+    roles: ['manager', 'staff'],
+  },
+];
 
 export const MENU_SECTIONS: { titleKey: ParseKeys; items: MenuItem[] }[] = [
   { titleKey: 'account.manage', items: BUSINESS_ITEMS },
