@@ -22,6 +22,11 @@ function createProject(platform) {
       ...preset.transform,
       '\\.[jt]sx?$': ['<rootDir>/dev/app/jest/transformer.js', { platform }],
     },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@notifee))',
+      // Babel's own plugins, which would otherwise be transformed while they load.
+      '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
+    ],
     moduleNameMapper: {
       ...Object.fromEntries(
         NODE_BUILD_PACKAGES.map((name) => [`^${name}$`, require.resolve(name)]),

@@ -1,0 +1,50 @@
+import { render, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { createNativeMap } from './createNativeMap';
+
+jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Polyline: 'Polyline',
+}));
+
+function renderInitialRegion(props) {
+  const { MapView } = createNativeMap();
+  render(<MapView markers={[]} segments={[]} {...props} />);
+  return screen.UNSAFE_getByType('MapView').props.initialRegion;
+}
+
+it('is available without a Google Maps key only on iOS', () => {
+  Constants.expoConfig.extra.hasGoogleMapsKey = false;
+
+  expect(createNativeMap().isAvailable).toBe(Platform.select({ android: false, ios: true }));
+});
+
+it('is available with a Google Maps key', () => {
+  Constants.expoConfig.extra.hasGoogleMapsKey = true;
+
+  expect(createNativeMap().isAvailable).toBe(true);
+});
+
+it('fits markers and segments with padding', () => {
+  const region = renderInitialRegion({
+    markers: [{ id: 'arif', lat: 24, lng: 76 }],
+    segments: [{ points: [{ lat: 22, lng: 75 }] }],
+  });
+
+  expect(region).toEqual({ latitude: 23, longitude: 75.5, latitudeDelta: 3, longitudeDelta: 1.5 });
+});
+
+it('limits the zoom for a single marker', () => {
+  const region = renderInitialRegion({ markers: [{ id: 'arif', lat: 22, lng: 75 }] });
+
+  expect(region.latitudeDelta).toBe(0.005);
+});
+
+it('shows India when there are no points', () => {
+  expect(renderInitialRegion({})).toMatchObject({ latitude: 22, longitude: 80 });
+});

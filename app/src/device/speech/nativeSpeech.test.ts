@@ -1,0 +1,15 @@
+import { speak, stop } from 'expo-speech';
+
+import { nativeSpeech } from './nativeSpeech';
+
+jest.mock('expo-speech');
+
+it('speaks in the Indian variant of the language', async () => {
+  const stopped = Promise.resolve();
+  stop.mockReturnValue(stopped);
+
+  nativeSpeech.speak('हाज़िरी लग गई', 'hi');
+  await stopped;
+
+  expect(speak).toHaveBeenCalledWith('हाज़िरी लग गई', { language: 'hi-IN' });
+});
