@@ -1,0 +1,52 @@
+import { CHANGE_TOPICS } from '@dinbahi/domain/realtime';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, Screen, SegmentedTabs } from '../../../components';
+import type { AppScreenProps } from '../../../navigation';
+import { useAppDispatch } from '../../../redux/hooks';
+import { api } from '../../../services/api';
+import { formatPayRate } from '../formatPayRate';
+import { StaffLoader } from '../StaffLoader';
+import { STAFF_TABS } from './staffTabs';
+import { StaffStatusBanner } from './StaffStatusBanner';
+
+export function StaffDetailScreen({
+  navigation,
+  route,
+}: AppScreenProps<'StaffDetail'>): ReactElement {
+  const { staffId, date } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [tabName, setTabName] = useState('attendance');
+  const tabOptions = STAFF_TABS.map(({ name, labelKey }) => ({ value: name, label: t(labelKey) }));
+
+  // Each tab makes its own reads, which only their tags reach from here.
+  function refetchAllReads(): Promise<unknown> {
+    dispatch(api.util.invalidateTags([...CHANGE_TOPICS]));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  }
+
+  return (
+    <StaffLoader staffId={staffId}>
+      {(staff) => (
+        <Screen
+          title={staff.name}
+          subtitle={`${staff.outletName} · ${formatPayRate(t, staff)}`}
+          trailing={
+            <IconButton
+              icon="edit"
+              label={t('staff.detail.manage')}
+              onPress={() => navigation.navigate('ManageStaff', { staffId })}
+            />
+          }
+          onRefresh={refetchAllReads}
+        >
+          <StaffStatusBanner staff={staff} />
+          <SegmentedTabs options={tabOptions} value={tabName} onChange={setTabName} />
+          {STAFF_TABS.find(({ name }) => name === tabName)?.renderContent(staff, date)}
+        </Screen>
+      )}
+    </StaffLoader>
+  );
+}

@@ -1,0 +1,22 @@
+import type { StaffDetail } from '@dinbahi/domain/staff';
+import type { LocalDate } from '@dinbahi/domain/time';
+import type { ParseKeys } from 'i18next';
+import type { ReactElement } from 'react';
+
+import { AttendanceCalendar } from '../../attendance/AttendanceCalendar';
+
+interface StaffTab {
+  name: string;
+  labelKey: ParseKeys;
+  /** `date` is the day that the screen was opened for, if any. */
+  renderContent(staff: StaffDetail, date: LocalDate | undefined): ReactElement;
+}
+
+/** In display order. The content is rendered inside the screen's scroll view. */
+export const STAFF_TABS: StaffTab[] = [
+  {
+    name: 'attendance',
+    labelKey: 'staff.detail.attendance',
+    renderContent: (staff, date) => <AttendanceCalendar staffId={staff.id} initialDate={date} />,
+  },
+];

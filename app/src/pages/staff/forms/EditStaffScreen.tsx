@@ -1,0 +1,57 @@
+import { updateStaffSchema, type Staff } from '@dinbahi/domain/staff';
+import { formatPhone } from '@dinbahi/domain/text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, FormScreen } from '../../../components';
+import type { AppScreenProps } from '../../../navigation';
+import { useUpdateStaffMutation } from '../../../services/staffApi';
+import { StaffLoader } from '../StaffLoader';
+import { ContactFields } from './ContactFields';
+import { JobFields } from './JobFields';
+import { useStaffForm } from './useStaffForm';
+
+export function EditStaffScreen({ route }: AppScreenProps<'EditStaff'>): ReactElement {
+  return (
+    <StaffLoader staffId={route.params.staffId}>
+      {(staff) => <EditStaffForm staff={staff} />}
+    </StaffLoader>
+  );
+}
+
+function EditStaffForm({ staff }: { staff: Staff }): ReactElement {
+  const { t } = useTranslation();
+  const [updateStaff] = useUpdateStaffMutation();
+  const { name, phone, email, joinDate, isField } = staff;
+
+  const form = useStaffForm({
+    schema: updateStaffSchema,
+    initialValues: {
+      name,
+      phone: phone ? formatPhone(phone) : '',
+      email: email ?? '',
+      joinDate,
+      isField,
+    },
+    saveInput: (input) => updateStaff({ ...input, staffId: staff.id }).unwrap(),
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('staff.form.edit')}
+      subtitle={name}
+      submitLabel={t('common.save')}
+      submitIcon="check"
+    >
+      <Card variant="form">
+        <ContactFields
+          phoneHint={phone ? t('staff.form.phoneChangeHint') : t('staff.form.phoneHint')}
+        />
+      </Card>
+      <Card variant="form">
+        <JobFields maxJoinDate={staff.endDate ?? undefined} />
+      </Card>
+    </FormScreen>
+  );
+}

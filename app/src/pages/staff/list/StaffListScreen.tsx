@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, PillPicker, SearchField, SegmentedTabs } from '../../../components';
+import { QueryListScreen } from '../../../components/query';
+import { useMembership } from '../../../hooks/useMembership';
+import { useSelectedOutlet } from '../../../hooks/useSelectedOutlet';
+import { useAppNavigation } from '../../../navigation';
+import { useListStaffInfiniteQuery } from '../../../services/staffApi';
+import { NoOutletScreen } from '../../outlets/NoOutletScreen';
+import { StaffEmptyState } from './StaffEmptyState';
+import { StaffRow } from './StaffRow';
+
+const ALL_OUTLETS = 'all';
+
+export function StaffListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { businessId } = useMembership();
+  const { outlets, query: outletsQuery } = useSelectedOutlet();
+  const [outletChoice, setOutletChoice] = useState(ALL_OUTLETS);
+  const [employment, setEmployment] = useState<'current' | 'former'>('current');
+  const [search, setSearch] = useState('');
+
+  const outletId = outlets.find(({ id }) => id === outletChoice)?.id;
+  const filter = { outletId, employment, search };
+  const query = useListStaffInfiniteQuery({ businessId, ...filter });
+
+  if (outlets.length === 0) {
+    return <NoOutletScreen title={t('staff.title')} query={outletsQuery} />;
+  }
+
+  const outletOptions = [
+    { value: ALL_OUTLETS, label: t('common.allOutlets') },
+    ...outlets.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+
+  return (
+    <QueryListScreen
+      title={t('staff.title')}
+      trailing={
+        <>
+          {outlets.length > 1 && (
+            <PillPicker
+              label={t('staff.outlet')}
+              options={outletOptions}
+              value={outletId ?? ALL_OUTLETS}
+              onChange={setOutletChoice}
+            />
+          )}
+          <IconButton
+            icon="add"
+            variant="primary"
+            label={t('staff.form.add')}
+            onPress={() => navigation.navigate('AddStaff', { outletId })}
+          />
+        </>
+      }
+      listHeader={
+        <>
+          <SearchField label={t('staff.list.search')} onSearch={setSearch} />
+          <SegmentedTabs
+            options={[
+              { value: 'current', label: t('staff.list.current') },
+              { value: 'former', label: t('staff.list.former') },
+            ]}
+            value={employment}
+            onChange={setEmployment}
+          />
+        </>
+      }
+      query={query}
+      getItems={({ pages }) => pages.flatMap((page) => page.staff)}
+      getKey={(staff) => staff.id}
+      renderItem={(staff) => <StaffRow staff={staff} />}
+      emptyState={<StaffEmptyState filter={filter} />}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { Staff, StaffStatus } from '@dinbahi/domain/staff';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '../../../components';
+import { useAppNavigation } from '../../../navigation';
+import type { Tone } from '../../../theme';
+import { formatPayRate } from '../formatPayRate';
+
+const STATUS_TONES: Record<StaffStatus, Tone> = {
+  invited: 'warning',
+  active: 'success',
+  inactive: 'neutral',
+};
+
+export function StaffRow({ staff }: { staff: Staff }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const labels = [
+    staff.role === 'manager' && t('staff.roles.manager'),
+    staff.isField && t('staff.fieldWorker'),
+    staff.outletName,
+  ];
+
+  return (
+    <Row
+      avatarName={staff.name}
+      title={staff.name}
+      detail={`${labels.filter(Boolean).join(' · ')}\n${formatPayRate(t, staff)}`}
+      chip={{ label: t(`staff.statuses.${staff.status}`), tone: STATUS_TONES[staff.status] }}
+      onPress={() => navigation.navigate('StaffDetail', { staffId: staff.id })}
+    />
+  );
+}
