@@ -33,6 +33,20 @@ export type AppParamList = {
   // Attendance
   MyAttendance: { date: LocalDate } | undefined;
 
+  // Staff
+  StaffDetail: { staffId: string; date?: LocalDate };
+  ManageStaff: { staffId: string };
+  AddStaff: { outletId?: string } | undefined;
+  EditStaff: { staffId: string };
+  StaffPay: { staffId: string };
+  StaffSchedule: { staffId: string };
+  TransferStaff: { staffId: string };
+  DeactivateStaff: { staffId: string };
+  ReactivateStaff: { staffId: string };
+  StaffInvite: { staffId: string };
+  SignInRequests: undefined;
+  JoinQr: { staffId: string };
+
   // Account
   Businesses: undefined;
   Profile: undefined;

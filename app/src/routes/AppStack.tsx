@@ -15,6 +15,17 @@ import { CreateBusinessScreen } from '../pages/onboarding/CreateBusinessScreen';
 import { OutletFormScreen } from '../pages/outlets/OutletFormScreen';
 import { OutletScreen } from '../pages/outlets/OutletScreen';
 import { OutletsScreen } from '../pages/outlets/OutletsScreen';
+import { ManageStaffScreen } from '../pages/staff/detail/ManageStaffScreen';
+import { StaffDetailScreen } from '../pages/staff/detail/StaffDetailScreen';
+import { AddStaffScreen } from '../pages/staff/forms/AddStaffScreen';
+import { DeactivateStaffScreen } from '../pages/staff/forms/DeactivateStaffScreen';
+import { EditStaffScreen } from '../pages/staff/forms/EditStaffScreen';
+import { ReactivateStaffScreen } from '../pages/staff/forms/ReactivateStaffScreen';
+import { StaffPayScreen } from '../pages/staff/forms/StaffPayScreen';
+import { StaffScheduleScreen } from '../pages/staff/forms/StaffScheduleScreen';
+import { TransferStaffScreen } from '../pages/staff/forms/TransferStaffScreen';
+import { SignInRequestsScreen } from '../pages/staff/invites/SignInRequestsScreen';
+import { StaffInviteScreen } from '../pages/staff/invites/StaffInviteScreen';
 import { RoleTabs } from './RoleTabs';
 
 const Stack = createNativeStackNavigator<AppParamList>();
@@ -26,6 +37,19 @@ export function AppStack(): ReactElement {
 
       {/* Attendance */}
       <Stack.Screen name="MyAttendance" component={MyAttendanceScreen} />
+
+      {/* Staff */}
+      <Stack.Screen name="StaffDetail" component={StaffDetailScreen} />
+      <Stack.Screen name="ManageStaff" component={ManageStaffScreen} />
+      <Stack.Screen name="AddStaff" component={AddStaffScreen} />
+      <Stack.Screen name="EditStaff" component={EditStaffScreen} />
+      <Stack.Screen name="StaffPay" component={StaffPayScreen} />
+      <Stack.Screen name="StaffSchedule" component={StaffScheduleScreen} />
+      <Stack.Screen name="TransferStaff" component={TransferStaffScreen} />
+      <Stack.Screen name="DeactivateStaff" component={DeactivateStaffScreen} />
+      <Stack.Screen name="ReactivateStaff" component={ReactivateStaffScreen} />
+      <Stack.Screen name="StaffInvite" component={StaffInviteScreen} />
+      <Stack.Screen name="SignInRequests" component={SignInRequestsScreen} />
 
       {/* Account */}
       <Stack.Screen name="Businesses" component={BusinessesScreen} />

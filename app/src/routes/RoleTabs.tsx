@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useMembership } from '../hooks/useMembership';
 import type { TabParamList } from '../navigation';
 import { MenuScreen } from '../pages/account/MenuScreen';
+import { StaffListScreen } from '../pages/staff/list/StaffListScreen';
 import type { IconName } from '../theme';
 import { buildTabOptions, FloatingTabBar } from './tabBar';
 
@@ -18,6 +19,7 @@ interface TabDefinition {
 
 /** In display order. */
 const TABS: TabDefinition[] = [
+  { name: 'Staff', icon: 'staff', component: StaffListScreen, roles: ['owner', 'manager'] },
   { name: 'More', icon: 'more', component: MenuScreen, roles: ['owner', 'manager'] },
   { name: 'Me', icon: 'user', component: MenuScreen, roles: ['staff'] },
 ];
