@@ -7,6 +7,7 @@ import { useMembership } from '../hooks/useMembership';
 import type { TabParamList } from '../navigation';
 import { MenuScreen } from '../pages/account/MenuScreen';
 import { StaffListScreen } from '../pages/staff/list/StaffListScreen';
+import { TodayScreen } from '../pages/today/TodayScreen';
 import type { IconName } from '../theme';
 import { buildTabOptions, FloatingTabBar } from './tabBar';
 
@@ -19,6 +20,7 @@ interface TabDefinition {
 
 /** In display order. */
 const TABS: TabDefinition[] = [
+  { name: 'Today', icon: 'home', component: TodayScreen, roles: ['owner', 'manager'] },
   { name: 'Staff', icon: 'staff', component: StaffListScreen, roles: ['owner', 'manager'] },
   { name: 'More', icon: 'more', component: MenuScreen, roles: ['owner', 'manager'] },
   { name: 'Me', icon: 'user', component: MenuScreen, roles: ['staff'] },

@@ -4,7 +4,7 @@ import type { DayClass, DayFlag, DayLeave } from './attendanceDay';
 import type { PunchRejectionReason } from './errorCodes';
 import type { Geofence } from './geofence';
 import type { PunchKind } from './punchKinds';
-import type { TodayStatus } from './todayStatus';
+import type { TodayGroup, TodayStatus } from './todayStatus';
 
 export type PunchView = { id: string; at: string; checkpointName: string | null } & (
   { status: 'valid'; kind: PunchKind } | { status: 'rejected'; reason: PunchRejectionReason }
@@ -56,14 +56,7 @@ export interface TodayEntry {
   checkpointName: string | null;
 }
 
-export interface TodayCounts {
-  present: number;
-  absent: number;
-  late: number;
-  onLeave: number;
-  notInYet: number;
-  off: number;
-}
+export type TodayCounts = Record<TodayGroup, number>;
 
 /** Response of `GET /outlets/:outletId/today`. */
 export interface OutletToday {

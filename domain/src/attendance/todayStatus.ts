@@ -20,6 +20,21 @@ export function getTodayStatus(day: AttendanceDay): TodayStatus {
   }
 }
 
-export function isPresentStatus(status: TodayStatus): boolean {
-  return status === 'checked_in' || status === 'checked_out';
+export type TodayGroup = 'present' | 'absent' | 'late' | 'onLeave' | 'notInYet' | 'off';
+
+const GROUP_BY_STATUS: Record<TodayStatus, TodayGroup> = {
+  checked_in: 'present',
+  checked_out: 'present',
+  not_in_yet: 'notInYet',
+  absent: 'absent',
+  leave: 'onLeave',
+  off: 'off',
+};
+
+/** A person who is `late` is also `present`. */
+export function isInTodayGroup(
+  entry: { status: TodayStatus; late: boolean },
+  group: TodayGroup,
+): boolean {
+  return group === 'late' ? entry.late : GROUP_BY_STATUS[entry.status] === group;
 }

@@ -1,10 +1,11 @@
 import {
   type AttendanceDay,
   getTodayStatus,
-  isPresentStatus,
+  isInTodayGroup,
   type OutletToday,
   type TodayCounts,
   type TodayEntry,
+  type TodayGroup,
 } from '@dinbahi/domain/attendance';
 import { type LocalDate, padRange, toLocalDate } from '@dinbahi/domain/time';
 import { sql } from 'kysely';
@@ -98,12 +99,16 @@ async function loadFirstCheckpointNames(
 }
 
 function countEntries(entries: TodayEntry[]): TodayCounts {
+  function countGroup(group: TodayGroup): number {
+    return entries.filter((entry) => isInTodayGroup(entry, group)).length;
+  }
+
   return {
-    present: entries.filter(({ status }) => isPresentStatus(status)).length,
-    absent: entries.filter(({ status }) => status === 'absent').length,
-    late: entries.filter(({ late }) => late).length,
-    onLeave: entries.filter(({ status }) => status === 'leave').length,
-    notInYet: entries.filter(({ status }) => status === 'not_in_yet').length,
-    off: entries.filter(({ status }) => status === 'off').length,
+    present: countGroup('present'),
+    absent: countGroup('absent'),
+    late: countGroup('late'),
+    onLeave: countGroup('onLeave'),
+    notInYet: countGroup('notInYet'),
+    off: countGroup('off'),
   };
 }

@@ -2,8 +2,15 @@ export const today = {
   title: 'Today',
   present: 'present',
   decisions: 'Needs your decision',
-  checkIns: 'Check-ins',
   leftAt: 'Left at {{time}}',
-  signInRequests_one: '{{count}} person needs a sign-in code',
-  signInRequests_other: '{{count}} people need a sign-in code',
+  emptyGroup: 'Nobody in this list today',
+  showEveryone: 'Show everyone',
+  groups: {
+    present: 'Check-ins',
+    absent: 'Absent',
+    late: 'Late',
+    onLeave: 'On leave',
+    notInYet: 'Not in yet',
+    off: 'Day off',
+  },
 };

@@ -4,8 +4,15 @@ export const today: typeof en.today = {
   title: 'आज',
   present: 'हाज़िर',
   decisions: 'आपका फ़ैसला चाहिए',
-  checkIns: 'जो आए',
   leftAt: '{{time}} बजे गए',
-  signInRequests_one: '{{count}} व्यक्ति को साइन-इन कोड चाहिए',
-  signInRequests_other: '{{count}} लोगों को साइन-इन कोड चाहिए',
+  emptyGroup: 'आज इस लिस्ट में कोई नहीं',
+  showEveryone: 'सबको दिखाएँ',
+  groups: {
+    present: 'जो आए',
+    absent: 'ग़ैरहाज़िर',
+    late: 'लेट',
+    onLeave: 'छुट्टी पर',
+    notInYet: 'अभी नहीं आए',
+    off: 'आज ऑफ़',
+  },
 };

@@ -1,0 +1,61 @@
+import type { TodayGroup } from '@dinbahi/domain/attendance';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components';
+import { getQueryData, QuerySectionListScreen } from '../../components/query';
+import { useToday } from '../../hooks/useToday';
+import { formatDateWithWeekday } from '../../i18n';
+import { OutletPicker } from '../outlets/OutletPicker';
+import { NoStaffState } from '../staff/NoStaffState';
+import { buildTodaySections } from './buildTodaySections';
+import { DecisionList } from './DecisionList';
+import { TodayEntryRow } from './TodayEntryRow';
+import { TodaySummary } from './TodaySummary';
+import { useTodayQuery } from './useTodayQuery';
+
+export function OutletTodayScreen({ outletId }: { outletId: string }): ReactElement {
+  const { t } = useTranslation();
+  const date = useToday();
+  const query = useTodayQuery(outletId, date);
+  const [selectedGroup, setSelectedGroup] = useState<TodayGroup | null>(null);
+
+  const today = getQueryData(query);
+  const hasStaff = today !== undefined && today.entries.length > 0;
+
+  return (
+    <QuerySectionListScreen
+      title={t('today.title')}
+      subtitle={formatDateWithWeekday(t, date)}
+      trailing={<OutletPicker />}
+      query={query}
+      listHeader={
+        <>
+          {hasStaff && (
+            <TodaySummary today={today} selectedGroup={selectedGroup} onSelect={setSelectedGroup} />
+          )}
+          <DecisionList />
+        </>
+      }
+      getSections={({ entries }) => buildTodaySections(t, entries, selectedGroup)}
+      getKey={(entry) => entry.staffId}
+      renderItem={(entry) => <TodayEntryRow {...entry} />}
+      emptyState={
+        hasStaff ? (
+          <EmptyState
+            icon="check"
+            tone="success"
+            title={t('today.emptyGroup')}
+            action={{
+              label: t('today.showEveryone'),
+              icon: 'staff',
+              onPress: () => setSelectedGroup(null),
+            }}
+          />
+        ) : (
+          <NoStaffState outletId={outletId} />
+        )
+      }
+    />
+  );
+}
