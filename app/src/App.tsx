@@ -10,7 +10,7 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
   return (
     <GestureHandlerRootView>
       <DeviceProvider services={runtime.device}>
-        <RuntimeProviders runtime={runtime}>
+        <RuntimeProviders runtime={runtime} onReady={runtime.device.splash.hide}>
           <RootNavigator />
         </RuntimeProviders>
       </DeviceProvider>

@@ -8,9 +8,16 @@ export interface AuthState {
   account: Account | null;
   /** True if the server, not the user, ended the last session. */
   isSessionExpired: boolean;
+  /** The last business that ended the user's access during this session. */
+  formerEmployerName: string | null;
 }
 
-const initialState: AuthState = { token: null, account: null, isSessionExpired: false };
+const initialState: AuthState = {
+  token: null,
+  account: null,
+  isSessionExpired: false,
+  formerEmployerName: null,
+};
 
 export const authSlice = createSlice({
   name: 'auth',
@@ -25,6 +32,15 @@ export const authSlice = createSlice({
       ...payload,
     }),
     accountLoaded(state, { payload }: PayloadAction<Account>) {
+      if (state.token === null) {
+        return;
+      }
+
+      const lostMembership = state.account?.memberships.find(
+        ({ role, staffId }) =>
+          role !== 'owner' && !payload.memberships.some((other) => other.staffId === staffId),
+      );
+      state.formerEmployerName = lostMembership?.businessName ?? state.formerEmployerName;
       state.account = payload;
     },
   },
@@ -33,6 +49,7 @@ export const authSlice = createSlice({
     selectIsSignedIn: (state) => state.token !== null,
     selectIsSessionExpired: (state) => state.isSessionExpired,
     selectAccount: (state) => state.account,
+    selectFormerEmployerName: (state) => state.formerEmployerName,
     /** False for a session from a code that an owner shared, which opens one staff record only. */
     selectIsFullSession: (state) => state.account?.scopeStaffId === null,
     selectUserId: (state) => state.account?.user.id ?? null,
@@ -42,6 +59,7 @@ export const authSlice = createSlice({
 export const { accountLoaded, signedIn, signedOut } = authSlice.actions;
 export const {
   selectAccount,
+  selectFormerEmployerName,
   selectIsFullSession,
   selectIsSessionExpired,
   selectIsSignedIn,

@@ -7,8 +7,13 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { api } from '../services/api';
 import { isRefusal } from '../services/requestError';
-import { selectUserId, signedOut } from './authSlice';
-import { MAX_ENTRY_SIZE_BYTES, responseCached, responseEvicted } from './readCacheSlice';
+import { accountLoaded, selectAccount, selectUserId, signedOut } from './authSlice';
+import {
+  MAX_ENTRY_SIZE_BYTES,
+  readCacheCleared,
+  responseCached,
+  responseEvicted,
+} from './readCacheSlice';
 import type { RootState } from './rootReducer';
 import type { CoreThunk, StartListening } from './store';
 
@@ -111,6 +116,18 @@ function loadResponse(query: QueryDescription): CoreThunk<Promise<void>> {
   };
 }
 
+/** Returns true if a membership has ended, or a manager has lost that role or changed outlet. */
+function hasLostAccess(state: RootState, previousState: RootState): boolean {
+  const memberships = selectAccount(state)?.memberships ?? [];
+  const previousMemberships = selectAccount(previousState)?.memberships ?? [];
+
+  return previousMemberships.some(({ staffId, role, outletId }) => {
+    const current = memberships.find((membership) => membership.staffId === staffId);
+    const hasSameScope = current?.role === role && current.outletId === outletId;
+    return role === 'manager' ? !hasSameScope : !current;
+  });
+}
+
 export function addReadCacheListeners(startListening: StartListening): void {
   startListening({
     predicate: matchQueryAction('pending'),
@@ -129,7 +146,12 @@ export function addReadCacheListeners(startListening: StartListening): void {
     },
   });
   startListening({
-    actionCreator: signedOut,
-    effect: (_action, { dispatch }) => dispatch(deleteUnindexedResponses()),
+    predicate: (action, state, previousState) =>
+      signedOut.match(action) ||
+      (accountLoaded.match(action) && hasLostAccess(state, previousState)),
+    effect: (_action, { dispatch }) => {
+      dispatch(readCacheCleared());
+      return dispatch(deleteUnindexedResponses());
+    },
   });
 }

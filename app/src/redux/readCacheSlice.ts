@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { signedOut } from './authSlice';
 import type { RootState } from './rootReducer';
 
 /** Android gives AsyncStorage 6 MB in total. The rest stays free for the offline queue. */
@@ -43,16 +42,14 @@ export const readCacheSlice = createSlice({
       const otherEntries = omitEntry(state.entries, payload.queryCacheKey);
       state.entries = evictOldestEntries([payload, ...otherEntries]);
     },
+    readCacheCleared: () => initialState,
     responseEvicted(state, { payload: queryCacheKey }: PayloadAction<string>) {
       state.entries = omitEntry(state.entries, queryCacheKey);
     },
   },
-  extraReducers: (builder) => {
-    builder.addCase(signedOut, () => initialState);
-  },
 });
 
-export const { responseCached, responseEvicted } = readCacheSlice.actions;
+export const { readCacheCleared, responseCached, responseEvicted } = readCacheSlice.actions;
 
 /** Returns when the data of the read with `requestId` last arrived from the server. */
 export function selectFetchedAtMs(state: RootState, requestId: string): number | undefined {

@@ -1,14 +1,20 @@
 import type { SignInResult } from '@dinbahi/domain/auth';
 
+import type { TokenStorage } from '../device/tokenStorage/TokenStorage';
 import { accountApi } from '../services/accountApi';
 import { api } from '../services/api';
 import type { HttpClient } from '../services/httpClient';
 import { hasErrorCode } from '../services/requestError';
-import { accountLoaded, selectAccount, selectIsSignedIn, signedIn, signedOut } from './authSlice';
+import { accountLoaded, selectAccount, signedIn, signedOut } from './authSlice';
 import type { CoreThunk, StartListening } from './store';
 
 /** While this key exists, the stored token is kept only so that it can be revoked. */
 const REVOCATION_PENDING_KEY = 'session:revocationPending';
+
+/** Android's keystore can lose its key. An unreadable token means signing in again. */
+function readStoredToken(tokenStorage: TokenStorage): Promise<string | null> {
+  return tokenStorage.getToken().catch(() => null);
+}
 
 /** Returns true once the server no longer accepts `token`. */
 async function revokeToken(httpClient: HttpClient, token: string): Promise<boolean> {
@@ -21,7 +27,7 @@ function getTokenToRevoke(): CoreThunk<Promise<string | null>> {
   return async (_dispatch, _getState, { device }) => {
     const isPending = (await device.storage.getItem(REVOCATION_PENDING_KEY)) !== null;
 
-    return isPending ? device.tokenStorage.getToken() : null;
+    return isPending ? readStoredToken(device.tokenStorage) : null;
   };
 }
 
@@ -40,7 +46,7 @@ export function revokePendingToken(): CoreThunk<Promise<void>> {
 
 export function restoreSession(): CoreThunk<Promise<void>> {
   return async (dispatch, getState, { device }) => {
-    const token = await device.tokenStorage.getToken();
+    const token = await readStoredToken(device.tokenStorage);
 
     if (token === null || token === (await dispatch(getTokenToRevoke()))) {
       dispatch(signedOut());
@@ -80,7 +86,7 @@ export function addSessionListeners(startListening: StartListening): void {
     effect: (_action, { dispatch, getState }) => {
       // Unlike the payload, the cached value keeps the references of unchanged memberships.
       const { data } = accountApi.endpoints.getAccount.select()(getState());
-      if (data && selectIsSignedIn(getState())) {
+      if (data) {
         dispatch(accountLoaded(data));
       }
     },

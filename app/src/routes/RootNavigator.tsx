@@ -1,11 +1,11 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Screen } from '../components';
 import { QueryFallback } from '../components/query';
-import { useDevice } from '../device/DeviceProvider';
 import { MembershipContext } from '../hooks/useMembership';
 import type { AppParamList } from '../navigation';
+import { AccessClosedScreen } from '../pages/onboarding/AccessClosedScreen';
 import { selectAccount, selectIsSignedIn, selectUserId } from '../redux/authSlice';
 import { useAppSelector } from '../redux/hooks';
 import type { RootState } from '../redux/rootReducer';
@@ -37,7 +37,11 @@ function SignedInNavigator(): ReactElement {
     );
   }
   if (!membership) {
-    return <OnboardingStack />;
+    return account.scopeStaffId ? (
+      <AccessClosedScreen onRetry={accountQuery.refetch} />
+    ) : (
+      <OnboardingStack />
+    );
   }
 
   return (
@@ -48,14 +52,12 @@ function SignedInNavigator(): ReactElement {
 }
 
 export function RootNavigator(): ReactElement {
-  const { splash } = useDevice();
   const theme = useNavigationTheme();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const navigationKey = useAppSelector(selectNavigationKey);
   const navigationRef = useNavigationContainerRef<AppParamList>();
 
   useInviteLink(navigationRef);
-  useEffect(() => splash.hide(), [splash]);
 
   return (
     <NavigationContainer key={navigationKey} ref={navigationRef} theme={theme}>

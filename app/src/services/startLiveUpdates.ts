@@ -43,16 +43,11 @@ function openConnection({ apiUrl, device, store }: AppRuntime, token: string): U
     reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
   });
   const reconnectLater = debounce(() => socket.connect(), MAX_RECONNECT_DELAY_MS);
-  let mayHaveMissedEvents = false;
 
   socket.on('change', ({ topic }) => invalidateTopics([topic]));
   socket.on('notification', (notification) => store.dispatch(notificationReceived(notification)));
-  socket.on('connect', () => {
-    if (mayHaveMissedEvents) {
-      invalidateTopics(CHANGE_TOPICS);
-    }
-    mayHaveMissedEvents = true;
-  });
+  // Changes made while there was no connection are not replayed.
+  socket.on('connect', () => invalidateTopics(CHANGE_TOPICS));
 
   // Socket.IO does not reconnect after the server closes or refuses a connection, which it does
   // when the user's access changes. Fetching the account then shows the change or ends the session.
@@ -62,18 +57,19 @@ function openConnection({ apiUrl, device, store }: AppRuntime, token: string): U
     }
   });
   socket.on('connect_error', () => {
-    mayHaveMissedEvents = true;
     if (!socket.active) {
       invalidateTopics(['account']);
       reconnectLater();
     }
   });
 
+  let wasOnline = true;
   const unsubscribeFromConnectivity = device.connectivity.subscribe((isOnline) => {
-    if (isOnline && mayHaveMissedEvents && !socket.connected) {
+    if (isOnline && !wasOnline) {
       // Skips the rest of the reconnection backoff.
       socket.disconnect().connect();
     }
+    wasOnline = isOnline;
   });
 
   return () => {

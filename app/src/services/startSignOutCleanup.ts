@@ -14,10 +14,18 @@ export function startSignOutCleanup({ device, store }: AppRuntime): Unsubscribe 
     void device.files.clearCache();
     void device.notifications.cancelAll();
 
-    return device.connectivity.subscribe((isOnline) => {
-      if (isOnline) {
+    function retryRevocation(mayBeReachable: boolean): void {
+      if (mayBeReachable) {
         void store.dispatch(revokePendingToken());
       }
-    });
+    }
+
+    const unsubscribeFromConnectivity = device.connectivity.subscribe(retryRevocation);
+    const unsubscribeFromAppState = device.appState.subscribe(retryRevocation);
+
+    return () => {
+      unsubscribeFromConnectivity();
+      unsubscribeFromAppState();
+    };
   });
 }

@@ -1,4 +1,5 @@
 export * from './account';
 export * from './errorCodes';
 export * from './formSchemas';
+export * from './joinCode';
 export * from './schemas';

@@ -29,20 +29,28 @@ function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
 
 interface RuntimeProvidersProps {
   runtime: CoreRuntime;
+  /** Called after the first render, also if that shows the error boundary's screen. */
+  onReady?: () => void;
   children: ReactNode;
 }
 
 /** The providers of the phone app and the web version. Renders once the state is restored. */
 export function RuntimeProviders({
   runtime,
+  onReady,
   children,
 }: RuntimeProvidersProps): ReactElement | null {
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
-    // If secure storage cannot be read, the app starts signed out instead of not at all.
-    void runtime.restored.finally(() => setIsRestored(true));
+    void runtime.restored.then(() => setIsRestored(true));
   }, [runtime]);
+
+  useEffect(() => {
+    if (isRestored) {
+      onReady?.();
+    }
+  }, [isRestored, onReady]);
 
   if (!isRestored) {
     return null;

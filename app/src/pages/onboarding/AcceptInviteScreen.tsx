@@ -5,15 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Card, FormScreen, TextField } from '../../components';
 import { useApiForm } from '../../hooks/useApiForm';
 import type { AppScreenProps } from '../../navigation';
-import { selectIsFullSession } from '../../redux/authSlice';
-import { useAppSelector } from '../../redux/hooks';
 import { useAcceptInviteMutation } from '../../services/onboardingApi';
-import { SignOutMenu } from '../account/SignOutMenu';
 import { useAddMembership } from './useAddMembership';
 
 function InviteForm({ initialCode }: { initialCode: string }): ReactElement {
   const { t } = useTranslation();
-  const isFullSession = useAppSelector(selectIsFullSession);
   const [acceptInvite] = useAcceptInviteMutation();
   const addMembership = useAddMembership();
 
@@ -41,7 +37,6 @@ function InviteForm({ initialCode }: { initialCode: string }): ReactElement {
           onSubmitEditing={form.submitForm}
         />
       </Card>
-      {!isFullSession && <SignOutMenu />}
     </FormScreen>
   );
 }

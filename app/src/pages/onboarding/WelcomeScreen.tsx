@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Card, IconTile, Screen } from '../../components';
+import { AppText, Banner, Card, IconTile, Screen } from '../../components';
 import type { AppScreenProps } from '../../navigation';
-import { selectAccount } from '../../redux/authSlice';
+import { selectAccount, selectFormerEmployerName } from '../../redux/authSlice';
 import { useAppSelector } from '../../redux/hooks';
 import type { IconName } from '../../theme';
 import { SignOutMenu } from '../account/SignOutMenu';
@@ -33,9 +33,16 @@ function ChoiceCard({ icon, title, detail, onPress }: ChoiceCardProps): ReactEle
 export function WelcomeScreen({ navigation }: AppScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const email = useAppSelector(selectAccount)?.user.email;
+  const formerEmployerName = useAppSelector(selectFormerEmployerName);
 
   return (
     <Screen title={t('onboarding.welcome')} subtitle={email ?? undefined}>
+      {formerEmployerName && (
+        <Banner
+          tone="warning"
+          message={t('onboarding.accessEnded', { businessName: formerEmployerName })}
+        />
+      )}
       <ChoiceCard
         icon="outlet"
         title={t('onboarding.ownBusiness')}

@@ -1,5 +1,7 @@
 export const onboarding = {
   welcome: 'Welcome to Dinbahi',
+  accessClosed: 'Your access is closed',
+  accessEnded: '{{businessName}} has closed your access. If this is a mistake, ask your employer.',
   ownBusiness: 'I own a business',
   ownBusinessDetail: 'Print a QR code, add your staff and work out their pay.',
   invited: 'I was invited',
