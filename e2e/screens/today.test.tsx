@@ -1,0 +1,61 @@
+import {
+  createBusiness,
+  createCheckpoint,
+  createOutlet,
+  createOwner,
+  createStaff,
+  inviteStaff,
+  startPhone,
+} from './test';
+import { syncScan } from './test/syncScan';
+
+it('asks an owner with no outlet to create one', async () => {
+  const phone = await startPhone(await createBusiness());
+
+  expect(await phone.findByText('Create your first outlet')).toBeOnTheScreen();
+});
+
+it('asks an owner with no staff to invite some', async () => {
+  const phone = await startPhone(await createOwner());
+
+  expect(await phone.findByText('Invite staff')).toBeOnTheScreen();
+});
+
+it('shows a check-in as it happens', async () => {
+  const owner = await createOwner();
+  const staff = await createStaff(owner);
+  const phone = await startPhone(owner);
+  await phone.findByText('Not in yet');
+
+  await syncScan(staff, await createCheckpoint(owner), '2026-09-22T09:24:00+05:30');
+
+  expect(await phone.findByLabelText('Ravi Kumar, Front door, Late, 09:24')).toBeOnTheScreen();
+});
+
+it('lists only the absent staff after their count is pressed', async () => {
+  const owner = await createOwner();
+  await inviteStaff(owner, { name: 'Pooja Verma' });
+  await syncScan(
+    await createStaff(owner),
+    await createCheckpoint(owner),
+    '2026-09-22T09:24:00+05:30',
+  );
+  const phone = await startPhone(owner);
+
+  await phone.press('Absent, 1');
+
+  await phone.waitForRemoval('Ravi Kumar');
+  expect(phone.getByText('Pooja Verma')).toBeOnTheScreen();
+});
+
+it("shows the picked outlet's staff", async () => {
+  const owner = await createOwner();
+  const otherOutlet = await createOutlet(owner, { name: 'Yeshwant Road' });
+  await inviteStaff(owner, { name: 'Pooja Verma', outletId: otherOutlet.id });
+  const phone = await startPhone(owner);
+
+  await phone.press(/^Outlet/);
+  await phone.press('Yeshwant Road');
+
+  expect(await phone.findByText('Pooja Verma')).toBeOnTheScreen();
+});
