@@ -1,15 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import { describe, expect, it } from 'vitest';
 
 import {
   createOwner,
   createStaff,
   insertRow,
-  OUTLET_POSITION,
+  
   startTestServer,
 } from '../../../test';
 import {
+  buildPunchRow,
   createPayrollFixture,
   insertUnpaidLeave,
   insertWorkedDays,
@@ -108,11 +107,10 @@ describe('a draft', () => {
     expect(await payroll.getRun('2026-09')).toMatchObject({ totalNetPaise: 10_000_00 });
   });
 
-  it('applies a raise from its date', async () => {
-    const { owner, staffPath, getRun } = await createPayrollFixture(server);
-    const raise = { payType: 'monthly', ratePaise: 36_000_00, effectiveFrom: '2026-09-16' };
+  it('applies a raise to ₹36,000 from its date', async () => {
+    const { putRaise, getRun } = await createPayrollFixture(server);
 
-    await owner.client.put(`${staffPath}/pay-terms`, raise).expect(200);
+    await putRaise('2026-09-16').expect(200);
 
     expect(await getRun('2026-09')).toMatchObject({ totalNetPaise: 33_000_00 });
   });
@@ -186,16 +184,7 @@ describe('warnings', () => {
       workedMin: 0,
       gapMin: 0,
     });
-    await insertRow(server, 'punches', {
-      id: randomUUID(),
-      staffId: staff.staffId,
-      at: rejectedAt,
-      ...OUTLET_POSITION,
-      accuracyM: 10,
-      status: 'rejected',
-      reason: 'moved',
-      syncedAt: rejectedAt,
-    });
+    await insertRow(server, 'punches', buildPunchRow({ staffId: staff.staffId, at: rejectedAt, status: 'rejected', reason: 'moved' }));
 
     const { warnings } = await getRun('2026-09');
 

@@ -73,7 +73,7 @@ describe('Finalise', () => {
     await payroll.finaliseRun('2026-09');
     const payslip = await payroll.getPayslip('2026-09');
 
-    await payroll.putCorrection('2026-09-08', 'absent').expect(200);
+    await payroll.correctDay('2026-09-08', 'absent');
     await payroll.owner.client.patch(payroll.staffPath, { name: 'Ravi Verma' }).expect(200);
 
     expect(await payroll.getPayslip('2026-09')).toEqual(payslip);

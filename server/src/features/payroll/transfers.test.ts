@@ -81,7 +81,7 @@ it("proposes a change to the old outlet's final month at the new outlet", async 
   await payroll.finaliseRun('2026-09', oldOutlet);
   await payroll.finaliseRun('2026-10', oldOutlet);
 
-  await payroll.putCorrection('2026-09-08', 'absent').expect(200);
+  await payroll.correctDay('2026-09-08', 'absent');
 
   expect(await payroll.getRun('2026-10', newOutlet)).toMatchObject({ totalNetPaise: 29_000_00 });
 });

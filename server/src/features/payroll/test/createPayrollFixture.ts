@@ -2,13 +2,17 @@ import { randomUUID } from 'node:crypto';
 
 import { getWeekday, listDates } from '@dinbahi/domain/time';
 
-import { createOwner, createStaff, insertRow, type TestServer } from '../../../../test';
+import { createOwner, createStaff, insertRow, OUTLET_POSITION, type TestServer } from '../../../../test';
 
 /** September, October and November 2026 have ended by this time. */
 export const DECEMBER_FIRST = '2026-12-01T09:00:00+05:30';
 
 /** Fixture options for a period that has not ended. */
 export const MID_SEPTEMBER = { now: '2026-09-22T09:00:00+05:30', lastWorkedDate: '2026-09-21' };
+
+export function buildPunchRow(columns) {
+  return { id: randomUUID(), ...OUTLET_POSITION, accuracyM: 10, status: 'valid', syncedAt: columns.at, ...columns };
+}
 
 /** Stores a full 09:00–18:00 day for each date of `range` except Sundays and `absentDates`. */
 export async function insertWorkedDays(server: TestServer, { staffId }, range, absentDates = []) {
@@ -22,7 +26,11 @@ export async function insertWorkedDays(server: TestServer, { staffId }, range, a
       workedMin: 540,
       gapMin: 0,
     }));
+  const punches = rows
+    .flatMap((row) => [row.firstIn, row.lastOut])
+    .map((at) => buildPunchRow({ staffId, at }));
 
+  await server.db.insertInto('punches').values(punches).execute();
   await server.db.insertInto('attendanceDays').values(rows).execute();
 }
 
@@ -102,11 +110,10 @@ export async function createPayrollFixture(
     listAuditEvents,
     getPayslip: (month) => getBody(`${staffPath}/payroll/${month}`),
     getLedger: () => getBody(`${staffPath}/advances`),
-    putCorrection: (date, dayClass) =>
-      client.put(`${staffPath}/attendance/${date}/correction`, {
-        class: dayClass,
-        reason: 'Checked the register',
-      }),
+    correctDay: (date, dayClass) =>
+      insertRow(server, 'attendanceCorrections', { staffId: staff.staffId, date, class: dayClass, reason: 'Checked the register', correctedByName: 'Anil Agrawal', correctedAt: server.clock.now() }),
+    putRaise: (effectiveFrom) =>
+      client.put(`${staffPath}/pay-terms`, { payType: 'monthly', ratePaise: 36_000_00, effectiveFrom }),
     postAdjustment: (month, body) =>
       client.post(`${staffPath}/payroll/${month}/adjustments`, {
         id: randomUUID(),
