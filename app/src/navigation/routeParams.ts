@@ -1,6 +1,6 @@
 import type { RequestCodeInput } from '@dinbahi/domain/auth';
 import type { Outlet } from '@dinbahi/domain/outlets';
-import type { LocalDate } from '@dinbahi/domain/time';
+import type { LocalDate, Month } from '@dinbahi/domain/time';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type SignedOutParamList = {
@@ -46,6 +46,12 @@ export type AppParamList = {
   StaffInvite: { staffId: string };
   SignInRequests: undefined;
   JoinQr: { staffId: string };
+
+  // Payroll and advances
+  PayslipDays: { staffId: string; month: Month };
+  AdjustPayslip: { staffId: string; month: Month };
+  Earnings: undefined;
+  MyAdvances: undefined;
 
   // Account
   Businesses: undefined;

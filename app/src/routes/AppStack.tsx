@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { AppParamList } from '../navigation';
 import { BusinessesScreen } from '../pages/account/BusinessesScreen';
 import { ProfileScreen } from '../pages/account/ProfileScreen';
+import { MyAdvancesScreen } from '../pages/advances/MyAdvancesScreen';
 import { MyAttendanceScreen } from '../pages/attendance/MyAttendanceScreen';
 import { BusinessSettingsScreen } from '../pages/business/BusinessSettingsScreen';
 import { DeleteBusinessScreen } from '../pages/business/DeleteBusinessScreen';
@@ -15,6 +16,9 @@ import { CreateBusinessScreen } from '../pages/onboarding/CreateBusinessScreen';
 import { OutletFormScreen } from '../pages/outlets/OutletFormScreen';
 import { OutletScreen } from '../pages/outlets/OutletScreen';
 import { OutletsScreen } from '../pages/outlets/OutletsScreen';
+import { AdjustPayslipScreen } from '../pages/payroll/AdjustPayslipScreen';
+import { EarningsScreen } from '../pages/payroll/EarningsScreen';
+import { PayslipDaysScreen } from '../pages/payroll/PayslipDaysScreen';
 import { ManageStaffScreen } from '../pages/staff/detail/ManageStaffScreen';
 import { StaffDetailScreen } from '../pages/staff/detail/StaffDetailScreen';
 import { AddStaffScreen } from '../pages/staff/forms/AddStaffScreen';
@@ -50,6 +54,12 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="ReactivateStaff" component={ReactivateStaffScreen} />
       <Stack.Screen name="StaffInvite" component={StaffInviteScreen} />
       <Stack.Screen name="SignInRequests" component={SignInRequestsScreen} />
+
+      {/* Payroll and advances */}
+      <Stack.Screen name="PayslipDays" component={PayslipDaysScreen} />
+      <Stack.Screen name="AdjustPayslip" component={AdjustPayslipScreen} />
+      <Stack.Screen name="Earnings" component={EarningsScreen} />
+      <Stack.Screen name="MyAdvances" component={MyAdvancesScreen} />
 
       {/* Account */}
       <Stack.Screen name="Businesses" component={BusinessesScreen} />

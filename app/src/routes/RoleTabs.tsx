@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useMembership } from '../hooks/useMembership';
 import type { TabParamList } from '../navigation';
 import { MenuScreen } from '../pages/account/MenuScreen';
+import { PayrollScreen } from '../pages/payroll/PayrollScreen';
 import { StaffListScreen } from '../pages/staff/list/StaffListScreen';
 import { TodayScreen } from '../pages/today/TodayScreen';
 import type { IconName } from '../theme';
@@ -22,6 +23,7 @@ interface TabDefinition {
 const TABS: TabDefinition[] = [
   { name: 'Today', icon: 'home', component: TodayScreen, roles: ['owner', 'manager'] },
   { name: 'Staff', icon: 'staff', component: StaffListScreen, roles: ['owner', 'manager'] },
+  { name: 'Payroll', icon: 'wallet', component: PayrollScreen, roles: ['owner'] },
   { name: 'More', icon: 'more', component: MenuScreen, roles: ['owner', 'manager'] },
   { name: 'Me', icon: 'user', component: MenuScreen, roles: ['staff'] },
 ];

@@ -31,6 +31,12 @@ const OWN_WORK_ITEMS: MenuItem[] = [
     titleKey: 'attendance.myTitle',
     roles: ['manager', 'staff'],
   },
+  {
+    route: 'MyAdvances',
+    icon: 'advance',
+    titleKey: 'advances.myTitle',
+    roles: ['manager', 'staff'],
+  },
 ];
 
 export const MENU_SECTIONS: { titleKey: ParseKeys; items: MenuItem[] }[] = [

@@ -1,12 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import {
-  createOwner,
-  createStaff,
-  insertRow,
-  
-  startTestServer,
-} from '../../../test';
+import { createOwner, createStaff, insertRow, startTestServer } from '../../../test';
 import {
   buildPunchRow,
   createPayrollFixture,
@@ -184,7 +178,16 @@ describe('warnings', () => {
       workedMin: 0,
       gapMin: 0,
     });
-    await insertRow(server, 'punches', buildPunchRow({ staffId: staff.staffId, at: rejectedAt, status: 'rejected', reason: 'moved' }));
+    await insertRow(
+      server,
+      'punches',
+      buildPunchRow({
+        staffId: staff.staffId,
+        at: rejectedAt,
+        status: 'rejected',
+        reason: 'moved',
+      }),
+    );
 
     const { warnings } = await getRun('2026-09');
 

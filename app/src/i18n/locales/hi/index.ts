@@ -1,4 +1,5 @@
 export { account } from './account';
+export { advances } from './advances';
 export { attendance } from './attendance';
 export { auth } from './auth';
 export { business } from './business';
@@ -9,6 +10,7 @@ export { formats } from './formats';
 export { holidays } from './holidays';
 export { onboarding } from './onboarding';
 export { outlets } from './outlets';
+export { payroll } from './payroll';
 export { staff } from './staff';
 export { tabs } from './tabs';
 export { today } from './today';

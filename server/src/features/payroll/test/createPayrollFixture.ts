@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { getWeekday, listDates } from '@dinbahi/domain/time';
 
-import { createOwner, createStaff, insertRow, OUTLET_POSITION, type TestServer } from '../../../../test';
+import {
+  createOwner,
+  createStaff,
+  insertRow,
+  OUTLET_POSITION,
+  type TestServer,
+} from '../../../../test';
 
 /** September, October and November 2026 have ended by this time. */
 export const DECEMBER_FIRST = '2026-12-01T09:00:00+05:30';
@@ -11,7 +17,14 @@ export const DECEMBER_FIRST = '2026-12-01T09:00:00+05:30';
 export const MID_SEPTEMBER = { now: '2026-09-22T09:00:00+05:30', lastWorkedDate: '2026-09-21' };
 
 export function buildPunchRow(columns) {
-  return { id: randomUUID(), ...OUTLET_POSITION, accuracyM: 10, status: 'valid', syncedAt: columns.at, ...columns };
+  return {
+    id: randomUUID(),
+    ...OUTLET_POSITION,
+    accuracyM: 10,
+    status: 'valid',
+    syncedAt: columns.at,
+    ...columns,
+  };
 }
 
 /** Stores a full 09:00–18:00 day for each date of `range` except Sundays and `absentDates`. */
@@ -111,9 +124,20 @@ export async function createPayrollFixture(
     getPayslip: (month) => getBody(`${staffPath}/payroll/${month}`),
     getLedger: () => getBody(`${staffPath}/advances`),
     correctDay: (date, dayClass) =>
-      insertRow(server, 'attendanceCorrections', { staffId: staff.staffId, date, class: dayClass, reason: 'Checked the register', correctedByName: 'Anil Agrawal', correctedAt: server.clock.now() }),
+      insertRow(server, 'attendanceCorrections', {
+        staffId: staff.staffId,
+        date,
+        class: dayClass,
+        reason: 'Checked the register',
+        correctedByName: 'Anil Agrawal',
+        correctedAt: server.clock.now(),
+      }),
     putRaise: (effectiveFrom) =>
-      client.put(`${staffPath}/pay-terms`, { payType: 'monthly', ratePaise: 36_000_00, effectiveFrom }),
+      client.put(`${staffPath}/pay-terms`, {
+        payType: 'monthly',
+        ratePaise: 36_000_00,
+        effectiveFrom,
+      }),
     postAdjustment: (month, body) =>
       client.post(`${staffPath}/payroll/${month}/adjustments`, {
         id: randomUUID(),

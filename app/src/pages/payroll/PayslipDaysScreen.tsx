@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import type { AppScreenProps } from '../../navigation';
+import { DayAmountList } from './DayAmountList';
+import { PayslipQueryScreen } from './PayslipQueryScreen';
+import { RateList } from './RateList';
+
+export function PayslipDaysScreen({ route }: AppScreenProps<'PayslipDays'>): ReactElement {
+  return (
+    <PayslipQueryScreen payslipKey={route.params}>
+      {(payslip) => (
+        <>
+          <RateList rates={payslip.breakdown.rates} />
+          <DayAmountList days={payslip.days} lines={payslip} />
+        </>
+      )}
+    </PayslipQueryScreen>
+  );
+}
