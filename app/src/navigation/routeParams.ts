@@ -53,6 +53,12 @@ export type AppParamList = {
   Earnings: undefined;
   MyAdvances: undefined;
 
+  // Scanning
+  ManagerHome: undefined;
+  Scanner: undefined;
+  ScanResult: { punchId: string };
+  Queue: undefined;
+
   // Account
   Businesses: undefined;
   Profile: undefined;

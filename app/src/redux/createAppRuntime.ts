@@ -4,6 +4,7 @@ import { startLiveUpdates } from '../services/startLiveUpdates';
 import { startRefetchTriggers } from '../services/startRefetchTriggers';
 import { startSignOutCleanup } from '../services/startSignOutCleanup';
 import { createCoreRuntime, type CoreRuntime } from './createCoreRuntime';
+import { startQueueSync } from './queue/startQueueSync';
 
 export type AppRuntime = CoreRuntime<DeviceServices>;
 
@@ -11,7 +12,12 @@ export type AppRuntime = CoreRuntime<DeviceServices>;
 type StartService = (runtime: AppRuntime) => Unsubscribe | Promise<Unsubscribe>;
 
 /** These start once the state is restored. `restored` also waits for each of them. */
-const SERVICES: StartService[] = [startLiveUpdates, startRefetchTriggers, startSignOutCleanup];
+const SERVICES: StartService[] = [
+  startLiveUpdates,
+  startQueueSync,
+  startRefetchTriggers,
+  startSignOutCleanup,
+];
 
 /** Builds everything that the phone's screens and background tasks share. */
 export function createAppRuntime(device: DeviceServices, apiUrl: string): AppRuntime {

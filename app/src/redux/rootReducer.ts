@@ -5,13 +5,17 @@ import type { KeyValueStorage } from '../device/storage/KeyValueStorage';
 import { api } from '../services/api';
 import { authSlice, type AuthState } from './authSlice';
 import { preferencesSlice, type PreferencesState } from './preferencesSlice';
+import { queueSlice, type QueueState } from './queue/queueSlice';
 import { readCacheSlice, type ReadCacheState } from './readCacheSlice';
+import { scanContextSlice, type ScanContextState } from './scanContextSlice';
 
 export type RootState = {
   api: ReturnType<typeof api.reducer>;
   auth: AuthState;
   preferences: PreferencesState;
+  queue: QueueState;
   readCache: ReadCacheState;
+  scanContext: ScanContextState;
 };
 
 export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> {
@@ -30,6 +34,8 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
     api: api.reducer,
     auth: persistSlice(authSlice, ['token', 'isSessionExpired']),
     preferences: persistSlice(preferencesSlice),
+    queue: queueSlice.reducer,
     readCache: persistSlice(readCacheSlice),
+    scanContext: persistSlice(scanContextSlice),
   });
 }

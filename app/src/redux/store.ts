@@ -11,6 +11,8 @@ import {
 import type { CoreDeviceServices, DeviceServices } from '../device/DeviceServices';
 import { api } from '../services/api';
 import { createHttpClient, type HttpClient } from '../services/httpClient';
+import { createMutex, type Mutex } from './queue/createMutex';
+import { createQueueStorage, type QueueStorage } from './queue/queueStorage';
 import { addReadCacheListeners } from './readCacheListeners';
 import { createRootReducer, type RootState } from './rootReducer';
 import { addSessionListeners } from './session';
@@ -19,6 +21,8 @@ interface ThunkExtra<Device> {
   device: Device;
   apiUrl: string;
   httpClient: HttpClient;
+  queueStorage: QueueStorage;
+  syncMutex: Mutex;
 }
 
 export type AppDispatch<Device = DeviceServices> = ThunkDispatch<
@@ -51,7 +55,13 @@ export function createStore<Device extends CoreDeviceServices>(
   device: Device,
   apiUrl: string,
 ): AppStore<Device> {
-  const extra: ThunkExtra<Device> = { device, apiUrl, httpClient: createHttpClient(apiUrl) };
+  const extra: ThunkExtra<Device> = {
+    device,
+    apiUrl,
+    httpClient: createHttpClient(apiUrl),
+    queueStorage: createQueueStorage(device.storage),
+    syncMutex: createMutex(),
+  };
 
   const listeners = createListenerMiddleware<
     RootState,

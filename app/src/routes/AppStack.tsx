@@ -11,6 +11,7 @@ import { DeleteBusinessScreen } from '../pages/business/DeleteBusinessScreen';
 import { CheckpointScreen } from '../pages/checkpoints/CheckpointScreen';
 import { CheckpointsScreen } from '../pages/checkpoints/CheckpointsScreen';
 import { HolidaysScreen } from '../pages/holidays/HolidaysScreen';
+import { HomeScreen } from '../pages/home/HomeScreen';
 import { AcceptInviteScreen } from '../pages/onboarding/AcceptInviteScreen';
 import { CreateBusinessScreen } from '../pages/onboarding/CreateBusinessScreen';
 import { OutletFormScreen } from '../pages/outlets/OutletFormScreen';
@@ -19,6 +20,9 @@ import { OutletsScreen } from '../pages/outlets/OutletsScreen';
 import { AdjustPayslipScreen } from '../pages/payroll/AdjustPayslipScreen';
 import { EarningsScreen } from '../pages/payroll/EarningsScreen';
 import { PayslipDaysScreen } from '../pages/payroll/PayslipDaysScreen';
+import { QueueScreen } from '../pages/queue/QueueScreen';
+import { ScannerScreen } from '../pages/scan/ScannerScreen';
+import { ScanResultScreen } from '../pages/scan/ScanResultScreen';
 import { ManageStaffScreen } from '../pages/staff/detail/ManageStaffScreen';
 import { StaffDetailScreen } from '../pages/staff/detail/StaffDetailScreen';
 import { AddStaffScreen } from '../pages/staff/forms/AddStaffScreen';
@@ -60,6 +64,12 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="AdjustPayslip" component={AdjustPayslipScreen} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="MyAdvances" component={MyAdvancesScreen} />
+
+      {/* Scanning */}
+      <Stack.Screen name="ManagerHome" component={HomeScreen} />
+      <Stack.Screen name="Scanner" component={ScannerScreen} />
+      <Stack.Screen name="ScanResult" component={ScanResultScreen} />
+      <Stack.Screen name="Queue" component={QueueScreen} />
 
       {/* Account */}
       <Stack.Screen name="Businesses" component={BusinessesScreen} />

@@ -6,9 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useMembership } from '../hooks/useMembership';
 import type { TabParamList } from '../navigation';
 import { MenuScreen } from '../pages/account/MenuScreen';
+import { HomeScreen } from '../pages/home/HomeScreen';
 import { PayrollScreen } from '../pages/payroll/PayrollScreen';
 import { StaffListScreen } from '../pages/staff/list/StaffListScreen';
 import { TodayScreen } from '../pages/today/TodayScreen';
+import { useAppSelector } from '../redux/hooks';
+import { selectPendingCount } from '../redux/queue/queueSelectors';
 import type { IconName } from '../theme';
 import { buildTabOptions, FloatingTabBar } from './tabBar';
 
@@ -24,6 +27,7 @@ const TABS: TabDefinition[] = [
   { name: 'Today', icon: 'home', component: TodayScreen, roles: ['owner', 'manager'] },
   { name: 'Staff', icon: 'staff', component: StaffListScreen, roles: ['owner', 'manager'] },
   { name: 'Payroll', icon: 'wallet', component: PayrollScreen, roles: ['owner'] },
+  { name: 'Home', icon: 'home', component: HomeScreen, roles: ['staff'] },
   { name: 'More', icon: 'more', component: MenuScreen, roles: ['owner', 'manager'] },
   { name: 'Me', icon: 'user', component: MenuScreen, roles: ['staff'] },
 ];
@@ -33,7 +37,11 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function RoleTabs(): ReactElement {
   const { t } = useTranslation();
   const { role } = useMembership();
-  const badgeCounts: Partial<Record<keyof TabParamList, number>> = {};
+  const pendingCount = useAppSelector(selectPendingCount);
+  const badgeCounts: Partial<Record<keyof TabParamList, number>> = {
+    Home: pendingCount,
+    More: pendingCount,
+  };
 
   return (
     <Tab.Navigator tabBar={(props) => <FloatingTabBar {...props} />}>

@@ -5,6 +5,7 @@ import { GroupedList, Row, useConfirm } from '../../components';
 import { useApiAction } from '../../hooks/useApiAction';
 import { selectIsFullSession } from '../../redux/authSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectPendingCount } from '../../redux/queue/queueSelectors';
 import { signOut } from '../../redux/session';
 
 export function SignOutMenu(): ReactElement {
@@ -13,12 +14,16 @@ export function SignOutMenu(): ReactElement {
   const dispatch = useAppDispatch();
   const runAction = useApiAction();
   const isFullSession = useAppSelector(selectIsFullSession);
+  const pendingCount = useAppSelector(selectPendingCount);
 
   async function confirmSignOut(): Promise<void> {
+    const signInHint = t(isFullSession ? 'account.signOutEmail' : 'account.signOutSharedCode');
+    const unsentWarning = t('queue.signOutWarning', { count: pendingCount });
+
     const isConfirmed = await confirm({
       icon: 'signOut',
       title: t('account.signOutTitle'),
-      message: t(isFullSession ? 'account.signOutEmail' : 'account.signOutSharedCode'),
+      message: pendingCount > 0 ? `${unsentWarning}\n\n${signInHint}` : signInHint,
       confirmLabel: t('account.signOut'),
       isDestructive: true,
     });

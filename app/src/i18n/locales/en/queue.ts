@@ -1,0 +1,27 @@
+export const queue = {
+  title: 'Saved on this phone',
+  pendingScans_one: '{{count}} scan saved on this phone, not sent yet',
+  pendingScans_other: '{{count}} scans saved on this phone, not sent yet',
+  pendingItems_one: '{{count}} item saved on this phone, not sent yet',
+  pendingItems_other: '{{count}} items saved on this phone, not sent yet',
+  rejectedScans_one: '{{count}} scan was not accepted. See why',
+  rejectedScans_other: '{{count}} scans were not accepted. See why',
+  rejectedItems_one: '{{count}} item was not accepted. See why',
+  rejectedItems_other: '{{count}} items were not accepted. See why',
+  overdue: 'A scan has not been sent for over a day',
+  overdueHint: 'Connect to the internet now. After 2 days it will not count.',
+  pending: 'Waiting to send',
+  pendingHint: 'What is waiting is sent as soon as you have internet.',
+  rejected: 'Not accepted',
+  kinds: { punch: 'Scan' },
+  sendNow: 'Send now',
+  sendFailed: 'Not sent yet. Everything is still saved on this phone.',
+  dismiss: 'Dismiss {{title}}',
+  dismissAll: 'Dismiss all not accepted',
+  empty: 'Everything is sent',
+  emptyHint: 'What you do with no internet waits here until it is sent.',
+  signOutWarning_one:
+    '{{count}} item is not sent yet. It stays on this phone until you sign in here again. A scan does not count after 2 days.',
+  signOutWarning_other:
+    '{{count}} items are not sent yet. They stay on this phone until you sign in here again. A scan does not count after 2 days.',
+};

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Columns, Screen } from '../../components';
+import { QueryFallback, QueryStaleNote, refreshQuery } from '../../components/query';
+import { useMembership } from '../../hooks/useMembership';
+import { useNow } from '../../hooks/useNow';
+import { useScanDay } from '../../hooks/useScanDay';
+import { useAppDispatch } from '../../redux/hooks';
+import { syncQueue } from '../../redux/queue/syncQueue';
+import { useGetScanContextQuery } from '../../services/scanApi';
+import { QueueBanners } from './QueueBanners';
+import { ScanCard } from './ScanCard';
+import { TodaysScans } from './TodaysScans';
+import { WorkedTimeCard } from './WorkedTimeCard';
+
+/** The scan card never waits for the read: a scan is saved even with nothing cached. */
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { staffId, staffName, outletName } = useMembership();
+  const query = useGetScanContextQuery(staffId);
+  const nowMs = useNow();
+  const day = useScanDay(nowMs);
+
+  const schedule = day?.workday.schedule;
+  const shift =
+    schedule && t('attendance.shift', { start: schedule.shiftStart, end: schedule.shiftEnd });
+
+  return (
+    <Screen
+      title={t('home.greeting', { name: staffName.split(' ')[0] })}
+      subtitle={[outletName, shift].filter(Boolean).join(' · ')}
+      leading={<Avatar name={staffName} size={52} isOnBackdrop />}
+      onRefresh={() => Promise.all([dispatch(syncQueue()), refreshQuery(query)])}
+    >
+      <ScanCard day={day} />
+      <QueueBanners nowMs={nowMs} />
+      {day ? (
+        <>
+          <Columns>
+            <WorkedTimeCard day={day} />
+          </Columns>
+          <TodaysScans punches={day.punches} />
+          <QueryStaleNote query={query} />
+        </>
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </Screen>
+  );
+}

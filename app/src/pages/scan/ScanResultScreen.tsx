@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import type { AppScreenProps } from '../../navigation';
+import { useAppSelector } from '../../redux/hooks';
+import { selectPunchItems } from '../../redux/queue/queueSelectors';
+import { ScanResult } from './ScanResult';
+
+export function ScanResultScreen({
+  navigation,
+  route,
+}: AppScreenProps<'ScanResult'>): ReactElement | null {
+  const item = useAppSelector(selectPunchItems).find(({ id }) => id === route.params.punchId);
+  // The item is missing for one render at sign-out, before this screen unmounts.
+  if (!item) {
+    return null;
+  }
+
+  return (
+    <ScanResult
+      item={item}
+      onScanAgain={() => navigation.replace('Scanner')}
+      onDone={() => navigation.goBack()}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+export interface Mutex {
+  /** Starts `task` after every earlier task has resolved or rejected. */
+  runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
+}
+
+export function createMutex(): Mutex {
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  return {
+    runExclusive(task) {
+      const result = lastTask.then(task);
+      lastTask = result.catch(() => undefined);
+      return result;
+    },
+  };
+}

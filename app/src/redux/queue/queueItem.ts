@@ -1,0 +1,38 @@
+import type { ErrorCode } from '@dinbahi/domain/api';
+import type { CheckpointCode, PunchKind, PunchRejectionReason } from '@dinbahi/domain/attendance';
+import type { MeasuredPosition } from '@dinbahi/domain/geo';
+
+export const QUEUE_ITEM_STATUSES = ['pending', 'received', 'rejected'] as const;
+
+/** Items are stored in this shape. See `queueStorage.ts` before changing it or a payload. */
+interface QueueEnvelope {
+  /** A UUID. The server deduplicates on it, so sending an item twice is harmless. */
+  id: string;
+  userId: string;
+  staffId: string;
+  /** When the user acted, by the phone's clock. */
+  atMs: number;
+  status: (typeof QUEUE_ITEM_STATUSES)[number];
+  /** The server's reason, if `status` is `rejected`. */
+  reason: ErrorCode | null;
+}
+
+export interface PunchPayload extends CheckpointCode, MeasuredPosition {
+  isMocked: boolean;
+  /** The result of validating the scan against the cached checkpoints. The server overrules it. */
+  offlineRejection: PunchRejectionReason | null;
+  /** The kind that the server derived when it received the punch. */
+  receivedKind: PunchKind | null;
+}
+
+interface PunchContent {
+  kind: 'punch';
+  payload: PunchPayload;
+}
+
+/** Each kind has a sender in `queueSenders.ts`. */
+type QueueContent = PunchContent;
+
+export type PunchItem = QueueEnvelope & PunchContent;
+export type QueueItem = QueueEnvelope & QueueContent;
+export type NewQueueItem = Pick<QueueEnvelope, 'id' | 'staffId' | 'atMs'> & QueueContent;

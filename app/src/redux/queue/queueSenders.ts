@@ -1,0 +1,5 @@
+import { punchSender } from './punchSender';
+import type { QueueSender } from './QueueSender';
+
+/** In sending order. Punches are first: the server keeps a ping only after its check-in. */
+export const QUEUE_SENDERS: readonly QueueSender[] = [punchSender];
