@@ -2,6 +2,7 @@ import type { AdvanceErrorCode } from '../advances/errorCodes';
 import type { AttendanceErrorCode } from '../attendance/errorCodes';
 import type { AuthErrorCode } from '../auth/errorCodes';
 import type { BusinessErrorCode } from '../businesses/errorCodes';
+import type { LeaveErrorCode } from '../leave/errorCodes';
 import type { OutletErrorCode } from '../outlets/errorCodes';
 import type { StaffErrorCode } from '../staff/errorCodes';
 import type { PayrollErrorCode } from '../payroll/errorCodes';
@@ -24,6 +25,7 @@ export type ErrorCode =
   | AuthErrorCode
   | PayrollErrorCode
   | BusinessErrorCode
+  | LeaveErrorCode
   | OutletErrorCode
   | StaffErrorCode;
 

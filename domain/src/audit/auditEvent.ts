@@ -1,3 +1,4 @@
+import type { DecidedLeaveStatus, LeaveName } from '../leave';
 import type { Schedule } from '../schedule';
 import type { PayTerms, Role } from '../staff';
 import type { LocalDate, Month } from '../time';
@@ -13,6 +14,14 @@ export type AuditEvent =
   | { action: 'staff_reactivated'; rejoinDate: LocalDate }
   | { action: 'join_date_changed'; previous: LocalDate; next: LocalDate }
   | { action: 'phone_changed'; previous: string | null; next: string | null }
+  | {
+      action: 'leave_decided';
+      leaveRequestId: string;
+      status: DecidedLeaveStatus;
+      from: LocalDate;
+      to: LocalDate;
+    }
+  | { action: 'leave_quota_changed'; leaveName: LeaveName; yearlyQuota: number }
   | { action: 'checkpoint_moved'; checkpointName: string; distanceM: number }
   | {
       action: 'advance_recorded' | 'advance_repaid' | 'advance_voided' | 'repayment_removed';

@@ -8,6 +8,7 @@ import { createBusinessesRouter } from './businesses/routes';
 import { createCheckpointsRouter } from './checkpoints/routes';
 import { createHolidaysRouter } from './holidays/routes';
 import { createInvitesRouter } from './invites/routes';
+import { createLeaveRouter } from './leave/routes';
 import { createOutletsRouter } from './outlets/routes';
 import { createPayrollRouter } from './payroll/routes';
 import { createPunchesRouter } from './punches/routes';
@@ -26,6 +27,7 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     createAttendanceRouter(context),
     createAccountRouter(context),
     createStaffRouter(context),
+    createLeaveRouter(context),
     createPayrollRouter(context),
     createAdvancesRouter(context),
     createInvitesRouter(context),

@@ -23,5 +23,6 @@ export const leaveSql = `
     created_at timestamptz not null
   );
   create index on leave_requests (staff_id, to_date);
+  create index on leave_requests (staff_id) where status = 'pending';
   create index on leave_requests (decided_by);
 `;

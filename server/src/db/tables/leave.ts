@@ -1,3 +1,4 @@
+import type { LeaveName, LeaveStatus } from '@dinbahi/domain/leave';
 import type { LocalDate } from '@dinbahi/domain/time';
 import type { Generated } from 'kysely';
 
@@ -5,7 +6,7 @@ export interface LeaveTables {
   leaveTypes: {
     id: Generated<string>;
     businessId: string;
-    name: 'privilege' | 'sick' | 'casual';
+    name: LeaveName;
     paid: boolean;
     /** Null for unpaid leave, which has no quota. */
     yearlyQuota: number | null;
@@ -18,7 +19,7 @@ export interface LeaveTables {
     toDate: LocalDate;
     halfDay: boolean;
     reason: string;
-    status: 'pending' | 'approved' | 'rejected' | 'cancelled';
+    status: LeaveStatus;
     decidedBy: string | null;
     note: string | null;
     createdAt: Date;

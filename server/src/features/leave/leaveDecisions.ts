@@ -1,0 +1,78 @@
+import {
+  type DecidedLeaveStatus,
+  type LeaveCalendar,
+  listWorkingDates,
+} from '@dinbahi/domain/leave';
+import type { ChangeTopic } from '@dinbahi/domain/realtime';
+import type { DateRange } from '@dinbahi/domain/time';
+
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/database';
+import type { AccessContext, StaffAccess } from '../access';
+import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { notifyStaff } from '../notifications/notify';
+
+export interface LeaveDecision extends DateRange {
+  leaveRequestId: string;
+  status: DecidedLeaveStatus;
+  note?: string | null;
+}
+
+/** Sets the request's status and audits it. `db` is the transaction that holds the staff lock. */
+export async function storeDecision(
+  { db, clock }: AccessContext,
+  { membership, staff }: StaffAccess,
+  { leaveRequestId, status, note, from, to }: LeaveDecision,
+): Promise<void> {
+  await db
+    .updateTable('leaveRequests')
+    .set({ status, note: note || null, decidedBy: membership.staffId })
+    .where('id', '=', leaveRequestId)
+    .execute();
+
+  await recordAuditEntry(db, {
+    businessId: staff.businessId,
+    actorStaffId: membership.staffId,
+    subjectStaffId: staff.id,
+    event: { action: 'leave_decided', leaveRequestId, status, from, to },
+    createdAt: clock.now(),
+  });
+}
+
+/** A correction takes precedence over leave, so an `absent` one would hide the approved days. */
+export async function deleteAbsentCorrections(
+  transaction: Database,
+  staffId: string,
+  calendar: LeaveCalendar,
+  range: DateRange,
+): Promise<void> {
+  await transaction
+    .deleteFrom('attendanceCorrections')
+    .where('staffId', '=', staffId)
+    .where('date', 'in', listWorkingDates(calendar, range))
+    .where('class', '=', 'absent')
+    .execute();
+}
+
+export function publishTopics(
+  { realtime }: ServerContext,
+  { id, businessId, outletId }: StaffAccess['staff'],
+  topics: ChangeTopic[],
+): void {
+  for (const topic of topics) {
+    realtime.publish({ topic, businessId, outletId, staffId: id });
+  }
+}
+
+/** Call it after the transaction has committed. */
+export async function publishDecision(
+  context: ServerContext,
+  { membership, staff }: StaffAccess,
+  { status, from, to }: LeaveDecision,
+): Promise<void> {
+  publishTopics(context, staff, ['leave', 'attendance', 'payroll']);
+
+  if (membership.staffId !== staff.id) {
+    await notifyStaff(context, [staff.id], { type: 'leave_decided', status, from, to });
+  }
+}
