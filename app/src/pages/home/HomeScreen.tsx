@@ -9,6 +9,7 @@ import { useScanDay } from '../../hooks/useScanDay';
 import { useAppDispatch } from '../../redux/hooks';
 import { syncQueue } from '../../redux/queue/syncQueue';
 import { useGetScanContextQuery } from '../../services/scanApi';
+import { EarningsCard } from '../payroll/EarningsCard';
 import { QueueBanners } from './QueueBanners';
 import { ScanCard } from './ScanCard';
 import { TodaysScans } from './TodaysScans';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactElement {
         <>
           <Columns>
             <WorkedTimeCard day={day} />
+            <EarningsCard />
           </Columns>
           <TodaysScans punches={day.punches} />
           <QueryStaleNote query={query} />
