@@ -4,6 +4,7 @@ import { createI18n } from '@dinbahi/app/src/i18n/createI18n';
 import type { PreviewSettings } from '@dinbahi/dev-app/src/preview/PreviewSettings';
 import type { Demo } from '@dinbahi/dev-server/demo/Demo';
 import { signInByEmail } from '@dinbahi/dev-server/demo/demoClient';
+import { DEFAULT_TIME_ZONE } from '@dinbahi/domain/time';
 import type { Browser, Page } from 'playwright-core';
 
 import { createPhoneActions } from './createPhoneActions';
@@ -63,6 +64,7 @@ export async function runScene(run: SceneRun): Promise<void> {
     viewport,
     locale: `${language}-IN`,
     reducedMotion: 'reduce',
+    timezoneId: DEFAULT_TIME_ZONE,
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const waitUntilIdle = monitorPageActivity(page);

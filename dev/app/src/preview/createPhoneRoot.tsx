@@ -1,5 +1,6 @@
 import { App } from '@dinbahi/app/src/App';
 import { createAppRuntime } from '@dinbahi/app/src/redux/createAppRuntime';
+import { registerBackgroundTasks } from '@dinbahi/app/src/tasks/registerBackgroundTasks';
 import type { ComponentType, ReactElement } from 'react';
 
 import type { FakeDevice } from '../fakes/createFakeDevice';
@@ -33,6 +34,7 @@ export function createPhoneRoot(): ComponentType {
 
   blockRequestsWhileOffline(device.connectivity);
   const runtime = createAppRuntime(device, apiUrl);
+  registerBackgroundTasks(runtime);
 
   return function PhoneRoot(): ReactElement {
     return <App runtime={runtime} />;
