@@ -5,6 +5,12 @@ const FOREIGN_TIME_ZONE = 'America/Los_Angeles';
 
 const DOMAIN_TESTS = ['domain/src/**/*.test.ts'];
 
+const INTEGRATION_TIMEOUTS = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 20_000 } },
+};
+
 export default defineConfig({
   test: {
     projects: [
@@ -18,9 +24,15 @@ export default defineConfig({
           include: ['server/src/**/*.test.ts', 'dev/server/src/**/*.test.ts'],
           env: { TZ: FOREIGN_TIME_ZONE },
           globalSetup: 'server/test/globalSetup.ts',
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
-          expect: { poll: { timeout: 20_000 } },
+          ...INTEGRATION_TIMEOUTS,
+        },
+      },
+      {
+        test: {
+          name: 'web',
+          include: ['e2e/web/**/*.test.ts'],
+          globalSetup: ['server/test/globalSetup.ts', 'e2e/web/test/globalSetup.ts'],
+          ...INTEGRATION_TIMEOUTS,
         },
       },
     ],

@@ -1,0 +1,205 @@
+import { readFileText } from '@dinbahi/dev-app/src/fakes/memoryFile';
+import { act } from '@testing-library/react-native';
+
+import {
+  createBusiness,
+  createOwner,
+  createStaff,
+  generateEmail,
+  inviteStaff,
+  OUTLET_POSITION,
+  startPhone,
+} from './test';
+
+async function openOutlets(user) {
+  const phone = await startPhone(user);
+  await phone.openTab('More');
+  await phone.press('Outlets');
+  return phone;
+}
+
+async function openOutlet(user) {
+  const phone = await openOutlets(user);
+  await phone.press(/^Vijay Nagar, 09:00/);
+  return phone;
+}
+
+async function openNewOutletForm(owner) {
+  const phone = await openOutlets(owner);
+  await phone.press('Add outlet');
+  await phone.fillField('Outlet name', 'Palasia');
+  return phone;
+}
+
+async function pickValue(phone, label, value) {
+  await phone.press(label);
+  await act(async () => phone.device.dateTimePicker.pick(value));
+}
+
+it('acceptance check 1: a new owner creates an outlet and a checkpoint, and prints its QR code to PDF', async () => {
+  const phone = await startPhone();
+  await phone.signIn(generateEmail());
+  await phone.press(/^I own a business/);
+  await phone.fillField('Business name', 'Sharma Sweets');
+  await phone.fillField('Your name', 'Anil Sharma');
+  await phone.press('Create business');
+
+  await phone.findByText('Create your first outlet');
+  await phone.press('Add outlet');
+  await phone.fillField('Outlet name', 'Vijay Nagar');
+  await phone.press('Use my current location');
+  await phone.findByText('Location set');
+  await phone.press('Save outlet');
+
+  await phone.press('Add checkpoint');
+  await phone.fillField('Checkpoint name', 'Front door');
+  await phone.press('Create QR code');
+  expect(await phone.findByLabelText('QR code for Front door')).toBeOnTheScreen();
+
+  await phone.press(/^Share PDF/);
+  const { shared } = phone.device.files;
+  expect(shared).toMatchObject([{ name: 'QR Front door.pdf', mimeType: 'application/pdf' }]);
+  expect(await readFileText(shared[0])).toMatch(/Sharma Sweets.*<svg.*Front door.*Vijay Nagar/s);
+});
+
+describe('new outlet', () => {
+  it("stores the phone's position and a 60-minute break", async () => {
+    const owner = await createBusiness();
+    const phone = await openNewOutletForm(owner);
+
+    await phone.press('Use my current location');
+    await phone.press('Do staff scan out for a break?');
+    await phone.press('Save outlet');
+
+    await phone.findByText('Add your first checkpoint');
+    const { outlets } = await owner.api.get(`/businesses/${owner.businessId}/outlets`);
+    expect(outlets).toMatchObject([{ ...OUTLET_POSITION, radiusM: 150, breakMin: 60 }]);
+  });
+
+  it('is not saved without a location', async () => {
+    const phone = await openNewOutletForm(await createBusiness());
+
+    await phone.press('Save outlet');
+
+    expect(await phone.findByRole('alert', { name: 'Location not set' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['denied', 'Dinbahi needs your location'],
+    ['blocked', 'Location is not allowed'],
+    ['approximate', 'Precise location is off'],
+    ['services_off', "Your phone's location is off"],
+  ])('explains location access %s', async (access, expectedText) => {
+    const phone = await openNewOutletForm(await createBusiness());
+    phone.device.location.setForegroundAccess(access, access);
+
+    await phone.press('Use my current location');
+
+    expect(await phone.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [40, 'Location set'],
+    [100, 'Location set, but the signal is weak'],
+    [101, 'The signal is too weak here'],
+  ])('describes accuracyM=%i as "%s"', async (accuracyM, expectedText) => {
+    const phone = await openNewOutletForm(await createBusiness());
+    phone.device.location.setPosition({ ...OUTLET_POSITION, accuracyM });
+
+    await phone.press('Use my current location');
+
+    expect(await phone.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('explains a location timeout', async () => {
+    const phone = await openNewOutletForm(await createBusiness());
+    phone.device.location.setFixAvailable(false);
+
+    await phone.press('Use my current location');
+
+    expect(await phone.findByText('Could not find your location')).toBeOnTheScreen();
+  });
+});
+
+describe('editing an outlet', () => {
+  async function createOwnerWithNextSchedule() {
+    const owner = await createOwner();
+    await owner.api.patch(`/outlets/${owner.outletId}`, {
+      shiftStart: '10:00',
+      effectiveFrom: '2026-10-01',
+    });
+    return owner;
+  }
+
+  it('schedules a new shift from the chosen date', async () => {
+    const phone = await openOutlet(await createOwner());
+
+    await phone.press('Edit outlet');
+    await pickValue(phone, 'Shift starts', '10:00');
+    await pickValue(phone, 'New shift applies from', '2026-10-01');
+    await phone.press('Save outlet');
+
+    expect(await phone.findByText('Shift changes on 1 October')).toBeOnTheScreen();
+  });
+
+  it('keeps a scheduled shift change when only the name is edited', async () => {
+    const phone = await openOutlet(await createOwnerWithNextSchedule());
+
+    await phone.press('Edit outlet');
+    await phone.fillField('Outlet name', 'Rajwada');
+    await phone.press('Save outlet');
+
+    await phone.findByRole('heading', { name: 'Rajwada' });
+    expect(phone.getByText('Shift changes on 1 October')).toBeOnTheScreen();
+  });
+
+  it('cancels a scheduled shift change', async () => {
+    const owner = await createOwnerWithNextSchedule();
+    const phone = await openOutlet(owner);
+
+    await phone.press('Cancel this change');
+
+    await phone.waitForRemoval('Shift changes on 1 October');
+    expect(await owner.api.get(`/outlets/${owner.outletId}`)).toMatchObject({ nextSchedule: null });
+  });
+
+  it('warns when the new centre is outside the saved radius', async () => {
+    const phone = await openOutlet(await createOwner());
+    phone.device.location.setPosition({ ...OUTLET_POSITION, lat: OUTLET_POSITION.lat + 0.019 });
+
+    await phone.press('Edit outlet');
+    await phone.press('Use my current location');
+
+    expect(await phone.findByText('This is 2.1 km from the saved location')).toBeOnTheScreen();
+  });
+});
+
+describe('deleting an outlet', () => {
+  it('removes an outlet that has no staff', async () => {
+    const phone = await openOutlet(await createOwner());
+
+    await phone.press('Delete outlet');
+    await phone.press('Delete');
+
+    expect(await phone.findByText('Create your first outlet')).toBeOnTheScreen();
+  });
+
+  it('says to transfer the staff first', async () => {
+    const owner = await createOwner();
+    await inviteStaff(owner);
+    const phone = await openOutlet(owner);
+
+    await phone.press('Delete outlet');
+    await phone.press('Delete');
+
+    expect(await phone.findToast(/^This outlet has staff/)).toBeOnTheScreen();
+  });
+
+  it('is not offered to a manager', async () => {
+    const phone = await openOutlet(await createStaff(await createOwner(), { role: 'manager' }));
+
+    await phone.findByText('Edit outlet');
+
+    expect(phone.queryByText('Delete outlet')).toBeNull();
+  });
+});
