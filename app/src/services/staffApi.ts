@@ -91,6 +91,10 @@ const staffApi = api.injectEndpoints({
       }),
       invalidatesTags,
     }),
+    resetAccess: build.mutation<StaffDetail, string>({
+      query: (staffId) => ({ method: 'POST', url: `/staff/${staffId}/reset-access` }),
+      invalidatesTags,
+    }),
     reissueInvite: build.mutation<StaffDetail, string>({
       query: (staffId) => ({ method: 'POST', url: `/staff/${staffId}/invite` }),
       invalidatesTags: invalidateOnSuccess('staff'),
@@ -105,6 +109,7 @@ export const {
   useListStaffInfiniteQuery,
   useReactivateStaffMutation,
   useReissueInviteMutation,
+  useResetAccessMutation,
   useSetOwnScheduleMutation,
   useSetPayTermsMutation,
   useSetRoleMutation,

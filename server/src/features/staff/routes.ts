@@ -28,6 +28,7 @@ import {
 import { createStaff } from './createStaff';
 import { setOwnSchedule, setPayTerms, transferStaff } from './datedChanges';
 import { listStaff, loadStaffDetail } from './queries';
+import { resetAccess } from './resetAccess';
 import { setRole } from './setRole';
 import { deactivateStaff, reactivateStaff } from './statusChanges';
 import { updateProfile } from './updateProfile';
@@ -126,6 +127,12 @@ export function createStaffRouter(context: ServerContext): Router {
     const input = parseInput(reactivateStaffSchema, request.body);
 
     response.json(await reactivateStaff(context, access, input));
+  });
+
+  router.post('/staff/:staffId/reset-access', async (request, response) => {
+    const access = await requireStaffOwner(context, request.actor, getPathId(request, 'staffId'));
+
+    response.json(await resetAccess(context, access));
   });
 
   return router;

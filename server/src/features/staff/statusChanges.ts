@@ -12,8 +12,8 @@ import type { StaffAccess } from '../access';
 import { issueInvite, NO_INVITE } from '../invites/inviteCodes';
 import { assertPeriodOpen } from '../payroll/assertPeriodOpen';
 import { changeStaff } from './changeStaff';
-import { deleteSharedCodes } from './deleteSharedCodes';
 import { updateStaffRow } from './queries';
+import { deleteSharedCodes } from './sharedCodes';
 
 /** Takes effect at once. For a record that is already inactive, it corrects `endDate`. */
 export function deactivateStaff(

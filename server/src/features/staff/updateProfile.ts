@@ -7,17 +7,16 @@ import type { StaffAccess } from '../access';
 import { issueInvite, NO_INVITE } from '../invites/inviteCodes';
 import { assertPeriodOpen } from '../payroll/assertPeriodOpen';
 import { changeStaff, type StaffChange } from './changeStaff';
-import { deleteSharedCodes } from './deleteSharedCodes';
 import { updateStaffRow } from './queries';
 import { rethrowPhoneConflict } from './rethrowPhoneConflict';
+import { deleteSharedCodesAndSessions } from './sharedCodes';
 
 /** Signs out whoever entered a code that was sent to the previous number. */
 async function applyPhoneChange(
   { transaction, staff, recordAuditEvent }: StaffChange,
   phone: string | null,
 ): Promise<void> {
-  await deleteSharedCodes(transaction, staff.id);
-  await transaction.deleteFrom('sessions').where('scopeStaffId', '=', staff.id).execute();
+  await deleteSharedCodesAndSessions(transaction, staff.id);
 
   // A user with no e-mail address was created by a shared code, and exists only for this record.
   await transaction

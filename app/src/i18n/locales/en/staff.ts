@@ -51,7 +51,7 @@ export const staff = {
   },
   schedule: {
     title: 'Shift and weekly off',
-    source: 'Works by',
+    source: 'Which shift',
     outlet: "Outlet's shift",
     own: 'Own shift',
     weeklyOff: 'Off: {{weekdays}}',
@@ -68,6 +68,7 @@ export const staff = {
   },
   detail: {
     attendance: 'Attendance',
+    advances: 'Advances',
     manage: 'Edit and manage',
     notJoined: 'Not using the app yet',
     notJoinedDetail: 'Send the invite, or mark their attendance yourself.',
@@ -89,6 +90,13 @@ export const staff = {
     revokeTitle: 'Remove {{name}} as manager?',
     revokeMessage: 'They stay on as staff and see only their own records.',
     revoke: 'Remove as manager',
+  },
+  reset: {
+    title: 'Remove access and invite again',
+    detail: 'For a lost phone, or if the wrong person joined',
+    confirmTitle: 'Remove app access for {{name}}?',
+    confirmMessage: 'Their records stay. They join again as staff with a new invite.',
+    confirm: 'Remove access',
   },
   deactivate: {
     title: 'Deactivate',

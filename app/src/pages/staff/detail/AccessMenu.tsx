@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../../navigation';
 import { JoinByQrRow } from '../invites/JoinByQrRow';
 import { useCodeMessages } from '../invites/useCodeMessages';
 import { ManagerSwitch } from './ManagerSwitch';
+import { ResetAccessRow } from './ResetAccessRow';
 
 export function AccessMenu({ staff }: { staff: Staff }): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +37,7 @@ export function AccessMenu({ staff }: { staff: Staff }): ReactElement {
         />
       )}
       {canShareCode && <JoinByQrRow staffId={staff.id} />}
+      {canGrantAccess && <ResetAccessRow staff={staff} />}
       {canGrantAccess && <ManagerSwitch staff={staff} />}
     </GroupedList>
   );

@@ -3,6 +3,7 @@ import type { LocalDate } from '@dinbahi/domain/time';
 import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 
+import { AdvanceLedger } from '../../advances/AdvanceLedger';
 import { AttendanceCalendar } from '../../attendance/AttendanceCalendar';
 
 interface StaffTab {
@@ -18,5 +19,10 @@ export const STAFF_TABS: StaffTab[] = [
     name: 'attendance',
     labelKey: 'staff.detail.attendance',
     renderContent: (staff, date) => <AttendanceCalendar staffId={staff.id} initialDate={date} />,
+  },
+  {
+    name: 'advances',
+    labelKey: 'staff.detail.advances',
+    renderContent: (staff) => <AdvanceLedger staffId={staff.id} />,
   },
 ];

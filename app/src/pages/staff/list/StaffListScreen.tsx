@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton, PillPicker, SearchField, SegmentedTabs } from '../../../components';
 import { QueryListScreen } from '../../../components/query';
@@ -39,26 +40,28 @@ export function StaffListScreen(): ReactElement {
     <QueryListScreen
       title={t('staff.title')}
       trailing={
-        <>
-          {outlets.length > 1 && (
-            <PillPicker
-              label={t('staff.outlet')}
-              options={outletOptions}
-              value={outletId ?? ALL_OUTLETS}
-              onChange={setOutletChoice}
-            />
-          )}
-          <IconButton
-            icon="add"
-            variant="primary"
-            label={t('staff.form.add')}
-            onPress={() => navigation.navigate('AddStaff', { outletId })}
+        outlets.length > 1 && (
+          <PillPicker
+            label={t('staff.outlet')}
+            options={outletOptions}
+            value={outletId ?? ALL_OUTLETS}
+            onChange={setOutletChoice}
           />
-        </>
+        )
       }
       listHeader={
         <>
-          <SearchField label={t('staff.list.search')} onSearch={setSearch} />
+          <View style={styles.toolbar}>
+            <View style={styles.search}>
+              <SearchField label={t('staff.list.search')} onSearch={setSearch} />
+            </View>
+            <IconButton
+              icon="add"
+              variant="primary"
+              label={t('staff.form.add')}
+              onPress={() => navigation.navigate('AddStaff', { outletId })}
+            />
+          </View>
           <SegmentedTabs
             options={[
               { value: 'current', label: t('staff.list.current') },
@@ -77,3 +80,8 @@ export function StaffListScreen(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  search: { flex: 1 },
+});

@@ -6,3 +6,12 @@ export async function deleteSharedCodes(transaction: Database, staffId: string):
   await transaction.deleteFrom('signInCodes').where('staffId', '=', staffId).execute();
   await deleteSignInRequest(transaction, staffId);
 }
+
+/** Also ends the sessions that earlier codes opened. */
+export async function deleteSharedCodesAndSessions(
+  transaction: Database,
+  staffId: string,
+): Promise<void> {
+  await deleteSharedCodes(transaction, staffId);
+  await transaction.deleteFrom('sessions').where('scopeStaffId', '=', staffId).execute();
+}

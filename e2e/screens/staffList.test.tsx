@@ -1,0 +1,60 @@
+import { createBusiness, createOutlet, createOwner, createStaff, inviteStaff } from './test';
+import { openStaffTab } from './test/staffSteps';
+
+describe('Staff tab', () => {
+  it('asks for an outlet first', async () => {
+    const phone = await openStaffTab(await createBusiness());
+
+    expect(await phone.findByText('Create your first outlet')).toBeOnTheScreen();
+  });
+
+  it('asks an owner with no staff to invite staff', async () => {
+    const phone = await openStaffTab(await createOwner());
+
+    expect(await phone.findByText('Invite staff')).toBeOnTheScreen();
+  });
+
+  it('shows the role, field flag, outlet, pay and status', async () => {
+    const owner = await createOwner();
+    await createStaff(owner, {
+      role: 'manager',
+      isField: true,
+      payType: 'daily',
+      ratePaise: 600_00,
+    });
+
+    const phone = await openStaffTab(owner);
+
+    expect(
+      await phone.findByRole('button', {
+        name: /^Ravi Kumar, Manager · Field staff · Vijay Nagar\s₹600 a day, Active$/,
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps only the people who match a search', async () => {
+    const owner = await createOwner();
+    await inviteStaff(owner);
+    await inviteStaff(owner, { name: 'Pooja Verma' });
+    const phone = await openStaffTab(owner);
+    await phone.findByText('Ravi Kumar');
+
+    await phone.fillField('Search by name or phone', 'pooja');
+
+    await phone.waitForRemoval('Ravi Kumar');
+    expect(await phone.findByText('Pooja Verma')).toBeOnTheScreen();
+    expect(phone.queryByText('Ravi Kumar')).toBeNull();
+  });
+
+  it("keeps only the chosen outlet's staff", async () => {
+    const owner = await createOwner();
+    await createOutlet(owner, { name: 'Palasia' });
+    await inviteStaff(owner);
+    const phone = await openStaffTab(owner);
+
+    await phone.press('Outlet');
+    await phone.press('Palasia');
+
+    expect(await phone.findByText('Invite staff')).toBeOnTheScreen();
+  });
+});
