@@ -8,6 +8,7 @@ export type AuditEvent =
   | { action: 'sign_in_code_shared' }
   | { action: 'pay_changed'; effectiveFrom: LocalDate; previous: PayTerms; next: PayTerms }
   | { action: 'role_changed'; role: Role }
+  | { action: 'access_reset' }
   | { action: 'schedule_changed'; effectiveFrom: LocalDate; schedule: Schedule | null }
   | { action: 'staff_transferred'; effectiveFrom: LocalDate; outletName: string }
   | { action: 'staff_deactivated'; endDate: LocalDate }
