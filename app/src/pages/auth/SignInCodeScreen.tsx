@@ -3,6 +3,7 @@ import {
   SIGN_IN_CODE_LIFETIME_MIN,
   type RequestCodeInput,
 } from '@dinbahi/domain/auth';
+import { formatPhone } from '@dinbahi/domain/text';
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +48,7 @@ export function SignInCodeScreen({ recipient, onBack }: SignInCodeScreenProps): 
     <FormikProvider value={form}>
       <Screen
         title={t('auth.enterCode')}
-        subtitle={recipient.email ?? recipient.phone}
+        subtitle={recipient.phone ? formatPhone(recipient.phone) : recipient.email}
         onBack={onBack}
       >
         <Banner

@@ -1,8 +1,9 @@
 import { createBusinessSchema } from '@dinbahi/domain/businesses';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, FormScreen, IntegerField, TextField } from '../../components';
+import { useDevice } from '../../device/DeviceProvider';
 import { useApiForm } from '../../hooks/useApiForm';
 import { selectAccount } from '../../redux/authSlice';
 import { useAppSelector } from '../../redux/hooks';
@@ -11,13 +12,16 @@ import { useAddMembership } from './useAddMembership';
 
 export function CreateBusinessScreen(): ReactElement {
   const { t } = useTranslation();
+  const { identity } = useDevice();
+  // A retry sends the same id, so that a lost response does not create a second business.
+  const [id] = useState(() => identity.createUuid());
   const userName = useAppSelector(selectAccount)?.user.name ?? '';
   const [createBusiness] = useCreateBusinessMutation();
   const addMembership = useAddMembership();
 
   const form = useApiForm({
     schema: createBusinessSchema,
-    initialValues: { name: '', ownerName: userName, payCycleDay: 1 },
+    initialValues: { id, name: '', ownerName: userName, payCycleDay: 1 },
     onSubmit: (input) => addMembership(async () => (await createBusiness(input).unwrap()).id),
   });
 

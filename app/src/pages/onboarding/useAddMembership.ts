@@ -11,7 +11,7 @@ type AddMembership = (createMembership: () => Promise<string>) => Promise<void>;
 
 /**
  * Returns a function that adds a business to the account and opens it. If only the account's reload
- * fails, a retry repeats just that, so that the business is not created twice.
+ * fails, a retry repeats just that, because an invite code works only once.
  */
 export function useAddMembership(): AddMembership {
   const dispatch = useAppDispatch();

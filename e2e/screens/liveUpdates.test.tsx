@@ -1,0 +1,49 @@
+import { act, waitFor } from '@testing-library/react-native';
+
+import { inviteStaff } from './test';
+import { openStaffList } from './test/openStaffList';
+
+function countRequests(phone, pattern) {
+  return phone.requests.filter((request) => pattern.test(request)).length;
+}
+
+const STAFF_LIST_REQUEST = /^GET \/businesses\/.+\/staff/;
+
+it('shows a change made on another phone', async () => {
+  const { owner, phone } = await openStaffList();
+
+  await inviteStaff(owner, { name: 'Pooja Verma' });
+
+  expect(await phone.findByText('Pooja Verma')).toBeOnTheScreen();
+});
+
+it('opens one connection however many screens are visited', async () => {
+  const { phone } = await openStaffList();
+
+  await phone.openTab('More');
+  await phone.openTab('Today');
+
+  expect(countRequests(phone, /socket\.io/)).toBe(1);
+});
+
+it('coalesces a burst of 200 changes into a few refetches', async () => {
+  const { owner, staff, phone } = await openStaffList();
+  const renameStaff = (name) => owner.api.patch(`/staff/${staff.id}`, { name });
+
+  await Promise.all(Array.from({ length: 199 }, (_, index) => renameStaff(`Name ${index}`)));
+  await renameStaff('Last Name');
+  await phone.findByText('Last Name');
+
+  expect(countRequests(phone, STAFF_LIST_REQUEST)).toBeLessThan(20);
+});
+
+it('refetches on return to the foreground', async () => {
+  const { phone } = await openStaffList();
+  // Closes the live connection, so that only the return can cause a request.
+  await phone.setNetwork('losingResponses');
+  phone.requests.length = 0;
+
+  await act(async () => phone.device.appState.setForeground(true));
+
+  await waitFor(() => expect(countRequests(phone, STAFF_LIST_REQUEST)).toBeGreaterThan(0));
+});

@@ -1,0 +1,13 @@
+import { createOwner, inviteStaff } from './builders';
+import { startPhone } from './phone';
+
+/** Starts an owner's phone on a loaded staff list, which is the sample read of the cache tests. */
+export async function openStaffList() {
+  const owner = await createOwner();
+  const staff = await inviteStaff(owner);
+  const phone = await startPhone(owner);
+  await phone.openTab('Staff');
+  await phone.findByText('Ravi Kumar');
+
+  return { owner, staff, phone };
+}
