@@ -1,4 +1,11 @@
-import { createBusiness, createOutlet, createOwner, createStaff, inviteStaff, startPhone } from './test';
+import {
+  createBusiness,
+  createOutlet,
+  createOwner,
+  createStaff,
+  inviteStaff,
+  startPhone,
+} from './test';
 
 async function openMoreRow(phone, title) {
   await phone.openTab('More');
@@ -49,7 +56,9 @@ it('offers no account changes to a session from a shared code', async () => {
   const owner = await createOwner();
   const staff = await inviteStaff(owner);
   const { code } = await owner.api.post(`/staff/${staff.id}/sign-in-code`);
-  const phone = await startPhone(await owner.api.post('/auth/verify', { phone: staff.phone, code }));
+  const phone = await startPhone(
+    await owner.api.post('/auth/verify', { phone: staff.phone, code }),
+  );
 
   await phone.openTab('Me');
 

@@ -59,7 +59,10 @@ it("keeps a closed screen's data after its topic changes", async () => {
   await phone.restartApp();
   await phone.openTab('More');
   await inviteStaff(owner, { name: 'Pooja Verma' });
-  await owner.api.patch(`/businesses/${owner.businessId}`, { name: 'Sharma Foods', payCycleDay: 1 });
+  await owner.api.patch(`/businesses/${owner.businessId}`, {
+    name: 'Sharma Foods',
+    payCycleDay: 1,
+  });
   await phone.findByText('Sharma Foods');
   await phone.setNetwork('offline');
 

@@ -90,7 +90,9 @@ describe('I was invited', () => {
   });
 
   it('fills in the code of a link that was opened before sign-in', async () => {
-    const phone = await startPhone(undefined, (device) => device.linking.emitUrl('dinbahi://invite/AB23CD'));
+    const phone = await startPhone(undefined, (device) =>
+      device.linking.emitUrl('dinbahi://invite/AB23CD'),
+    );
 
     await phone.signIn(generateEmail());
 

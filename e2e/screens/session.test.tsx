@@ -126,7 +126,9 @@ describe('a change of access', () => {
     const owner = await createOwner();
     const staff = await inviteStaff(owner);
     const { code } = await owner.api.post(`/staff/${staff.id}/sign-in-code`);
-    const phone = await startPhone(await owner.api.post('/auth/verify', { phone: staff.phone, code }));
+    const phone = await startPhone(
+      await owner.api.post('/auth/verify', { phone: staff.phone, code }),
+    );
     await phone.openTab('Me');
 
     await owner.api.post(`/staff/${staff.id}/deactivate`);

@@ -6,6 +6,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 export type SignedOutParamList = {
   SignIn: undefined;
   SignInCode: { recipient: RequestCodeInput };
+  JoinScanner: undefined;
 };
 
 /** The tabs of all roles. */

@@ -6,6 +6,7 @@ import { BusinessesScreen } from '../pages/account/BusinessesScreen';
 import { ProfileScreen } from '../pages/account/ProfileScreen';
 import { MyAdvancesScreen } from '../pages/advances/MyAdvancesScreen';
 import { MyAttendanceScreen } from '../pages/attendance/MyAttendanceScreen';
+import { JoinQrScreen } from '../pages/auth/join/JoinQrScreen';
 import { BusinessSettingsScreen } from '../pages/business/BusinessSettingsScreen';
 import { DeleteBusinessScreen } from '../pages/business/DeleteBusinessScreen';
 import { CheckpointScreen } from '../pages/checkpoints/CheckpointScreen';
@@ -57,6 +58,7 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="DeactivateStaff" component={DeactivateStaffScreen} />
       <Stack.Screen name="ReactivateStaff" component={ReactivateStaffScreen} />
       <Stack.Screen name="StaffInvite" component={StaffInviteScreen} />
+      <Stack.Screen name="JoinQr" component={JoinQrScreen} />
       <Stack.Screen name="SignInRequests" component={SignInRequestsScreen} />
 
       {/* Payroll and advances */}

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import type { SignedOutParamList } from '../navigation';
+import { JoinScannerScreen } from '../pages/auth/join/JoinScannerScreen';
 import { SignInCodeScreen } from '../pages/auth/SignInCodeScreen';
 import { SignInScreen } from '../pages/auth/SignInScreen';
 
@@ -14,6 +15,7 @@ export function SignedOutStack(): ReactElement {
         {({ navigation }) => (
           <SignInScreen
             onCodeRequested={(recipient) => navigation.navigate('SignInCode', { recipient })}
+            onJoinByQr={() => navigation.navigate('JoinScanner')}
           />
         )}
       </Stack.Screen>
@@ -22,6 +24,7 @@ export function SignedOutStack(): ReactElement {
           <SignInCodeScreen recipient={route.params.recipient} onBack={() => navigation.goBack()} />
         )}
       </Stack.Screen>
+      <Stack.Screen name="JoinScanner" component={JoinScannerScreen} />
     </Stack.Navigator>
   );
 }

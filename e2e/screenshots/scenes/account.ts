@@ -9,6 +9,8 @@ export const scenes: Scene[] = [
     async run({ capture, press, t }) {
       await press(t('tabs.More'));
       await capture('more', { isFullHeight: true });
+      await press(t('account.businesses'));
+      await capture('businesses');
     },
   },
   {
@@ -17,6 +19,11 @@ export const scenes: Scene[] = [
     async run({ capture, press, t }) {
       await press(t('tabs.Me'));
       await capture('me', { isFullHeight: true });
+      await press(t('account.profile'));
+      await capture('profile');
+      await press(t('common.back'));
+      await press(t('account.theme'));
+      await capture('theme');
     },
   },
 ];

@@ -5,7 +5,16 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Banner, Card, EmptyState, ErrorState, GroupedList, LoadingState, Row } from '../../../components';
+import {
+  AppText,
+  Banner,
+  Card,
+  EmptyState,
+  ErrorState,
+  GroupedList,
+  LoadingState,
+  Row,
+} from '../../../components';
 import { QrCode } from '../../../components/display/QrCode';
 import { useMembership } from '../../../hooks/useMembership';
 import { useNow } from '../../../hooks/useNow';
@@ -28,7 +37,9 @@ export function JoinCodePanel({ staff }: { staff: Staff }): ReactElement {
   }, [shareCode, staffId]);
 
   if (error) {
-    return <ErrorState message={describeActionError(t, error)} onRetry={() => shareCode(staffId)} />;
+    return (
+      <ErrorState message={describeActionError(t, error)} onRetry={() => shareCode(staffId)} />
+    );
   }
   if (!sharedCode) {
     return <LoadingState />;
@@ -39,7 +50,11 @@ export function JoinCodePanel({ staff }: { staff: Staff }): ReactElement {
         icon="timer"
         title={t('auth.joinQr.expired')}
         message={t('auth.joinQr.expiredMessage', { minutes: SIGN_IN_CODE_LIFETIME_MIN })}
-        action={{ label: t('auth.joinQr.newCode'), icon: 'refresh', onPress: () => shareCode(staffId) }}
+        action={{
+          label: t('auth.joinQr.newCode'),
+          icon: 'refresh',
+          onPress: () => shareCode(staffId),
+        }}
       />
     );
   }
