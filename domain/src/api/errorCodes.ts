@@ -2,6 +2,7 @@ import type { AdvanceErrorCode } from '../advances/errorCodes';
 import type { AttendanceErrorCode } from '../attendance/errorCodes';
 import type { AuthErrorCode } from '../auth/errorCodes';
 import type { BusinessErrorCode } from '../businesses/errorCodes';
+import type { CorrectionErrorCode } from '../corrections/errorCodes';
 import type { LeaveErrorCode } from '../leave/errorCodes';
 import type { OutletErrorCode } from '../outlets/errorCodes';
 import type { StaffErrorCode } from '../staff/errorCodes';
@@ -25,6 +26,7 @@ export type ErrorCode =
   | AuthErrorCode
   | PayrollErrorCode
   | BusinessErrorCode
+  | CorrectionErrorCode
   | LeaveErrorCode
   | OutletErrorCode
   | StaffErrorCode;

@@ -6,7 +6,10 @@ import { type Geofence, isInRelocationWindow, isInsideGeofence } from './geofenc
 export const MAX_PUNCH_AGE_MS = 48 * HOUR_MS;
 export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
-export type PunchFlag = 'clock_skew' | 'revoked_checkpoint_secret';
+/** Scans for two people from one phone within this time are flagged `shared_device`. */
+export const SHARED_DEVICE_WINDOW_MS = 12 * HOUR_MS;
+
+export type PunchFlag = 'clock_skew' | 'revoked_checkpoint_secret' | 'shared_device';
 
 export interface Scan extends MeasuredPosition {
   atMs: number;
@@ -70,7 +73,7 @@ export function validatePunch(
   }
 
   const flags: PunchFlag[] = [];
-  if (Math.abs(clockSkewMs) > MAX_CLOCK_SKEW_MS) {
+  if (isClockSkewed(clockSkewMs)) {
     flags.push('clock_skew');
   }
   if (scan.secret !== checkpoint.secret) {
@@ -78,6 +81,21 @@ export function validatePunch(
   }
 
   return { status: 'valid', flags, relocatesCheckpoint };
+}
+
+/** Returns when a punch was taken by the server's clock, if the phone's clock was wrong. */
+export function removeClockSkew({
+  atMs,
+  clockSkewMs,
+}: {
+  atMs: number;
+  clockSkewMs: number;
+}): number {
+  return isClockSkewed(clockSkewMs) ? atMs - clockSkewMs : atMs;
+}
+
+function isClockSkewed(clockSkewMs: number): boolean {
+  return Math.abs(clockSkewMs) > MAX_CLOCK_SKEW_MS;
 }
 
 function isSecretInForce(scan: Scan, checkpoint: CheckpointState): boolean {

@@ -1,3 +1,5 @@
+import type { DayClass } from '../attendance';
+import type { DayChange } from '../corrections';
 import type { DecidedLeaveStatus, LeaveName } from '../leave';
 import type { Schedule } from '../schedule';
 import type { PayTerms, Role } from '../staff';
@@ -5,6 +7,14 @@ import type { LocalDate, Month } from '../time';
 
 /** What an audit entry records, beside who did it, to whom and when. */
 export type AuditEvent =
+  | {
+      action: 'attendance_corrected';
+      date: LocalDate;
+      previousClass: DayClass | null;
+      change: DayChange;
+      reason: string;
+    }
+  | { action: 'correction_removed' | 'review_dismissed'; date: LocalDate }
   | { action: 'sign_in_code_shared' }
   | { action: 'pay_changed'; effectiveFrom: LocalDate; previous: PayTerms; next: PayTerms }
   | { action: 'role_changed'; role: Role }

@@ -6,12 +6,14 @@ import { createAttendanceRouter } from './attendance/routes';
 import { createAccountRouter, createSignInRouter } from './auth/routes';
 import { createBusinessesRouter } from './businesses/routes';
 import { createCheckpointsRouter } from './checkpoints/routes';
+import { createCorrectionsRouter } from './corrections/routes';
 import { createHolidaysRouter } from './holidays/routes';
 import { createInvitesRouter } from './invites/routes';
 import { createLeaveRouter } from './leave/routes';
 import { createOutletsRouter } from './outlets/routes';
 import { createPayrollRouter } from './payroll/routes';
 import { createPunchesRouter } from './punches/routes';
+import { createReviewsRouter } from './reviews/routes';
 import { createStaffRouter } from './staff/routes';
 
 /** Routes that need no session. */
@@ -25,6 +27,8 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     // Express tries the routers in order, so the busiest come first.
     createPunchesRouter(context),
     createAttendanceRouter(context),
+    createReviewsRouter(context),
+    createCorrectionsRouter(context),
     createAccountRouter(context),
     createStaffRouter(context),
     createLeaveRouter(context),

@@ -6,6 +6,7 @@ import { attendanceSql } from './003-attendance';
 import { leaveSql } from './004-leave';
 import { eventsSql } from './005-events';
 import { payrollSql } from './006-payroll';
+import { correctionsSql } from './007-corrections';
 
 /** Migrations run in key order. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -15,6 +16,7 @@ export const migrations: Record<string, Migration> = {
   '004-leave': createMigration(leaveSql),
   '005-events': createMigration(eventsSql),
   '006-payroll': createMigration(payrollSql),
+  '007-corrections': createMigration(correctionsSql),
 };
 
 function createMigration(statements: string): Migration {

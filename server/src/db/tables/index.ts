@@ -1,9 +1,17 @@
 import type { AttendanceTables } from './attendance';
 import type { BusinessTables } from './businesses';
+import type { CorrectionTables } from './corrections';
 import type { EventTables } from './events';
 import type { LeaveTables } from './leave';
 import type { PayrollTables } from './payroll';
 import type { SignInTables } from './signIn';
 
 export interface Tables
-  extends AttendanceTables, BusinessTables, EventTables, LeaveTables, PayrollTables, SignInTables {}
+  extends
+    AttendanceTables,
+    BusinessTables,
+    CorrectionTables,
+    EventTables,
+    LeaveTables,
+    PayrollTables,
+    SignInTables {}

@@ -1,19 +1,26 @@
 import type { DayCorrection, DayLeave, PunchFlag, PunchSummary } from '@dinbahi/domain/attendance';
 import type { DateRange, LocalDate } from '@dinbahi/domain/time';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../db/database';
 import { matchIds, toEpochMs } from '../../db/expressions';
 import type { StaffDaysFilter } from './loadStaffCalendars';
 
-export interface SummaryRecord extends PunchSummary {
+export interface DayKey {
   staffId: string;
   date: LocalDate;
+}
+
+export interface AttendanceFilter extends StaffDaysFilter {
+  /** Restricts the result to these days of `range`. */
+  dayKeys?: readonly DayKey[];
+}
+
+export interface SummaryRecord extends DayKey, PunchSummary {
   flags: PunchFlag[];
 }
 
-export interface CorrectionRecord {
-  staffId: string;
-  date: LocalDate;
+export interface CorrectionRecord extends DayKey {
   correction: DayCorrection;
 }
 
@@ -27,9 +34,20 @@ export interface HolidayRecord {
   date: LocalDate;
 }
 
+export function formatDayKey({ staffId, date }: DayKey): string {
+  return `${staffId}/${date}`;
+}
+
+function matchDayKeys(dayKeys: readonly DayKey[]): RawBuilder<SqlBool> {
+  const staffIds = dayKeys.map(({ staffId }) => staffId);
+  const dates = dayKeys.map(({ date }) => date);
+
+  return sql`(staff_id, date) in (select * from unnest(${staffIds}::uuid[], ${dates}::date[]))`;
+}
+
 export function listSummaryRecords(
   db: Database,
-  { staffIds, range }: StaffDaysFilter,
+  { staffIds, range, dayKeys }: AttendanceFilter,
 ): Promise<SummaryRecord[]> {
   return db
     .selectFrom('attendanceDays')
@@ -43,7 +61,7 @@ export function listSummaryRecords(
       'gapMin',
       'flags',
     ])
-    .where(matchIds('staffId', staffIds))
+    .where(dayKeys ? matchDayKeys(dayKeys) : matchIds('staffId', staffIds))
     .where((eb) => eb.between('date', range.from, range.to))
     .execute();
 }

@@ -15,6 +15,7 @@ import {
 
 import type { Database } from '../../db/database';
 import {
+  type AttendanceFilter,
   type CorrectionRecord,
   type HolidayRecord,
   type LeaveRecord,
@@ -24,7 +25,7 @@ import {
   listSummaryRecords,
   type SummaryRecord,
 } from './dayRecordQueries';
-import { loadStaffCalendars, type StaffCalendar, type StaffDaysFilter } from './loadStaffCalendars';
+import { loadStaffCalendars, type StaffCalendar } from './loadStaffCalendars';
 
 interface StaffRecords {
   calendar: StaffCalendar;
@@ -40,7 +41,7 @@ interface StaffRecords {
  */
 export async function loadAttendanceDays(
   db: Database,
-  { nowMs, ...filter }: StaffDaysFilter & { nowMs: number },
+  { nowMs, ...filter }: AttendanceFilter & { nowMs: number },
 ): Promise<Map<string, AttendanceDay[]>> {
   const calendars = await loadStaffCalendars(db, filter);
   const summaries = groupBy(await listSummaryRecords(db, filter), (row) => row.staffId);
@@ -48,6 +49,7 @@ export async function loadAttendanceDays(
   const leaves = groupBy(await listApprovedLeaveRecords(db, filter), (row) => row.staffId);
   const holidays = await listHolidayRecords(db, filter);
 
+  const dayKeys = filter.dayKeys && groupBy(filter.dayKeys, (key) => key.staffId);
   const getWorkdays = createWorkdayCache(filter.range);
   const daysByStaffId = new Map<string, AttendanceDay[]>();
 
@@ -59,7 +61,11 @@ export async function loadAttendanceDays(
       leaves: leaves.get(calendar.staffId) ?? [],
       holidays,
     };
-    daysByStaffId.set(calendar.staffId, classifyWorkdays(getWorkdays(calendar), records, nowMs));
+    const workdays = dayKeys
+      ? pickWorkdays(getWorkdays(calendar), dayKeys.get(calendar.staffId) ?? [])
+      : getWorkdays(calendar);
+
+    daysByStaffId.set(calendar.staffId, classifyWorkdays(workdays, records, nowMs));
   }
 
   return daysByStaffId;
@@ -76,6 +82,10 @@ function createWorkdayCache(range: DateRange): (calendar: WorkCalendar) => Workd
 
     return workdays;
   };
+}
+
+function pickWorkdays(workdays: Workday[], dayKeys: { date: LocalDate }[]): Workday[] {
+  return workdays.filter(({ date }) => dayKeys.some((key) => key.date === date));
 }
 
 function classifyWorkdays(

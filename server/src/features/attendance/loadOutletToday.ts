@@ -11,7 +11,8 @@ import { type LocalDate, padRange, toLocalDate } from '@dinbahi/domain/time';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
-import { type AccessContext, selectOutletIdOnDate } from '../access';
+import type { AccessContext } from '../access';
+import { listOutletStaff, type StaffName } from './listOutletStaff';
 import { loadAttendanceDays } from './loadAttendanceDays';
 import { toOptionalIsoString } from './toOptionalIsoString';
 
@@ -19,11 +20,6 @@ interface OutletKey {
   businessId: string;
   outletId: string;
   timeZone: string;
-}
-
-interface StaffName {
-  staffId: string;
-  name: string;
 }
 
 interface RunningDay extends StaffName {
@@ -66,17 +62,6 @@ export async function loadOutletToday(
   }));
 
   return { date, counts: countEntries(entries), entries };
-}
-
-function listOutletStaff(db: Database, outlet: OutletKey, date: LocalDate): Promise<StaffName[]> {
-  return db
-    .selectFrom('staff')
-    .select(['id as staffId', 'name'])
-    .where('businessId', '=', outlet.businessId)
-    .where(selectOutletIdOnDate(date), '=', outlet.outletId)
-    .orderBy('name')
-    .orderBy('id')
-    .execute();
 }
 
 /** Returns the name of the checkpoint of each person's first `in`, keyed by staff id. */

@@ -4,6 +4,7 @@ import type { Database } from '../../db/database';
 import { matchIds } from '../../db/expressions';
 import { lockStaff } from '../attendance/lockStaff';
 import { refreshWorkdays } from '../attendance/refreshWorkdays';
+import { flagSharedDevices } from './flagSharedDevices';
 import type { Relocation } from './relocation';
 import { type PunchBatch, type PunchRow, validateNewPunches } from './validateNewPunches';
 
@@ -31,7 +32,8 @@ export async function storePunches(transaction: Database, batch: PunchBatch): Pr
     punches: punches.filter((punch) => !knownIds.has(punch.id)),
   });
   if (rows.length > 0) {
-    await transaction.insertInto('punches').values(rows).execute();
+    const flaggedRows = await flagSharedDevices(transaction, membership, rows);
+    await transaction.insertInto('punches').values(flaggedRows).execute();
   }
 
   // An id that belongs to another person gets no result here, so its status is not revealed.

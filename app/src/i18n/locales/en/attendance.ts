@@ -42,6 +42,7 @@ export const attendance = {
   flags: {
     missing_check_out: 'No check-out scan',
     worked_on_leave: 'Worked during leave',
+    shared_device: 'One phone scanned for two people',
     clock_skew: 'The phone’s clock was wrong',
     revoked_checkpoint_secret: 'Scanned a code that was later revoked',
   } satisfies Record<DayFlag, string>,

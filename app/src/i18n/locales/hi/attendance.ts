@@ -42,6 +42,7 @@ export const attendance: typeof en.attendance = {
   flags: {
     missing_check_out: 'जाते समय स्कैन नहीं किया',
     worked_on_leave: 'छुट्टी में काम किया',
+    shared_device: 'एक ही फ़ोन से दो लोगों का स्कैन',
     clock_skew: 'फ़ोन की घड़ी ग़लत थी',
     revoked_checkpoint_secret: 'जो कोड स्कैन किया, वह बाद में रद्द हुआ',
   },

@@ -1,0 +1,4 @@
+export * from './correctionTimes';
+export * from './errorCodes';
+export * from './responses';
+export * from './schemas';

@@ -1,0 +1,17 @@
+import type { CorrectionRequestStatus, ReviewCause } from '@dinbahi/domain/corrections';
+import type { LocalDate, TimeOfDay } from '@dinbahi/domain/time';
+
+export interface CorrectionTables {
+  correctionRequests: {
+    id: string;
+    staffId: string;
+    date: LocalDate;
+    inTime: TimeOfDay;
+    outTime: TimeOfDay;
+    reason: string;
+    status: CorrectionRequestStatus;
+    createdAt: Date;
+  };
+  /** A dismissal covers one cause, so a later problem on the same day is still reviewed. */
+  reviewDismissals: { staffId: string; date: LocalDate; cause: ReviewCause };
+}

@@ -1,0 +1,58 @@
+import type { CorrectDayInput } from '@dinbahi/domain/corrections';
+import type { LocalDate } from '@dinbahi/domain/time';
+
+import type { ServerContext } from '../../context';
+import type { StaffAccess } from '../access';
+import { lockStaff } from '../attendance/lockStaff';
+import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { assertPeriodOpen } from '../payroll/assertPeriodOpen';
+import { applyCorrections } from './applyCorrections';
+import { publishAttendanceChange } from './publishAttendanceChange';
+
+export async function correctDay(
+  context: ServerContext,
+  { membership, staff }: StaffAccess,
+  date: LocalDate,
+  { reason, ...change }: CorrectDayInput,
+): Promise<void> {
+  await context.db.transaction().execute((transaction) =>
+    applyCorrections(transaction, membership, {
+      changes: [{ staffId: staff.id, date, change }],
+      range: { from: date, to: date },
+      reason,
+      now: context.clock.now(),
+    }),
+  );
+
+  publishAttendanceChange(context, staff);
+}
+
+/** Returns the day to what its scans say. */
+export async function removeCorrection(
+  context: ServerContext,
+  { membership, staff }: StaffAccess,
+  date: LocalDate,
+): Promise<void> {
+  await context.db.transaction().execute(async (transaction) => {
+    await lockStaff(transaction, [staff.id]);
+    await assertPeriodOpen(transaction, { staffIds: [staff.id], from: date });
+
+    const { numDeletedRows } = await transaction
+      .deleteFrom('attendanceCorrections')
+      .where('staffId', '=', staff.id)
+      .where('date', '=', date)
+      .executeTakeFirstOrThrow();
+
+    if (numDeletedRows > 0n) {
+      await recordAuditEntry(transaction, {
+        businessId: staff.businessId,
+        actorStaffId: membership.staffId,
+        subjectStaffId: staff.id,
+        event: { action: 'correction_removed', date },
+        createdAt: context.clock.now(),
+      });
+    }
+  });
+
+  publishAttendanceChange(context, staff);
+}

@@ -1,0 +1,98 @@
+import type { DayRegister, MarkDayInput, MarkRangeInput } from '@dinbahi/domain/corrections';
+import type { LocalDate } from '@dinbahi/domain/time';
+
+import type { ServerContext } from '../../context';
+import { createInvalidInputError } from '../../http/parseInput';
+import { createForbiddenError, type OutletAccess, type StaffAccess } from '../access';
+import { loadAttendanceDays } from '../attendance/loadAttendanceDays';
+import { lockStaff } from '../attendance/lockStaff';
+import { applyCorrections } from './applyCorrections';
+import { listSupervisedStaff } from './listSupervisedStaff';
+import { publishAttendanceChange } from './publishAttendanceChange';
+
+/** Lists the people whom `markDay` accepts for `date`. */
+export async function loadDayRegister(
+  context: ServerContext,
+  access: OutletAccess,
+  date: LocalDate,
+): Promise<DayRegister> {
+  const staff = await listSupervisedStaff(context, access);
+  const daysByStaffId = await loadAttendanceDays(context.db, {
+    businessId: access.outlet.businessId,
+    staffIds: staff.map(({ staffId }) => staffId),
+    range: { from: date, to: date },
+    nowMs: context.clock.now().getTime(),
+  });
+
+  const entries = staff.flatMap((person) =>
+    (daysByStaffId.get(person.staffId) ?? [])
+      .filter(({ phase }) => phase !== 'future')
+      .map((day) => ({ ...person, class: day.class, isCheckedIn: day.openInMs !== null })),
+  );
+
+  return { entries };
+}
+
+/** Sets the class of many people for one day. */
+export async function markDay(
+  context: ServerContext,
+  access: OutletAccess,
+  { date, marks, reason }: MarkDayInput,
+): Promise<void> {
+  const { membership, outlet } = access;
+  const staff = await listSupervisedStaff(context, access);
+  const staffIds = new Set(staff.map(({ staffId }) => staffId));
+  if (!marks.every(({ staffId }) => staffIds.has(staffId))) {
+    throw createForbiddenError(`every staffId to be another person of outletId=${outlet.id}`);
+  }
+
+  await context.db.transaction().execute((transaction) =>
+    applyCorrections(transaction, membership, {
+      changes: marks.map(({ staffId, ...change }) => ({ staffId, date, change })),
+      range: { from: date, to: date },
+      reason,
+      now: context.clock.now(),
+    }),
+  );
+
+  context.realtime.publish({
+    topic: 'attendance',
+    businessId: outlet.businessId,
+    outletId: outlet.id,
+  });
+}
+
+/** Sets one person's class for a range, except on days off and leave. Returns the day count. */
+export async function markRange(
+  context: ServerContext,
+  { membership, staff }: StaffAccess,
+  { from, to, reason, ...change }: MarkRangeInput,
+): Promise<number> {
+  const now = context.clock.now();
+  const range = { from, to };
+
+  const dayCount = await context.db.transaction().execute(async (transaction) => {
+    await lockStaff(transaction, [staff.id]);
+    const daysByStaffId = await loadAttendanceDays(transaction, {
+      businessId: staff.businessId,
+      staffIds: [staff.id],
+      range,
+      nowMs: now.getTime(),
+    });
+
+    const days = daysByStaffId.get(staff.id) ?? [];
+    if (days.some(({ phase }) => phase === 'future')) {
+      throw createInvalidInputError({ to: 'date_in_future' });
+    }
+
+    const changes = days
+      .filter((day) => !day.isDayOff && !day.leave)
+      .map(({ date }) => ({ staffId: staff.id, date, change }));
+    await applyCorrections(transaction, membership, { changes, range, reason, now });
+
+    return changes.length;
+  });
+
+  publishAttendanceChange(context, staff);
+  return dayCount;
+}
