@@ -88,7 +88,12 @@ function saveResponse(queryCacheKey: string): CoreThunk<Promise<void>> {
 
     const fetchedAtMs = device.clock.now().getTime();
     dispatch(responseCached({ queryCacheKey, fetchedAtMs, sizeBytes }));
-    await device.storage.setItem(getStorageKey(getState(), queryCacheKey), json);
+    try {
+      await device.storage.setItem(getStorageKey(getState(), queryCacheKey), json);
+    } catch {
+      // On a full disk, the previous response would otherwise remain under the new `fetchedAtMs`.
+      dispatch(responseEvicted(queryCacheKey));
+    }
     await dispatch(deleteUnindexedResponses());
   };
 }

@@ -1,3 +1,4 @@
+import { formatPhone } from '@dinbahi/domain/text';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,7 +30,7 @@ export function ProfileSummary(): ReactElement {
           {name}
         </AppText>
         <AppText variant="detail" tone="neutral" align="center">
-          {user?.email ?? user?.phone}
+          {user?.phone ? formatPhone(user.phone) : user?.email}
         </AppText>
       </View>
       <View style={styles.figures}>
