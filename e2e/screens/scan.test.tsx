@@ -100,6 +100,15 @@ describe('scanning online', () => {
     expect((await fetchAttendanceDay(staff)).punches).toMatchObject([{ reason: 'moved' }]);
   });
 
+  it('points to a weak signal when an inaccurate fix is too far away', async () => {
+    const { phone, qrPayload } = await startStaffPhone();
+    phone.device.location.setPosition({ ...POSITION_2_KM_AWAY, accuracyM: 2500 });
+
+    await scanCode(phone, qrPayload);
+
+    expect(await phone.findByText('Your location signal is weak')).toBeVisible();
+  });
+
   it('accepts a scan 2 km away after Allow relocation, and fixes the checkpoint there', async () => {
     const { phone, qrPayload, owner, checkpoint } = await startStaffPhone();
     phone.device.location.setPosition(POSITION_2_KM_AWAY);

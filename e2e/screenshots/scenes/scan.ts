@@ -82,7 +82,7 @@ export const scenes: Scene[] = [
       await press(t('home.menuTitle'));
 
       await page.evaluate(() => window.previewDevice.location.setFixAvailable(false));
-      await press(t('home.scanOut'));
+      await press(t('home.scanIn'));
       await scanQrCode(buildQrPayload(demo));
       await waitForText(t('scan.problems.location_unavailable.title'));
       await capture('no-fix');

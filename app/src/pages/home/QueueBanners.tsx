@@ -36,7 +36,7 @@ export function QueueBanners({ nowMs }: { nowMs: number }): ReactElement {
       {isOverdue && (
         <Banner
           tone="error"
-          icon="offline"
+          icon="clock"
           message={t('queue.overdue')}
           detail={t('queue.overdueHint')}
         />
@@ -44,7 +44,7 @@ export function QueueBanners({ nowMs }: { nowMs: number }): ReactElement {
       {pendingItems.length > 0 && (
         <Banner
           tone="warning"
-          icon="sync"
+          icon="offline"
           message={t(pendingKey, { count: pendingItems.length })}
           onPress={openQueue}
         />

@@ -19,7 +19,7 @@ export const QueueItemRow = memo(function QueueItemRow({
   const dateTime = formatDateTime(t, item.atMs, timeZone);
 
   if (item.reason === null) {
-    return <Row icon="sync" tone="warning" title={kind} detail={dateTime} />;
+    return <Row icon="offline" tone="warning" title={kind} detail={dateTime} />;
   }
 
   const title = `${kind} · ${dateTime}`;

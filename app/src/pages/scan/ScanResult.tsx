@@ -11,17 +11,21 @@ import { useAppSelector } from '../../redux/hooks';
 import type { PunchItem } from '../../redux/queue/queueItem';
 import { selectScanContext } from '../../redux/scanContextSlice';
 import type { IconName, Tone } from '../../theme';
+import { DeliveryRow } from './DeliveryRow';
 import { getScanOutcome, type ScanOutcomeType } from './getScanOutcome';
 import { ResultMark } from './ResultMark';
 import { ScanDayRow } from './ScanDayRow';
 import { useAnnouncement } from './useAnnouncement';
+
+/** A less accurate fix can put someone who stands at the poster beyond the distance limit. */
+const WEAK_FIX_ACCURACY_M = 100;
 
 const APPEARANCES: Record<ScanOutcomeType, { icon: IconName; tone: Tone; haptic: HapticPattern }> =
   {
     in: { icon: 'check', tone: 'success', haptic: 'success' },
     out: { icon: 'check', tone: 'success', haptic: 'success' },
     ignored: { icon: 'recurring', tone: 'info', haptic: 'warning' },
-    saved: { icon: 'sync', tone: 'info', haptic: 'success' },
+    saved: { icon: 'check', tone: 'info', haptic: 'success' },
     unconfirmed: { icon: 'warning', tone: 'warning', haptic: 'error' },
     rejected: { icon: 'close', tone: 'error', haptic: 'error' },
   };
@@ -43,6 +47,7 @@ export function ScanResult({ item, onScanAgain, onDone }: ScanResultProps): Reac
   const { icon, tone, haptic } = APPEARANCES[outcome.type];
   const title = t(`scan.result.${outcome.type}`, { time: formatTime(item.atMs, timeZone) });
   const reason = outcome.reason && translateErrorCode(t, outcome.reason);
+  const isFixWeak = outcome.reason === 'moved' && item.payload.accuracyM > WEAK_FIX_ACCURACY_M;
   // Missing while the server knows punches that this phone has not fetched.
   const dayPunch = day?.punches.find(({ id, kind }) => id === item.id && kind === outcome.type);
 
@@ -68,22 +73,10 @@ export function ScanResult({ item, onScanAgain, onDone }: ScanResultProps): Reac
       </View>
       <GroupedList>
         {day && dayPunch && <ScanDayRow kind={dayPunch.kind} day={day} />}
-        {item.status === 'received' && (
-          <Row
-            icon="check"
-            tone="success"
-            title={t('scan.received')}
-            detail={t('scan.receivedHint')}
-          />
+        {isFixWeak && (
+          <Row icon="gps" tone="warning" title={t('scan.weakFix')} detail={t('scan.weakFixHint')} />
         )}
-        {item.status === 'pending' && (
-          <Row
-            icon="sync"
-            tone="warning"
-            title={t('scan.savedOnPhone')}
-            detail={t(reason ? 'scan.unconfirmedHint' : 'scan.savedHint')}
-          />
-        )}
+        {item.status !== 'rejected' && <DeliveryRow item={item} />}
       </GroupedList>
     </Screen>
   );

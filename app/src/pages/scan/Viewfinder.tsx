@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.statusCard,
     backgroundColor: 'black',
   },
-  frame: { width: '68%', height: '68%' },
+  frame: { width: '68%', height: '68%', pointerEvents: 'none' },
 });

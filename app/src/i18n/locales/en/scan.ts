@@ -50,6 +50,8 @@ export const scan = {
   worked: 'Worked {{duration}} today',
   lastScan: { in: 'You came in at {{time}}', out: 'You left at {{time}}' },
   repeatHint: 'A second scan within 2 minutes does not count',
+  weakFix: 'Your location signal is weak',
+  weakFixHint: 'If you are at work, stand outside for a minute and scan again',
   received: 'Received',
   receivedHint: 'Your employer can see this scan',
   savedOnPhone: 'Saved on this phone',

@@ -52,6 +52,8 @@ export const scan: typeof en.scan = {
   worked: 'आज {{duration}} काम किया',
   lastScan: { in: 'आने का समय {{time}}', out: 'जाने का समय {{time}}' },
   repeatHint: '2 मिनट के अंदर दूसरा स्कैन नहीं गिना जाता',
+  weakFix: 'लोकेशन का सिग्नल कमज़ोर है',
+  weakFixHint: 'काम की जगह पर हैं तो एक मिनट खुले में रुककर फिर स्कैन करें',
   received: 'पहुँच गया',
   receivedHint: 'मालिक यह स्कैन देख सकते हैं',
   savedOnPhone: 'इस फ़ोन में सेव है',
