@@ -1,4 +1,3 @@
-import type { DayClass } from '@dinbahi/domain/attendance';
 import { sumBy } from '@dinbahi/domain/collections';
 import { formatRupees } from '@dinbahi/domain/money';
 import { getEarnedPaise, type PayslipDay, type WageLines } from '@dinbahi/domain/payroll';
@@ -6,18 +5,10 @@ import { getWeekday } from '@dinbahi/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Banner, GroupedList, Row, type RowProps } from '../../components';
+import { AppText, Banner, GroupedList, Row } from '../../components';
 import { formatDate, formatWeekday } from '../../i18n';
-import { describeDay } from './describePayroll';
-
-const CLASS_TILES: Record<DayClass, Pick<RowProps, 'icon' | 'tone'>> = {
-  full: { icon: 'check', tone: 'success' },
-  half: { icon: 'clock', tone: 'warning' },
-  part: { icon: 'timer', tone: 'warning' },
-  absent: { icon: 'calendarRemove', tone: 'error' },
-  leave: { icon: 'calendar', tone: 'info' },
-  off: { icon: 'break', tone: 'neutral' },
-};
+import { DAY_CLASS_APPEARANCE } from '../attendance/describeDay';
+import { describePayDay } from './describePayroll';
 
 interface DayAmountListProps {
   days: readonly PayslipDay[];
@@ -37,9 +28,9 @@ export function DayAmountList({ days, lines }: DayAmountListProps): ReactElement
             day.class && (
               <Row
                 key={day.date}
-                {...CLASS_TILES[day.class]}
+                {...DAY_CLASS_APPEARANCE[day.class]}
                 title={`${formatWeekday(t, getWeekday(day.date), 'short')}, ${formatDate(t, day.date)}`}
-                detail={describeDay(t, day)}
+                detail={describePayDay(t, day)}
                 value={formatRupees(getEarnedPaise(day))}
               />
             ),

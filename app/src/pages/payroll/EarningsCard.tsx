@@ -1,5 +1,4 @@
 import { formatRupees } from '@dinbahi/domain/money';
-import type { Earnings } from '@dinbahi/domain/payroll';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

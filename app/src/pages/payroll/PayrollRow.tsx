@@ -1,5 +1,5 @@
 import { formatRupees } from '@dinbahi/domain/money';
-import type { PayslipDetail, PayslipSummary } from '@dinbahi/domain/payroll';
+import type { PayslipSummary } from '@dinbahi/domain/payroll';
 import type { Month } from '@dinbahi/domain/time';
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement, useState } from 'react';

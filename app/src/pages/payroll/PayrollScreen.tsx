@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useSelectedOutlet } from '../../hooks/useSelectedOutlet';
 import { NoOutletScreen } from '../outlets/NoOutletScreen';
-import { OutletPayroll } from './OutletPayroll';
+import { OutletPayrollScreen } from './OutletPayrollScreen';
 
 export function PayrollScreen(): ReactElement {
   const { t } = useTranslation();
   const { outlet, query } = useSelectedOutlet();
 
   return outlet ? (
-    <OutletPayroll key={outlet.id} outletId={outlet.id} />
+    <OutletPayrollScreen key={outlet.id} outletId={outlet.id} />
   ) : (
     <NoOutletScreen title={t('payroll.title')} query={query} />
   );

@@ -57,7 +57,7 @@ export function describeAdjustment(t: TFunction, adjustment: Adjustment): string
 }
 
 /** Names everything that the day's amount depends on. */
-export function describeDay(t: TFunction, day: PayslipDay): string {
+export function describePayDay(t: TFunction, day: PayslipDay): string {
   const { leave, workedMin, overtimeMin, otPayPaise } = day;
   const leaveName = leave && t(leave.paid ? 'attendance.paidLeave' : 'attendance.unpaidLeave');
   const overtime = { duration: formatDuration(t, overtimeMin), amount: formatRupees(otPayPaise) };

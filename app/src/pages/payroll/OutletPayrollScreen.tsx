@@ -15,7 +15,7 @@ import { useOutletPayroll } from './useOutletPayroll';
 /** A shorter list is quicker to scroll than to search. */
 const MIN_SEARCHABLE_ROWS = 20;
 
-export function OutletPayroll({ outletId }: { outletId: string }): ReactElement {
+export function OutletPayrollScreen({ outletId }: { outletId: string }): ReactElement {
   const { t } = useTranslation();
   const { months, month, selectMonth, query } = useOutletPayroll(outletId);
   const [search, setSearch] = useState('');
@@ -42,13 +42,13 @@ export function OutletPayroll({ outletId }: { outletId: string }): ReactElement 
       getKey={(payslip) => payslip.staffId}
       renderItem={(payslip) => run && <PayrollRow payslip={payslip} month={run.month} />}
       emptyState={
-        search ? <EmptyState icon="search" title={t('payroll.noMatch')} /> : <NoStaffState />
+        search ? <EmptyState icon="search" title={t('payroll.noMatch')} /> : <EmptyRunState />
       }
     />
   );
 }
 
-function NoStaffState(): ReactElement {
+function EmptyRunState(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 

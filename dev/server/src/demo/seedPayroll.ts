@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Advance, CreateAdvanceInput } from '@dinbahi/domain/advances';
+import type { CreateAdjustmentInput, PayrollRunSummary } from '@dinbahi/domain/payroll';
+import { addMonths, getMonth, type Month } from '@dinbahi/domain/time';
+
+import type { Demo } from './Demo';
+import type { DemoStaff } from './seedStaff';
+
+function recordAdvance(
+  { ownerClient }: Demo,
+  { staffId }: DemoStaff,
+  fields: Omit<CreateAdvanceInput, 'id'>,
+): Promise<Advance> {
+  return ownerClient.post(`/staff/${staffId}/advances`, { id: randomUUID(), ...fields });
+}
+
+function addAdjustment(
+  { ownerClient }: Demo,
+  { staffId }: DemoStaff,
+  month: Month,
+  fields: Omit<CreateAdjustmentInput, 'id'>,
+): Promise<void> {
+  return ownerClient.post(`/staff/${staffId}/payroll/${month}/adjustments`, {
+    id: randomUUID(),
+    ...fields,
+  });
+}
+
+async function seedFinalMonth(demo: Demo, month: Month): Promise<void> {
+  const { ownerClient, outlet, staff } = demo;
+  await recordAdvance(demo, staff.meena, {
+    amountPaise: 7_000_00,
+    date: `${month}-10`,
+    recoverPerMonthPaise: 2_000_00,
+    note: 'School fees',
+  });
+  await addAdjustment(demo, staff.arif, month, {
+    label: 'Petrol allowance',
+    amountPaise: 1_500_00,
+    isRecurring: true,
+  });
+
+  const runPath = `/outlets/${outlet.id}/payroll-runs/${month}`;
+  const { totalNetPaise } = await ownerClient.get<PayrollRunSummary>(runPath);
+  await ownerClient.post(`${runPath}/finalise`, { expectedTotalNetPaise: totalNetPaise });
+}
+
+async function seedDraftMonth(demo: Demo, month: Month): Promise<void> {
+  const { ownerClient, staff } = demo;
+  await addAdjustment(demo, staff.pooja, month, {
+    label: 'Sales bonus',
+    amountPaise: 1_000_00,
+    isRecurring: false,
+  });
+
+  // This instalment is more than half of his wages, so his line shows the deduction cap.
+  const advance = await recordAdvance(demo, staff.ravi, {
+    amountPaise: 15_000_00,
+    date: `${month}-04`,
+    recoverPerMonthPaise: 7_000_00,
+    note: 'Sister’s wedding',
+  });
+  await ownerClient.post(`/advances/${advance.id}/repayments`, {
+    id: randomUUID(),
+    amountPaise: 1_000_00,
+    date: `${month}-20`,
+  });
+}
+
+/** Finalises the month before last, and leaves last month ready to finalise. */
+export async function seedPayroll(demo: Demo): Promise<void> {
+  const firstMonth = getMonth(demo.startDate);
+
+  await seedFinalMonth(demo, firstMonth);
+  await seedDraftMonth(demo, addMonths(firstMonth, 1));
+}
