@@ -11,12 +11,14 @@ import type { DevServer } from '../startDevServer';
 import type { Demo } from './Demo';
 import { DEMO_OWNER, INVITED_PERSON } from './people';
 import { seedBusiness } from './seedBusiness';
+import { seedPayroll } from './seedPayroll';
 import { seedPunches } from './seedPunches';
 import { invitePerson, seedStaff } from './seedStaff';
 
 /** Run in order, each with the clock at `demo.nowMs`. */
 const FEATURE_SEEDS: ((demo: Demo) => Promise<unknown>)[] = [
   seedPunches,
+  seedPayroll,
   (demo) => invitePerson(demo, INVITED_PERSON),
 ];
 
