@@ -34,6 +34,13 @@ export type AppParamList = {
   // Attendance
   MyAttendance: { date: LocalDate } | undefined;
 
+  // Leave
+  MyLeave: undefined;
+  ApplyForLeave: undefined;
+  RecordLeave: { staffId: string; staffName: string };
+  LeaveRequests: { outletId?: string } | undefined;
+  LeaveTypes: undefined;
+
   // Staff
   StaffDetail: { staffId: string; date?: LocalDate };
   ManageStaff: { staffId: string };

@@ -13,6 +13,11 @@ import { CheckpointScreen } from '../pages/checkpoints/CheckpointScreen';
 import { CheckpointsScreen } from '../pages/checkpoints/CheckpointsScreen';
 import { HolidaysScreen } from '../pages/holidays/HolidaysScreen';
 import { HomeScreen } from '../pages/home/HomeScreen';
+import { ApplyForLeaveScreen } from '../pages/leave/form/ApplyForLeaveScreen';
+import { RecordLeaveScreen } from '../pages/leave/form/RecordLeaveScreen';
+import { LeaveScreen } from '../pages/leave/LeaveScreen';
+import { LeaveTypesScreen } from '../pages/leave/quotas/LeaveTypesScreen';
+import { LeaveRequestsScreen } from '../pages/leave/requests/LeaveRequestsScreen';
 import { AcceptInviteScreen } from '../pages/onboarding/AcceptInviteScreen';
 import { CreateBusinessScreen } from '../pages/onboarding/CreateBusinessScreen';
 import { OutletFormScreen } from '../pages/outlets/OutletFormScreen';
@@ -46,6 +51,13 @@ export function AppStack(): ReactElement {
 
       {/* Attendance */}
       <Stack.Screen name="MyAttendance" component={MyAttendanceScreen} />
+
+      {/* Leave */}
+      <Stack.Screen name="MyLeave" component={LeaveScreen} />
+      <Stack.Screen name="ApplyForLeave" component={ApplyForLeaveScreen} />
+      <Stack.Screen name="RecordLeave" component={RecordLeaveScreen} />
+      <Stack.Screen name="LeaveRequests" component={LeaveRequestsScreen} />
+      <Stack.Screen name="LeaveTypes" component={LeaveTypesScreen} />
 
       {/* Staff */}
       <Stack.Screen name="StaffDetail" component={StaffDetailScreen} />

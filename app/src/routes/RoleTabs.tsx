@@ -7,6 +7,8 @@ import { useMembership } from '../hooks/useMembership';
 import type { TabParamList } from '../navigation';
 import { MenuScreen } from '../pages/account/MenuScreen';
 import { HomeScreen } from '../pages/home/HomeScreen';
+import { LeaveScreen } from '../pages/leave/LeaveScreen';
+import { useCacheLeaveContext } from '../pages/leave/useCacheLeaveContext';
 import { PayrollScreen } from '../pages/payroll/PayrollScreen';
 import { StaffListScreen } from '../pages/staff/list/StaffListScreen';
 import { TodayScreen } from '../pages/today/TodayScreen';
@@ -28,6 +30,7 @@ const TABS: TabDefinition[] = [
   { name: 'Staff', icon: 'staff', component: StaffListScreen, roles: ['owner', 'manager'] },
   { name: 'Payroll', icon: 'wallet', component: PayrollScreen, roles: ['owner'] },
   { name: 'Home', icon: 'home', component: HomeScreen, roles: ['staff'] },
+  { name: 'Leave', icon: 'calendar', component: LeaveScreen, roles: ['staff'] },
   { name: 'More', icon: 'more', component: MenuScreen, roles: ['owner', 'manager'] },
   { name: 'Me', icon: 'user', component: MenuScreen, roles: ['staff'] },
 ];
@@ -42,6 +45,8 @@ export function RoleTabs(): ReactElement {
     Home: pendingCount,
     More: pendingCount,
   };
+
+  useCacheLeaveContext();
 
   return (
     <Tab.Navigator tabBar={(props) => <FloatingTabBar {...props} />}>

@@ -32,11 +32,17 @@ export const updateLeaveTypeSchema = z.object({
   yearlyQuota: z.int().min(0).max(MAX_YEARLY_QUOTA),
 });
 
+export const leaveQuotaFormSchema = z
+  .discriminatedUnion('isOffered', [
+    updateLeaveTypeSchema.extend({ isOffered: z.literal(true) }),
+    z.object({ isOffered: z.literal(false) }),
+  ])
+  .transform((values) => ({ yearlyQuota: values.isOffered ? values.yearlyQuota : 0 }));
+
 export const pendingLeaveQuerySchema = pageQuerySchema.extend({ outletId: idSchema.optional() });
 
 export type CreateLeaveRequestInput = z.infer<typeof createLeaveRequestSchema>;
 export type LeaveFormValues = z.infer<typeof leaveFormSchema>;
-export type LeaveNoteInput = z.infer<typeof leaveNoteSchema>;
 export type LeaveDecisionInput = z.infer<typeof leaveDecisionSchema>;
 export type UpdateLeaveTypeInput = z.infer<typeof updateLeaveTypeSchema>;
 export type PendingLeaveQuery = z.infer<typeof pendingLeaveQuerySchema>;

@@ -13,6 +13,7 @@ export interface FormActionsProps<Values> {
   submitLabel: string;
   submitIcon?: IconName;
   submitVariant?: ButtonProps['variant'];
+  isSubmitDisabled?: boolean;
   /** Why the last submission failed. Defaults to `form.status` when that is a string. */
   errorMessage?: string | null;
 }
@@ -23,6 +24,7 @@ export function FormActions<Values>({
   submitLabel,
   submitIcon = 'check',
   submitVariant,
+  isSubmitDisabled,
   errorMessage,
 }: FormActionsProps<Values>): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +45,7 @@ export function FormActions<Values>({
         icon={submitIcon}
         variant={submitVariant}
         isLoading={form.isSubmitting}
+        isDisabled={isSubmitDisabled}
         onPress={submitForm}
       />
     </>

@@ -21,6 +21,13 @@ const BUSINESS_ITEMS: MenuItem[] = [
     roles: ['owner', 'manager'],
   },
   { route: 'Holidays', icon: 'holiday', titleKey: 'holidays.title', roles: ['owner', 'manager'] },
+  {
+    route: 'LeaveRequests',
+    icon: 'calendar',
+    titleKey: 'leave.pending.title',
+    roles: ['owner', 'manager'],
+  },
+  { route: 'LeaveTypes', icon: 'calendarEdit', titleKey: 'leave.types.title', roles: ['owner'] },
   { route: 'BusinessSettings', icon: 'settings', titleKey: 'business.title', roles: ['owner'] },
 ];
 
@@ -32,6 +39,7 @@ const OWN_WORK_ITEMS: MenuItem[] = [
     titleKey: 'attendance.myTitle',
     roles: ['manager', 'staff'],
   },
+  { route: 'MyLeave', icon: 'calendar', titleKey: 'leave.myTitle', roles: ['manager'] },
   {
     route: 'MyAdvances',
     icon: 'advance',

@@ -2,14 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupedList, Row } from '../../components';
+import { usePendingLeave } from '../../hooks/usePendingLeave';
+import { useSelectedOutlet } from '../../hooks/useSelectedOutlet';
 import { useSignInRequests } from '../../hooks/useSignInRequests';
 import { useAppNavigation } from '../../navigation';
+
+const MAX_NAME_COUNT = 3;
 
 /** What waits for the owner or manager. Renders nothing when nothing waits. */
 export function DecisionList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const signInRequests = useSignInRequests();
+  const outletId = useSelectedOutlet().outlet?.id;
+  const pendingLeave = usePendingLeave(outletId);
 
   return (
     <GroupedList title={t('today.decisions')}>
@@ -17,13 +23,25 @@ export function DecisionList(): ReactElement {
         <Row
           icon="key"
           title={t('staff.signIn.requestCount', { count: signInRequests.length })}
-          detail={signInRequests
-            .slice(0, 3)
-            .map(({ staffName }) => staffName)
-            .join(', ')}
+          detail={formatStaffNames(signInRequests)}
           onPress={() => navigation.navigate('SignInRequests')}
+        />
+      )}
+      {pendingLeave.totalCount > 0 && (
+        <Row
+          icon="calendar"
+          tone="info"
+          title={t('leave.pending.count', { count: pendingLeave.totalCount })}
+          detail={formatStaffNames(pendingLeave.requests)}
+          onPress={() => navigation.navigate('LeaveRequests', { outletId })}
         />
       )}
     </GroupedList>
   );
+}
+
+function formatStaffNames(items: readonly { staffName: string }[]): string {
+  const names = new Set(items.map(({ staffName }) => staffName));
+
+  return [...names].slice(0, MAX_NAME_COUNT).join(', ');
 }

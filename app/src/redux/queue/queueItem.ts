@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@dinbahi/domain/api';
 import type { CheckpointCode, PunchKind, PunchRejectionReason } from '@dinbahi/domain/attendance';
 import type { MeasuredPosition } from '@dinbahi/domain/geo';
+import type { LeaveName, LeaveSpan } from '@dinbahi/domain/leave';
 
 export const QUEUE_ITEM_STATUSES = ['pending', 'received', 'rejected'] as const;
 
@@ -30,9 +31,24 @@ interface PunchContent {
   payload: PunchPayload;
 }
 
+export interface LeaveRequestPayload extends LeaveSpan {
+  leaveTypeId: string;
+  reason: string;
+  // The remaining fields describe the item on screen, and are not sent.
+  leaveName: LeaveName;
+  paid: boolean;
+  dayCount: number;
+}
+
+interface LeaveRequestContent {
+  kind: 'leaveRequest';
+  payload: LeaveRequestPayload;
+}
+
 /** Each kind has a sender in `queueSenders.ts`. */
-type QueueContent = PunchContent;
+type QueueContent = PunchContent | LeaveRequestContent;
 
 export type PunchItem = QueueEnvelope & PunchContent;
+export type LeaveRequestItem = QueueEnvelope & LeaveRequestContent;
 export type QueueItem = QueueEnvelope & QueueContent;
 export type NewQueueItem = Pick<QueueEnvelope, 'id' | 'staffId' | 'atMs'> & QueueContent;

@@ -1,5 +1,6 @@
+import { leaveRequestSender } from './leaveRequestSender';
 import { punchSender } from './punchSender';
 import type { QueueSender } from './QueueSender';
 
 /** In sending order. Punches are first: the server keeps a ping only after its check-in. */
-export const QUEUE_SENDERS: readonly QueueSender[] = [punchSender];
+export const QUEUE_SENDERS: readonly QueueSender[] = [punchSender, leaveRequestSender];

@@ -36,6 +36,7 @@ it('loads every item stored in format version 1', async () => {
     { status: 'received', payload: { receivedKind: 'in' } },
     { status: 'rejected', reason: 'moved' },
     pendingPunch,
+    { kind: 'leaveRequest', payload: { from: '2026-09-28', to: '2026-09-29' } },
   ]);
 });
 

@@ -1,8 +1,4 @@
-import {
-  canCancelOwnLeave,
-  type LeaveDecisionInput,
-  type LeaveNoteInput,
-} from '@dinbahi/domain/leave';
+import { canCancelOwnLeave, type LeaveDecisionInput } from '@dinbahi/domain/leave';
 import { toLocalDate } from '@dinbahi/domain/time';
 
 import type { ServerContext } from '../../context';
@@ -40,11 +36,10 @@ export function cancelLeaveRequest(
   context: ServerContext,
   access: StaffAccess,
   leaveRequestId: string,
-  { note }: LeaveNoteInput,
 ): Promise<void> {
   const { membership, staff } = access;
   const today = toLocalDate(context.clock.now().getTime(), membership.timeZone);
-  const change = { leaveRequestId, status: 'cancelled', note } as const;
+  const change = { leaveRequestId, status: 'cancelled' } as const;
 
   return changeStatus(context, access, change, async (transaction, row) => {
     if (row.status === 'rejected') {

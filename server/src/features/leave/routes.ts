@@ -3,7 +3,6 @@ import {
   createLeaveRequestSchema,
   getYear,
   leaveDecisionSchema,
-  leaveNoteSchema,
   pendingLeaveQuerySchema,
   updateLeaveTypeSchema,
 } from '@dinbahi/domain/leave';
@@ -106,9 +105,8 @@ export function createLeaveRouter(context: ServerContext): Router {
     const leaveRequestId = getPathId(request, 'leaveRequestId');
     const { staffId } = await requireLeaveRequestRow(context.db, leaveRequestId);
     const access = await requireStaffSelfOrSupervisor(context, request.actor, staffId);
-    const input = parseInput(leaveNoteSchema, request.body);
 
-    await cancelLeaveRequest(context, access, leaveRequestId, input);
+    await cancelLeaveRequest(context, access, leaveRequestId);
 
     response.json(await loadLeaveRequest(context.db, leaveRequestId));
   });

@@ -9,6 +9,7 @@ export { failures } from './failures';
 export { formats } from './formats';
 export { holidays } from './holidays';
 export { home } from './home';
+export { leave } from './leave';
 export { onboarding } from './onboarding';
 export { outlets } from './outlets';
 export { payroll } from './payroll';
