@@ -11,6 +11,7 @@ import type { DevServer } from '../startDevServer';
 import type { Demo } from './Demo';
 import { DEMO_OWNER, INVITED_PERSON } from './people';
 import { seedBusiness } from './seedBusiness';
+import { seedLeave } from './seedLeave';
 import { seedPayroll } from './seedPayroll';
 import { seedPunches } from './seedPunches';
 import { invitePerson, seedStaff } from './seedStaff';
@@ -18,6 +19,7 @@ import { invitePerson, seedStaff } from './seedStaff';
 /** Run in order, each with the clock at `demo.nowMs`. */
 const FEATURE_SEEDS: ((demo: Demo) => Promise<unknown>)[] = [
   seedPunches,
+  seedLeave,
   seedPayroll,
   (demo) => invitePerson(demo, INVITED_PERSON),
 ];
