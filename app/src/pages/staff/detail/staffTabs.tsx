@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { AdvanceLedger } from '../../advances/AdvanceLedger';
 import { AttendanceCalendar } from '../../attendance/AttendanceCalendar';
+import { StaffLeaveTab } from '../../leave/StaffLeaveTab';
 
 interface StaffTab {
   name: string;
@@ -19,6 +20,11 @@ export const STAFF_TABS: StaffTab[] = [
     name: 'attendance',
     labelKey: 'staff.detail.attendance',
     renderContent: (staff, date) => <AttendanceCalendar staffId={staff.id} initialDate={date} />,
+  },
+  {
+    name: 'leave',
+    labelKey: 'leave.title',
+    renderContent: (staff) => <StaffLeaveTab staff={staff} />,
   },
   {
     name: 'advances',
