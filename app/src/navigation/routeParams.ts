@@ -58,6 +58,9 @@ export type AppParamList = {
   // Payroll and advances
   PayslipDays: { staffId: string; month: Month };
   AdjustPayslip: { staffId: string; month: Month };
+  Payslip: { payslipId: string };
+  MyPayslips: undefined;
+  RunPayslips: { outletId: string; month: Month; view: 'delivery' | 'payments' };
   Earnings: undefined;
   MyAdvances: undefined;
 

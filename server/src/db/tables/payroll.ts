@@ -4,6 +4,7 @@ import type {
   PayslipBreakdown,
   PayslipDay,
 } from '@dinbahi/domain/payroll';
+import type { EmailStatus, PaymentMethod } from '@dinbahi/domain/payslips';
 import type { LocalDate, Month } from '@dinbahi/domain/time';
 import type { Generated } from 'kysely';
 
@@ -29,6 +30,13 @@ export interface PayrollTables {
     staffName: string;
     breakdown: PayslipBreakdown;
     days: PayslipDay[];
+    /** Until it is set, only the owner can read the payslip. */
+    sentAt: Date | null;
+    readAt: Date | null;
+    /** Null until an e-mail is enqueued. */
+    emailStatus: EmailStatus | null;
+    paidAt: Date | null;
+    paymentMethod: PaymentMethod | null;
   };
   payrollAdjustments: {
     id: string;

@@ -1,0 +1,1 @@
+export type EmailStatus = 'queued' | 'sent' | 'failed';
