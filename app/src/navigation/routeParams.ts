@@ -70,6 +70,12 @@ export type AppParamList = {
   ScanResult: { punchId: string };
   Queue: undefined;
 
+  // Selfies
+  /** `expiresAt` gives a countdown when the request cannot be fetched. */
+  TakeSelfie: { selfieRequestId: string; expiresAt?: string };
+  SelfieRequest: { selfieRequestId: string };
+  StaffSelfies: { staffId: string };
+
   // Account
   Businesses: undefined;
   Profile: undefined;

@@ -4,6 +4,7 @@ import type { CorrectionTables } from './corrections';
 import type { EventTables } from './events';
 import type { LeaveTables } from './leave';
 import type { PayrollTables } from './payroll';
+import type { SelfieTables } from './selfies';
 import type { SignInTables } from './signIn';
 
 export interface Tables
@@ -14,4 +15,5 @@ export interface Tables
     EventTables,
     LeaveTables,
     PayrollTables,
+    SelfieTables,
     SignInTables {}

@@ -1,0 +1,1 @@
+export type SelfieErrorCode = 'selfie_staff_not_active';

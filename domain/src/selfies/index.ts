@@ -1,0 +1,4 @@
+export * from './errorCodes';
+export * from './schemas';
+export * from './selfieRequest';
+export * from './selfieStatus';
