@@ -5,7 +5,7 @@ import type { AppThunk } from '../redux/store';
 import { toResponseError, type RequestError } from './requestError';
 import { endSessionIfExpired } from './sendRequest';
 
-interface FileRequest {
+export interface FileRequest {
   /** The API path, with any query string. */
   path: string;
   fileName: string;

@@ -15,6 +15,7 @@ export type CommonErrorCode =
   | 'forbidden'
   | 'not_found'
   | 'payload_too_large'
+  | 'invalid_image'
   | 'rate_limited'
   | 'internal_error'
   | 'service_unavailable';

@@ -45,6 +45,7 @@ export const common = {
     unauthenticated: 'You are signed out. Sign in again.',
     forbidden: 'You are not allowed to do this. Ask the owner.',
     not_found: 'This is no longer there. Go back and refresh.',
+    invalid_image: 'This photo cannot be opened. Take or choose another one.',
     payload_too_large: 'This is too large to send. Choose a smaller one.',
     rate_limited: 'Too many tries. Wait a few minutes and try again.',
     internal_error: 'Something went wrong on our side. Try again.',

@@ -1,0 +1,40 @@
+import { pipeline } from 'node:stream/promises';
+
+import type { Response } from 'express';
+
+import { toSafeFileName } from './toSafeFileName';
+
+export interface FileResponse {
+  /** May contain any text that a user typed. */
+  fileName: string;
+  mimeType: string;
+  content: Uint8Array | NodeJS.ReadableStream;
+}
+
+function isClientDisconnect(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+}
+
+/**
+ * Sends a file as an attachment. A stream is destroyed if the client disconnects, which is not an
+ * error. If the stream fails, the connection is closed and the promise rejects.
+ */
+export async function sendFile(
+  response: Response,
+  { fileName, mimeType, content }: FileResponse,
+): Promise<void> {
+  response.attachment(toSafeFileName(fileName)).type(mimeType);
+
+  if (content instanceof Uint8Array) {
+    response.send(content);
+    return;
+  }
+
+  try {
+    await pipeline(content, response);
+  } catch (error) {
+    if (!isClientDisconnect(error)) {
+      throw error;
+    }
+  }
+}
