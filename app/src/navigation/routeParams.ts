@@ -89,4 +89,5 @@ export type AppParamList = {
   Checkpoints: undefined;
   Checkpoint: { checkpointId: string; outletId: string; outletName: string };
   Holidays: undefined;
+  AuditLog: { staffId: string; staffName: string } | undefined;
 };

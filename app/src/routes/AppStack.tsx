@@ -6,6 +6,7 @@ import { BusinessesScreen } from '../pages/account/BusinessesScreen';
 import { ProfileScreen } from '../pages/account/ProfileScreen';
 import { MyAdvancesScreen } from '../pages/advances/MyAdvancesScreen';
 import { MyAttendanceScreen } from '../pages/attendance/MyAttendanceScreen';
+import { AuditLogScreen } from '../pages/audit/AuditLogScreen';
 import { JoinQrScreen } from '../pages/auth/join/JoinQrScreen';
 import { BusinessSettingsScreen } from '../pages/business/BusinessSettingsScreen';
 import { DeleteBusinessScreen } from '../pages/business/DeleteBusinessScreen';
@@ -100,6 +101,7 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="Checkpoints" component={CheckpointsScreen} />
       <Stack.Screen name="Checkpoint" component={CheckpointScreen} />
       <Stack.Screen name="Holidays" component={HolidaysScreen} />
+      <Stack.Screen name="AuditLog" component={AuditLogScreen} />
     </Stack.Navigator>
   );
 }

@@ -20,6 +20,7 @@ export type AuditEvent =
   | { action: 'role_changed'; role: Role }
   | { action: 'access_reset' }
   | { action: 'schedule_changed'; effectiveFrom: LocalDate; schedule: Schedule | null }
+  | { action: 'staff_imported'; staffCount: number; fileName: string }
   | { action: 'staff_transferred'; effectiveFrom: LocalDate; outletName: string }
   | { action: 'staff_deactivated'; endDate: LocalDate }
   | { action: 'staff_reactivated'; rejoinDate: LocalDate }
@@ -50,3 +51,5 @@ export type AuditEvent =
   | { action: 'period_difference_dismissed'; month: Month; amountPaise: number }
   | { action: 'period_difference_restored'; month: Month }
   | { action: 'payroll_finalised'; outletName: string; month: Month; totalNetPaise: number };
+
+export type AuditAction = AuditEvent['action'];

@@ -3,6 +3,7 @@ import type { Router } from 'express';
 import type { ServerContext } from '../context';
 import { createAdvancesRouter } from './advances/routes';
 import { createAttendanceRouter } from './attendance/routes';
+import { createAuditRouter } from './audit/routes';
 import { createAccountRouter, createSignInRouter } from './auth/routes';
 import { createBusinessesRouter } from './businesses/routes';
 import { createCheckpointsRouter } from './checkpoints/routes';
@@ -39,5 +40,6 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     createCheckpointsRouter(context),
     createHolidaysRouter(context),
     createOutletsRouter(context),
+    createAuditRouter(context),
   ];
 }

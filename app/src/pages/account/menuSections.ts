@@ -28,6 +28,7 @@ const BUSINESS_ITEMS: MenuItem[] = [
     roles: ['owner', 'manager'],
   },
   { route: 'LeaveTypes', icon: 'calendarEdit', titleKey: 'leave.types.title', roles: ['owner'] },
+  { route: 'AuditLog', icon: 'log', titleKey: 'audit.title', roles: ['owner'] },
   { route: 'BusinessSettings', icon: 'settings', titleKey: 'business.title', roles: ['owner'] },
 ];
 

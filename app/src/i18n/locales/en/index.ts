@@ -1,6 +1,7 @@
 export { account } from './account';
 export { advances } from './advances';
 export { attendance } from './attendance';
+export { audit } from './audit';
 export { auth } from './auth';
 export { business } from './business';
 export { checkpoints } from './checkpoints';

@@ -7,6 +7,7 @@ import { QueryStaleNote } from '../../../components/query';
 import { useMembership } from '../../../hooks/useMembership';
 import { formatDateWithYear } from '../../../i18n';
 import type { AppScreenProps } from '../../../navigation';
+import { StaffAuditMenu } from '../../audit/StaffAuditMenu';
 import { StaffLoader } from '../StaffLoader';
 import { AccessMenu } from './AccessMenu';
 import { ContactMenu } from './ContactMenu';
@@ -35,6 +36,7 @@ export function ManageStaffScreen({ route }: AppScreenProps<'ManageStaff'>): Rea
             <ContactMenu staff={staff} isEditable={isEditable} />
             <WorkMenu staff={staff} isEditable={isEditable} />
             {isEditable && <AccessMenu staff={staff} />}
+            {role === 'owner' && <StaffAuditMenu staff={staff} />}
             {isEditable && <EmploymentMenu staff={staff} />}
           </Screen>
         );
