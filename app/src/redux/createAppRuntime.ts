@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../device/DeviceServices';
 import type { Unsubscribe } from '../device/Unsubscribe';
 import { startLiveUpdates } from '../services/startLiveUpdates';
+import { startNotificationFetching } from '../services/startNotificationFetching';
 import { startRefetchTriggers } from '../services/startRefetchTriggers';
 import { startSignOutCleanup } from '../services/startSignOutCleanup';
 import { createCoreRuntime, type CoreRuntime } from './createCoreRuntime';
@@ -14,6 +15,7 @@ type StartService = (runtime: AppRuntime) => Unsubscribe | Promise<Unsubscribe>;
 /** These start once the state is restored. `restored` also waits for each of them. */
 const SERVICES: StartService[] = [
   startLiveUpdates,
+  startNotificationFetching,
   startQueueSync,
   startRefetchTriggers,
   startSignOutCleanup,

@@ -41,11 +41,11 @@ export function createCoreRuntime<Device extends CoreDeviceServices>(
   device: Device,
   apiUrl: string,
 ): CoreRuntime<Device> {
-  const store = createStore(device, apiUrl);
-  const rehydrated = rehydrateStore(store);
-
   const systemLanguage = getSystemLanguage(device.locale);
   const i18n = createI18n(systemLanguage);
+  const store = createStore(device, apiUrl, i18n);
+  const rehydrated = rehydrateStore(store);
+
   const stopObservingLanguage = observeStore(store, selectLanguage, (language) => {
     void i18n.changeLanguage(language ?? systemLanguage);
   });

@@ -4,6 +4,7 @@ import { persistReducer } from 'redux-persist';
 import type { KeyValueStorage } from '../device/storage/KeyValueStorage';
 import { api } from '../services/api';
 import { authSlice, type AuthState } from './authSlice';
+import { notificationsSlice, type NotificationsState } from './notificationsSlice';
 import { preferencesSlice, type PreferencesState } from './preferencesSlice';
 import { queueSlice, type QueueState } from './queue/queueSlice';
 import { readCacheSlice, type ReadCacheState } from './readCacheSlice';
@@ -12,6 +13,7 @@ import { scanContextSlice, type ScanContextState } from './scanContextSlice';
 export type RootState = {
   api: ReturnType<typeof api.reducer>;
   auth: AuthState;
+  notifications: NotificationsState;
   preferences: PreferencesState;
   queue: QueueState;
   readCache: ReadCacheState;
@@ -33,6 +35,7 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
   return combineReducers({
     api: api.reducer,
     auth: persistSlice(authSlice, ['token', 'isSessionExpired']),
+    notifications: persistSlice(notificationsSlice),
     preferences: persistSlice(preferencesSlice),
     queue: queueSlice.reducer,
     readCache: persistSlice(readCacheSlice),

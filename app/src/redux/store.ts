@@ -7,6 +7,7 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import type { i18n as I18n } from 'i18next';
 
 import type { CoreDeviceServices, DeviceServices } from '../device/DeviceServices';
 import { api } from '../services/api';
@@ -20,6 +21,7 @@ import { addSessionListeners } from './session';
 interface ThunkExtra<Device> {
   device: Device;
   apiUrl: string;
+  i18n: I18n;
   httpClient: HttpClient;
   queueStorage: QueueStorage;
   syncMutex: Mutex;
@@ -54,10 +56,12 @@ export type StartListening = TypedStartListening<
 export function createStore<Device extends CoreDeviceServices>(
   device: Device,
   apiUrl: string,
+  i18n: I18n,
 ): AppStore<Device> {
   const extra: ThunkExtra<Device> = {
     device,
     apiUrl,
+    i18n,
     httpClient: createHttpClient(apiUrl),
     queueStorage: createQueueStorage(device.storage),
     syncMutex: createMutex(),

@@ -1,11 +1,9 @@
-import type { AppNotification } from '@dinbahi/domain/notifications';
 import {
   CHANGE_TOPICS,
   type ChangeTopic,
   type ServerToClientEvents,
 } from '@dinbahi/domain/realtime';
 import { SECOND_MS } from '@dinbahi/domain/time';
-import { createAction } from '@reduxjs/toolkit';
 import debounce from 'lodash.debounce';
 import { io, type Socket } from 'socket.io-client';
 
@@ -14,11 +12,10 @@ import { selectToken } from '../redux/authSlice';
 import type { AppRuntime } from '../redux/createAppRuntime';
 import { observeStore } from '../redux/observeStore';
 import { api } from './api';
+import { receiveNotifications } from './receiveNotifications';
 
 const INVALIDATION_INTERVAL_MS = 2 * SECOND_MS;
 const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
-
-export const notificationReceived = createAction<AppNotification>('live/notificationReceived');
 
 function openConnection({ apiUrl, device, store }: AppRuntime, token: string): Unsubscribe {
   const changedTopics = new Set<ChangeTopic>();
@@ -45,7 +42,9 @@ function openConnection({ apiUrl, device, store }: AppRuntime, token: string): U
   const reconnectLater = debounce(() => socket.connect(), MAX_RECONNECT_DELAY_MS);
 
   socket.on('change', ({ topic }) => invalidateTopics([topic]));
-  socket.on('notification', (notification) => store.dispatch(notificationReceived(notification)));
+  socket.on('notification', (notification) => {
+    void store.dispatch(receiveNotifications([notification]));
+  });
   // Changes made while there was no connection are not replayed.
   socket.on('connect', () => invalidateTopics(CHANGE_TOPICS));
 

@@ -1,6 +1,9 @@
 import type { LocalDate, Month } from '../time';
 
-/** What happened. The phone builds the text from these fields, in its own language. */
+/**
+ * What happened. The phone builds the text from these fields, in its own language. No field is
+ * null, because notifee refuses null in a notification's data.
+ */
 export type NotificationEvent =
   | { type: 'sign_in_requested'; staffName: string }
   | {
@@ -28,10 +31,17 @@ export type NotificationEvent =
 /** `staffId` is the recipient's own staff record. */
 export type NotificationData = NotificationEvent & { staffId: string };
 
-export interface AppNotification {
-  id: string;
+export interface NotificationText {
   title: string;
   body: string;
+}
+
+export interface AppNotification extends NotificationText {
+  id: string;
   data: NotificationData;
   createdAt: string;
+}
+
+export interface NotificationList {
+  notifications: AppNotification[];
 }

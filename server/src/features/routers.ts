@@ -11,6 +11,7 @@ import { createCorrectionsRouter } from './corrections/routes';
 import { createHolidaysRouter } from './holidays/routes';
 import { createInvitesRouter } from './invites/routes';
 import { createLeaveRouter } from './leave/routes';
+import { createNotificationsRouter } from './notifications/routes';
 import { createOutletsRouter } from './outlets/routes';
 import { createPayrollRouter } from './payroll/routes';
 import { createPunchesRouter } from './punches/routes';
@@ -28,6 +29,7 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     // Express tries the routers in order, so the busiest come first.
     createPunchesRouter(context),
     createAttendanceRouter(context),
+    createNotificationsRouter(context),
     createReviewsRouter(context),
     createCorrectionsRouter(context),
     createAccountRouter(context),

@@ -1,12 +1,16 @@
-import type { AppNotification, NotificationData } from '@dinbahi/domain/notifications';
+import {
+  MAX_NOTIFICATION_BATCH_SIZE,
+  type AppNotification,
+  type NotificationData,
+} from '@dinbahi/domain/notifications';
 import { DAY_MS } from '@dinbahi/domain/time';
-import { sql } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import type { Database } from '../db/database';
+import { matchIds } from '../db/expressions';
 import type { Actor } from '../features/access/actor';
 
 const MAX_UNDELIVERED_AGE_MS = 7 * DAY_MS;
-const MAX_UNDELIVERED_COUNT = 20;
 
 export interface Push {
   userId: string;
@@ -37,23 +41,54 @@ export async function insertNotifications(
   return rows.map(toNotification);
 }
 
-/** Returns the latest notifications of the actor's staff records that no phone has acknowledged. */
+function matchRecipient({ userId, memberships }: Actor): RawBuilder<SqlBool> {
+  const staffIds = memberships.map(({ staffId }) => staffId);
+
+  return sql`user_id = ${userId} and ${matchIds('staffId', staffIds)}`;
+}
+
+/**
+ * Returns those of the actor's latest notifications that no phone has acknowledged, oldest first.
+ * The limit counts acknowledged ones too, so that a backlog does not arrive batch after batch.
+ */
 export async function listUndeliveredNotifications(
   db: Database,
   actor: Actor,
   now: Date,
 ): Promise<AppNotification[]> {
-  const staffIds = actor.memberships.map(({ staffId }) => staffId);
-  const rows = await db
+  const latestNotifications = db
     .selectFrom('notifications')
-    .select(['id', 'title', 'body', 'data', 'createdAt'])
-    .where('userId', '=', actor.userId)
-    .where('staffId', '=', sql<string>`any(${staffIds})`)
+    .selectAll()
+    .where(matchRecipient(actor))
     .where('createdAt', '>', new Date(now.getTime() - MAX_UNDELIVERED_AGE_MS))
-    .where('deliveredAt', 'is', null)
     .orderBy('createdAt', 'desc')
-    .limit(MAX_UNDELIVERED_COUNT)
+    .limit(MAX_NOTIFICATION_BATCH_SIZE);
+
+  const rows = await db
+    .selectFrom(latestNotifications.as('latest'))
+    .select(['id', 'title', 'body', 'data', 'createdAt'])
+    .where('deliveredAt', 'is', null)
+    .orderBy('createdAt')
     .execute();
 
-  return rows.reverse().map(toNotification);
+  return rows.map(toNotification);
+}
+
+/** Returns the data of the actor's notifications among `ids` that were undelivered until `now`. */
+export async function markNotificationsDelivered(
+  db: Database,
+  actor: Actor,
+  ids: string[],
+  now: Date,
+): Promise<NotificationData[]> {
+  const rows = await db
+    .updateTable('notifications')
+    .set({ deliveredAt: now })
+    .where(matchIds('id', ids))
+    .where(matchRecipient(actor))
+    .where('deliveredAt', 'is', null)
+    .returning('data')
+    .execute();
+
+  return rows.map(({ data }) => data);
 }

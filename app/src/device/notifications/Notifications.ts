@@ -1,3 +1,5 @@
+import type { NotificationData } from '@dinbahi/domain/notifications';
+
 import type { PermissionStatus } from '../PermissionStatus';
 import type { Unsubscribe } from '../Unsubscribe';
 
@@ -6,7 +8,7 @@ export interface LocalNotification {
   id: string;
   title: string;
   body: string;
-  data: Record<string, string>;
+  data: NotificationData;
   /** Translated name under which Android's Settings lists the app's notifications. */
   channelName: string;
 }

@@ -1,7 +1,7 @@
-import type { NotificationEvent } from '@dinbahi/domain/notifications';
+import type { NotificationEvent, NotificationText } from '@dinbahi/domain/notifications';
 
 /** Returns the English text that a PushGateway takes. The app builds its own text from the event. */
-export function describeNotification(event: NotificationEvent): { title: string; body: string } {
+export function describeNotification(event: NotificationEvent): NotificationText {
   switch (event.type) {
     case 'sign_in_requested':
       return { title: 'Sign-in request', body: `${event.staffName} needs a sign-in code.` };
