@@ -5,7 +5,7 @@ import { build } from 'esbuild';
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/pdf/worker.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 
 import type { Database } from './db/database';
 import type { Mailer } from './mail/mailer';
+import type { PdfRenderer } from './pdf/createPdfRenderer';
 import type { PushGateway } from './push/PushGateway';
 import type { Realtime } from './realtime/realtime';
 
@@ -15,6 +16,7 @@ export interface ServerContext {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  pdfRenderer: PdfRenderer;
   pushGateway: PushGateway;
   realtime: Realtime;
 }

@@ -21,6 +21,7 @@ try {
     clock: { now: () => new Date() },
     logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    pdfWorkerUrl: new URL('./pdf/worker.js', import.meta.url),
     createPushGateway: createSocketPushGateway,
   });
 

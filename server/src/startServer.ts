@@ -14,6 +14,7 @@ import { createHttpApp, type HttpSettings } from './http/createHttpApp';
 import { drainHttpServer } from './http/drainHttpServer';
 import { startJobRunner } from './jobs/startJobRunner';
 import type { Mailer } from './mail/mailer';
+import { createPdfRenderer } from './pdf/createPdfRenderer';
 import type { PushGateway, PushGatewayDependencies } from './push/PushGateway';
 import { acceptConnections } from './realtime/acceptConnections';
 import { createAdapterPool } from './realtime/createAdapterPool';
@@ -34,6 +35,8 @@ export interface ServerDependencies extends HttpSettings {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  /** A module that Node can load, with the default export of `pdf/worker.ts`. */
+  pdfWorkerUrl: URL;
   createPushGateway(dependencies: PushGatewayDependencies): PushGateway;
 }
 
@@ -56,7 +59,17 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   const io = createSocketServer(adapterPool, logger);
   const realtime = createRealtime(io);
   const pushGateway = dependencies.createPushGateway({ db, clock, realtime });
-  const context: ServerContext = { db, pool, clock, logger, mailer, pushGateway, realtime };
+  const pdfRenderer = createPdfRenderer(dependencies.pdfWorkerUrl, logger);
+  const context: ServerContext = {
+    db,
+    pool,
+    clock,
+    logger,
+    mailer,
+    pdfRenderer,
+    pushGateway,
+    realtime,
+  };
   acceptConnections(io, context);
 
   const jobRunner = await startJobRunner(context, databaseUrl, jobs);
@@ -72,6 +85,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
     async stop() {
       await Promise.all([drainHttpServer(httpServer), io.close(), jobRunner.stop()]);
       realtime.flush();
+      await pdfRenderer.stop();
       await pool.end();
       await adapterPool.end();
     },

@@ -40,6 +40,7 @@ export async function startDevServer({
     clock,
     logger: createLogger('error'),
     mailer: createSmtpMailer(mailSink.smtpUrl, 'Dinbahi <no-reply@dinbahi.example>'),
+    pdfWorkerUrl: new URL('./pdfWorker.js', import.meta.url),
     createPushGateway: (dependencies) =>
       createFakePushGateway(createSocketPushGateway(dependencies), pushes),
     ...overrides,

@@ -9,7 +9,11 @@ export async function enqueueJobs<Payload>(
   job: Job<Payload>,
   payloads: Payload[],
 ): Promise<void> {
-  const jobSpecs = payloads.map((payload) => ({ identifier: job.name, payload }));
+  const jobSpecs = payloads.map((payload) => ({
+    identifier: job.name,
+    queue_name: job.queueName,
+    payload,
+  }));
 
   await sql`
     select count(*) from graphile_worker.add_jobs(array(

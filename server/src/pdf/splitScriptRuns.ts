@@ -1,0 +1,51 @@
+const INDIC_SCRIPTS = [
+  'Devanagari',
+  'Bengali',
+  'Gujarati',
+  'Gurmukhi',
+  'Oriya',
+  'Tamil',
+  'Telugu',
+  'Kannada',
+  'Malayalam',
+] as const;
+
+export type Script = 'Latin' | (typeof INDIC_SCRIPTS)[number];
+
+export interface ScriptRun {
+  script: Script;
+  text: string;
+}
+
+const SCRIPT_PATTERNS = INDIC_SCRIPTS.map((script) => ({
+  script,
+  pattern: new RegExp(`\\p{Script=${script}}`, 'u'),
+}));
+
+/** Zero-width joiners and dandas, which the Indic scripts share. */
+const SHARED_CHARACTER_PATTERN = /\p{Join_Control}|[।॥]/u;
+
+/** Splits `text` where the font must change. Digits, punctuation and ₹ count as Latin. */
+export function splitScriptRuns(text: string): ScriptRun[] {
+  const runs: ScriptRun[] = [];
+
+  for (const character of text) {
+    const lastRun = runs.at(-1);
+    const script = getScript(character, lastRun?.script ?? 'Latin');
+    if (lastRun?.script === script) {
+      lastRun.text += character;
+    } else {
+      runs.push({ script, text: character });
+    }
+  }
+
+  return runs;
+}
+
+function getScript(character: string, previousScript: Script): Script {
+  if (SHARED_CHARACTER_PATTERN.test(character)) {
+    return previousScript === 'Latin' ? 'Devanagari' : previousScript;
+  }
+
+  return SCRIPT_PATTERNS.find(({ pattern }) => pattern.test(character))?.script ?? 'Latin';
+}
