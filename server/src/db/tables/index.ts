@@ -3,6 +3,7 @@ import type { BusinessTables } from './businesses';
 import type { CorrectionTables } from './corrections';
 import type { EventTables } from './events';
 import type { LeaveTables } from './leave';
+import type { LocationTables } from './locations';
 import type { PayrollTables } from './payroll';
 import type { SelfieTables } from './selfies';
 import type { SignInTables } from './signIn';
@@ -14,6 +15,7 @@ export interface Tables
     CorrectionTables,
     EventTables,
     LeaveTables,
+    LocationTables,
     PayrollTables,
     SelfieTables,
     SignInTables {}

@@ -11,6 +11,7 @@ export { formats } from './formats';
 export { holidays } from './holidays';
 export { home } from './home';
 export { leave } from './leave';
+export { locations } from './locations';
 export { notifications } from './notifications';
 export { onboarding } from './onboarding';
 export { outlets } from './outlets';

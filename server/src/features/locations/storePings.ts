@@ -1,0 +1,47 @@
+import { isInSpan } from '@dinbahi/domain/locations';
+import { padRange, toLocalDate } from '@dinbahi/domain/time';
+
+import type { Database } from '../../db/database';
+import type { Tables } from '../../db/tables';
+import type { ActorMembership } from '../access';
+import { lockStaff } from '../attendance/lockStaff';
+import { loadWorkingTimes } from './loadWorkingTimes';
+
+export type NewPing = Omit<Tables['locationPings'], 'staffId'>;
+export type PingOwner = Pick<ActorMembership, 'businessId' | 'staffId' | 'timeZone' | 'isField'>;
+
+/**
+ * Stores the pings that a field staff member took while checked in, and returns their count. A
+ * known id changes nothing. The lock keeps a check-out from committing between check and insert.
+ */
+export async function storePings(
+  transaction: Database,
+  { businessId, staffId, timeZone, isField }: PingOwner,
+  pings: readonly NewPing[],
+): Promise<number> {
+  if (!isField || pings.length === 0) {
+    return 0;
+  }
+  await lockStaff(transaction, [staffId]);
+
+  const instantsMs = pings.map(({ at }) => at.getTime());
+  const from = toLocalDate(Math.min(...instantsMs), timeZone);
+  const to = toLocalDate(Math.max(...instantsMs), timeZone);
+  // An instant can belong to the workday of an adjacent date.
+  const filter = { businessId, staffIds: [staffId], range: padRange({ from, to }, 1) };
+  const [workingTime] = await loadWorkingTimes(transaction, filter);
+  const spans = workingTime?.days.flatMap((day) => day.spans) ?? [];
+
+  const rows = pings
+    .filter(({ at }) => spans.some((span) => isInSpan(at.getTime(), span)))
+    .map((ping) => ({ ...ping, staffId }));
+  if (rows.length > 0) {
+    await transaction
+      .insertInto('locationPings')
+      .values(rows)
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .execute();
+  }
+
+  return rows.length;
+}
