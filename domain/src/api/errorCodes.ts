@@ -5,6 +5,7 @@ import type { BusinessErrorCode } from '../businesses/errorCodes';
 import type { CorrectionErrorCode } from '../corrections/errorCodes';
 import type { LeaveErrorCode } from '../leave/errorCodes';
 import type { OutletErrorCode } from '../outlets/errorCodes';
+import type { SelfieErrorCode } from '../selfies/errorCodes';
 import type { StaffErrorCode } from '../staff/errorCodes';
 import type { PayrollErrorCode } from '../payroll/errorCodes';
 import type { FieldErrors } from './fieldErrorCodes';
@@ -30,6 +31,7 @@ export type ErrorCode =
   | CorrectionErrorCode
   | LeaveErrorCode
   | OutletErrorCode
+  | SelfieErrorCode
   | StaffErrorCode;
 
 export interface ApiErrorBody {

@@ -16,6 +16,7 @@ import { createOutletsRouter } from './outlets/routes';
 import { createPayrollRouter } from './payroll/routes';
 import { createPunchesRouter } from './punches/routes';
 import { createReviewsRouter } from './reviews/routes';
+import { createSelfiesRouter } from './selfies/routes';
 import { createStaffRouter } from './staff/routes';
 
 /** Routes that need no session. */
@@ -37,6 +38,7 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     createLeaveRouter(context),
     createPayrollRouter(context),
     createAdvancesRouter(context),
+    createSelfiesRouter(context),
     createInvitesRouter(context),
     createBusinessesRouter(context),
     createCheckpointsRouter(context),

@@ -1,6 +1,6 @@
 export const selfiesSql = `
   create table selfie_requests (
-    id uuid primary key,
+    id uuid primary key default gen_random_uuid(),
     staff_id uuid not null references staff on delete cascade,
     requested_by uuid not null references staff on delete cascade,
     requested_at timestamptz not null,

@@ -1,7 +1,9 @@
+import type { Generated } from 'kysely';
+
 export interface SelfieTables {
   /** The status is derived with `getSelfieStatus`. */
   selfieRequests: {
-    id: string;
+    id: Generated<string>;
     staffId: string;
     requestedBy: string;
     requestedAt: Date;

@@ -18,6 +18,7 @@ export { outlets } from './outlets';
 export { payroll } from './payroll';
 export { queue } from './queue';
 export { scan } from './scan';
+export { selfies } from './selfies';
 export { staff } from './staff';
 export { tabs } from './tabs';
 export { today } from './today';
