@@ -3,6 +3,7 @@ import type { AttendanceErrorCode } from '../attendance/errorCodes';
 import type { AuthErrorCode } from '../auth/errorCodes';
 import type { BusinessErrorCode } from '../businesses/errorCodes';
 import type { CorrectionErrorCode } from '../corrections/errorCodes';
+import type { DocumentErrorCode } from '../documents/errorCodes';
 import type { LeaveErrorCode } from '../leave/errorCodes';
 import type { OutletErrorCode } from '../outlets/errorCodes';
 import type { SelfieErrorCode } from '../selfies/errorCodes';
@@ -29,6 +30,7 @@ export type ErrorCode =
   | PayrollErrorCode
   | BusinessErrorCode
   | CorrectionErrorCode
+  | DocumentErrorCode
   | LeaveErrorCode
   | OutletErrorCode
   | SelfieErrorCode

@@ -19,6 +19,9 @@ export type AuditEvent =
   | { action: 'pay_changed'; effectiveFrom: LocalDate; previous: PayTerms; next: PayTerms }
   | { action: 'role_changed'; role: Role }
   | { action: 'access_reset' }
+  | { action: 'account_deleted' }
+  | { action: 'records_exported' }
+  | { action: 'document_added' | 'document_deleted'; documentName: string }
   | { action: 'schedule_changed'; effectiveFrom: LocalDate; schedule: Schedule | null }
   | { action: 'staff_imported'; staffCount: number; fileName: string }
   | { action: 'staff_transferred'; effectiveFrom: LocalDate; outletName: string }

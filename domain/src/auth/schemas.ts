@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { emailSchema, nameSchema, phoneSchema } from '../api';
+import {
+  createTextSchema,
+  emailSchema,
+  idSchema,
+  MAX_NAME_LENGTH,
+  nameSchema,
+  phoneSchema,
+} from '../api';
 import { toLatinDigits } from '../text';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -22,6 +29,15 @@ export const verifyCodeSchema = requestCodeSchema.safeExtend({ code: signInCodeS
 
 export const updateProfileSchema = z.object({ name: nameSchema });
 
+export const deleteAccountSchema = z.object({
+  /** The typed name of each business that the user owns, keyed by business id. */
+  confirmationNames: z.record(idSchema, createTextSchema(MAX_NAME_LENGTH)).default({}),
+});
+
+export const deleteAccountWithCodeSchema = z.object({ email: emailSchema, code: signInCodeSchema });
+
+export type DeleteAccountInput = z.infer<typeof deleteAccountSchema>;
+export type DeleteAccountWithCodeInput = z.infer<typeof deleteAccountWithCodeSchema>;
 export type RequestCodeInput = z.infer<typeof requestCodeSchema>;
 export type VerifyCodeInput = z.infer<typeof verifyCodeSchema>;
 export type UpdateProfileInput = z.infer<typeof updateProfileSchema>;

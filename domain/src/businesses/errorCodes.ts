@@ -1,1 +1,2 @@
-export type BusinessErrorCode = 'business_name_mismatch' | 'pay_cycle_day_locked';
+export type BusinessErrorCode =
+  'business_name_mismatch' | 'pay_cycle_day_locked' | 'export_in_progress';

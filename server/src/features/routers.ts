@@ -8,6 +8,7 @@ import { createAccountRouter, createSignInRouter } from './auth/routes';
 import { createBusinessesRouter } from './businesses/routes';
 import { createCheckpointsRouter } from './checkpoints/routes';
 import { createCorrectionsRouter } from './corrections/routes';
+import { createDocumentsRouter } from './documents/routes';
 import { createHolidaysRouter } from './holidays/routes';
 import { createInvitesRouter } from './invites/routes';
 import { createLeaveRouter } from './leave/routes';
@@ -42,6 +43,7 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     createInvitesRouter(context),
     createBusinessesRouter(context),
     createCheckpointsRouter(context),
+    createDocumentsRouter(context),
     createHolidaysRouter(context),
     createOutletsRouter(context),
     createAuditRouter(context),

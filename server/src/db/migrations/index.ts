@@ -10,6 +10,7 @@ import { correctionsSql } from './007-corrections';
 import { locationsSql } from './009-locations';
 import { selfiesSql } from './010-selfies';
 import { payslipDeliverySql } from './011-payslip-delivery';
+import { documentsSql } from './013-documents';
 
 /** Migrations run in key order. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -23,6 +24,7 @@ export const migrations: Record<string, Migration> = {
   '009-locations': createMigration(locationsSql),
   '010-selfies': createMigration(selfiesSql),
   '011-payslip-delivery': createMigration(payslipDeliverySql),
+  '013-documents': createMigration(documentsSql),
 };
 
 function createMigration(statements: string): Migration {

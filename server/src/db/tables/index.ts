@@ -1,6 +1,7 @@
 import type { AttendanceTables } from './attendance';
 import type { BusinessTables } from './businesses';
 import type { CorrectionTables } from './corrections';
+import type { DocumentTables } from './documents';
 import type { EventTables } from './events';
 import type { LeaveTables } from './leave';
 import type { LocationTables } from './locations';
@@ -13,6 +14,7 @@ export interface Tables
     AttendanceTables,
     BusinessTables,
     CorrectionTables,
+    DocumentTables,
     EventTables,
     LeaveTables,
     LocationTables,

@@ -4,6 +4,11 @@ import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { ApiError } from '../../http/ApiError';
 
+/** Returns the `authId` of the user that a shared code creates for a record. */
+export function getStaffAuthId(staffId: string): string {
+  return `staff:${staffId}`;
+}
+
 function createDeactivatedError(): ApiError {
   return new ApiError(403, 'staff_deactivated', 'Every staff record of this user is deactivated');
 }
@@ -77,7 +82,7 @@ export async function resolveStaffUser(db: Database, staffId: string, now: Date)
 
   const userId =
     linkedUserId ??
-    (await findOrCreateUser(db, { authId: `staff:${staffId}`, name, phone, createdAt: now }));
+    (await findOrCreateUser(db, { authId: getStaffAuthId(staffId), name, phone, createdAt: now }));
   await db
     .updateTable('staff')
     .set({ userId, status: 'active' })

@@ -1,4 +1,10 @@
-import { requestCodeSchema, updateProfileSchema, verifyCodeSchema } from '@dinbahi/domain/auth';
+import {
+  deleteAccountSchema,
+  deleteAccountWithCodeSchema,
+  requestCodeSchema,
+  updateProfileSchema,
+  verifyCodeSchema,
+} from '@dinbahi/domain/auth';
 import { Router } from 'express';
 
 import type { ServerContext } from '../../context';
@@ -7,6 +13,7 @@ import { parseInput } from '../../http/parseInput';
 import { enforceRateLimit, type RateLimit } from '../../http/rateLimit';
 import { requireBusinessOwner, requireFullSession, requireStaffOwner } from '../access';
 import { loadAccount, renameUser } from './account';
+import { deleteAccount, deleteAccountWithCode } from './deleteAccount';
 import { requestSignInCode } from './requestSignInCode';
 import { revokeSession } from './sessions';
 import { shareSignInCode } from './shareSignInCode';
@@ -38,6 +45,14 @@ export function createSignInRouter(context: ServerContext): Router {
     response.json(await verifySignInCode(context, input));
   });
 
+  router.post('/auth/delete-account', async (request, response) => {
+    const input = parseInput(deleteAccountWithCodeSchema, request.body);
+    await enforceRateLimit(context, ADDRESS_RATE_LIMIT, String(request.ip));
+
+    await deleteAccountWithCode(context, input);
+    response.status(204).end();
+  });
+
   return router;
 }
 
@@ -58,6 +73,11 @@ export function createAccountRouter(context: ServerContext): Router {
     const { name } = parseInput(updateProfileSchema, request.body);
 
     response.json(await renameUser(context.db, request.actor, name));
+  });
+
+  router.delete('/me', async (request, response) => {
+    await deleteAccount(context, request.actor, parseInput(deleteAccountSchema, request.body));
+    response.status(204).end();
   });
 
   router.get('/businesses/:businessId/sign-in-requests', async (request, response) => {

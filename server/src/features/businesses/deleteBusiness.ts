@@ -1,10 +1,11 @@
 import { matchesBusinessName } from '@dinbahi/domain/businesses';
 
 import type { ServerContext } from '../../context';
+import type { Database } from '../../db/database';
+import { matchIds } from '../../db/expressions';
 import { ApiError } from '../../http/ApiError';
 import type { ActorMembership } from '../access';
 
-/** Deletes the business. Foreign keys cascade to all of its records; user accounts remain. */
 export async function deleteBusiness(
   { db, realtime }: ServerContext,
   { businessId, businessName }: ActorMembership,
@@ -15,16 +16,27 @@ export async function deleteBusiness(
     throw new ApiError(400, 'business_name_mismatch', message, { confirmationName: 'invalid' });
   }
 
+  for (const staffId of await deleteBusinessRecords(db, [businessId])) {
+    realtime.disconnectStaff(staffId);
+  }
+}
+
+/**
+ * Deletes businesses, and returns the ids of their active staff. Foreign keys cascade to all of
+ * their records; user accounts remain.
+ */
+export async function deleteBusinessRecords(
+  db: Database,
+  businessIds: string[],
+): Promise<string[]> {
   const activeStaff = await db
     .selectFrom('staff')
     .select('id')
-    .where('businessId', '=', businessId)
+    .where(matchIds('businessId', businessIds))
     .where('status', '=', 'active')
     .execute();
 
-  await db.deleteFrom('businesses').where('id', '=', businessId).execute();
+  await db.deleteFrom('businesses').where(matchIds('id', businessIds)).execute();
 
-  for (const { id: staffId } of activeStaff) {
-    realtime.disconnectStaff(staffId);
-  }
+  return activeStaff.map(({ id }) => id);
 }

@@ -15,7 +15,7 @@ const DEPENDENT_TOPICS: ChangeTopic[] = [
 
 export function publishStaffChange(
   realtime: Realtime,
-  { id: staffId, businessId, outletId }: Staff,
+  { id: staffId, businessId, outletId }: Pick<Staff, 'id' | 'businessId' | 'outletId'>,
   topics = DEPENDENT_TOPICS,
 ): void {
   for (const topic of topics) {
