@@ -1,6 +1,6 @@
-export const LANGUAGES = ['en', 'hi'] as const;
+import { type Language, LANGUAGES } from '@dinbahi/domain/text';
 
-export type Language = (typeof LANGUAGES)[number];
+export { type Language, LANGUAGES };
 
 /** Each name is in its own language, so that it can be found whichever language is active. */
 export const LANGUAGE_OPTIONS: { value: Language; label: string }[] = [

@@ -1,2 +1,4 @@
+export * from './escapeHtml';
 export * from './formatPhone';
+export * from './languages';
 export * from './toLatinDigits';

@@ -1,5 +1,6 @@
 import { encodeCheckpointCode } from '@dinbahi/domain/attendance';
 import type { Checkpoint } from '@dinbahi/domain/outlets';
+import { escapeHtml } from '@dinbahi/domain/text';
 import QRCode from 'qrcode';
 
 import { type PosterStep, posterSteps } from './posterSteps';
@@ -53,8 +54,4 @@ function renderStep({ pictogram, english, hindi }: PosterStep, index: number): s
     <p>${english}</p>
     <p lang="hi">${hindi}</p>
   </li>`;
-}
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
