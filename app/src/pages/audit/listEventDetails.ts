@@ -15,6 +15,8 @@ export function listEventDetails(t: TFunction, event: AuditEvent): string[] {
   switch (event.action) {
     case 'sign_in_code_shared':
     case 'access_reset':
+    case 'account_deleted':
+    case 'records_exported':
       return [];
     case 'attendance_corrected': {
       const next = formatDayChange(t, event.change);
@@ -29,6 +31,9 @@ export function listEventDetails(t: TFunction, event: AuditEvent): string[] {
       return [formatDateWithYear(t, event.date)];
     case 'checkpoint_moved':
       return [`${event.checkpointName} · ${formatDistance(t, event.distanceM)}`];
+    case 'document_added':
+    case 'document_deleted':
+      return [event.documentName];
     case 'role_changed':
       return [t('audit.newRole', { role: t(`staff.roles.${event.role}`) })];
     case 'phone_changed':
