@@ -1,6 +1,7 @@
 import type { AdvanceErrorCode } from '../advances/errorCodes';
 import type { AttendanceErrorCode } from '../attendance/errorCodes';
 import type { AuthErrorCode } from '../auth/errorCodes';
+import type { BroadcastErrorCode } from '../broadcasts/errorCodes';
 import type { BusinessErrorCode } from '../businesses/errorCodes';
 import type { CorrectionErrorCode } from '../corrections/errorCodes';
 import type { DocumentErrorCode } from '../documents/errorCodes';
@@ -28,6 +29,7 @@ export type ErrorCode =
   | AttendanceErrorCode
   | AuthErrorCode
   | PayrollErrorCode
+  | BroadcastErrorCode
   | BusinessErrorCode
   | CorrectionErrorCode
   | DocumentErrorCode

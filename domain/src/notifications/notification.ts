@@ -21,7 +21,7 @@ export type NotificationEvent =
       from: LocalDate;
       to: LocalDate;
     }
-  | { type: 'correction_requested'; staffName: string; date: LocalDate }
+  | { type: 'correction_requested'; outletId?: string; staffName: string; date: LocalDate }
   | { type: 'correction_decided'; status: 'approved' | 'rejected'; date: LocalDate }
   | { type: 'payslip_sent'; payslipId: string; month: Month }
   | { type: 'broadcast_sent'; broadcastId: string; senderName: string; preview: string }

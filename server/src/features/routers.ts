@@ -5,11 +5,13 @@ import { createAdvancesRouter } from './advances/routes';
 import { createAttendanceRouter } from './attendance/routes';
 import { createAuditRouter } from './audit/routes';
 import { createAccountRouter, createSignInRouter } from './auth/routes';
+import { createBroadcastsRouter } from './broadcasts/routes';
 import { createBusinessesRouter } from './businesses/routes';
 import { createCheckpointsRouter } from './checkpoints/routes';
 import { createCorrectionsRouter } from './corrections/routes';
 import { createDocumentsRouter } from './documents/routes';
 import { createHolidaysRouter } from './holidays/routes';
+import { createInboxRouter } from './inbox/routes';
 import { createInvitesRouter } from './invites/routes';
 import { createLeaveRouter } from './leave/routes';
 import { createNotificationsRouter } from './notifications/routes';
@@ -32,6 +34,7 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     createPunchesRouter(context),
     createAttendanceRouter(context),
     createNotificationsRouter(context),
+    createInboxRouter(context),
     createReviewsRouter(context),
     createCorrectionsRouter(context),
     createAccountRouter(context),
@@ -40,6 +43,7 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     createPayrollRouter(context),
     createAdvancesRouter(context),
     createSelfiesRouter(context),
+    createBroadcastsRouter(context),
     createInvitesRouter(context),
     createBusinessesRouter(context),
     createCheckpointsRouter(context),

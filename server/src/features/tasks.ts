@@ -1,7 +1,9 @@
 import type { Job } from '../jobs/Job';
 import { deleteExpiredSignInDataJob } from './auth/deleteExpiredSignInDataJob';
+import { deleteOldNotificationsJob } from './notifications/deleteOldNotificationsJob';
 
 export const jobs: Job[] = [
   // A job that is not listed here stays in the queue.
   deleteExpiredSignInDataJob,
+  deleteOldNotificationsJob,
 ];

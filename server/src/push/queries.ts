@@ -10,7 +10,7 @@ import type { Database } from '../db/database';
 import { matchIds } from '../db/expressions';
 import type { Actor } from '../features/access/actor';
 
-const MAX_UNDELIVERED_AGE_MS = 7 * DAY_MS;
+export const MAX_UNDELIVERED_AGE_MS = 7 * DAY_MS;
 
 export interface Push {
   userId: string;

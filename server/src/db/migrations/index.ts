@@ -7,6 +7,7 @@ import { leaveSql } from './004-leave';
 import { eventsSql } from './005-events';
 import { payrollSql } from './006-payroll';
 import { correctionsSql } from './007-corrections';
+import { broadcastsSql } from './008-broadcasts';
 import { locationsSql } from './009-locations';
 import { selfiesSql } from './010-selfies';
 import { payslipDeliverySql } from './011-payslip-delivery';
@@ -21,6 +22,7 @@ export const migrations: Record<string, Migration> = {
   '005-events': createMigration(eventsSql),
   '006-payroll': createMigration(payrollSql),
   '007-corrections': createMigration(correctionsSql),
+  '008-broadcasts': createMigration(broadcastsSql),
   '009-locations': createMigration(locationsSql),
   '010-selfies': createMigration(selfiesSql),
   '011-payslip-delivery': createMigration(payslipDeliverySql),

@@ -1,4 +1,5 @@
 import type { AttendanceTables } from './attendance';
+import type { BroadcastTables } from './broadcasts';
 import type { BusinessTables } from './businesses';
 import type { CorrectionTables } from './corrections';
 import type { DocumentTables } from './documents';
@@ -12,6 +13,7 @@ import type { SignInTables } from './signIn';
 export interface Tables
   extends
     AttendanceTables,
+    BroadcastTables,
     BusinessTables,
     CorrectionTables,
     DocumentTables,

@@ -3,7 +3,12 @@ import type { Selectable } from 'kysely';
 import type { Tables } from '../../db/tables';
 import { createNotFoundError } from '../../http/ApiError';
 import type { AccessContext, Actor, ActorMembership } from './actor';
-import { createForbiddenError, findMembership, requireOwnerRole } from './businessGuards';
+import {
+  createForbiddenError,
+  findMembership,
+  requireBusinessOwner,
+  requireOwnerRole,
+} from './businessGuards';
 
 export interface OutletAccess {
   membership: ActorMembership;
@@ -58,4 +63,21 @@ export async function requireOutletOwner(
   const access = await loadOutletAccess(context, actor, outletId);
   requireOwnerRole(access.membership);
   return access;
+}
+
+/** A null `outletId` is the whole business and allows the owner. An outlet also allows its managers. */
+export async function requireScopeSupervisor(
+  context: AccessContext,
+  actor: Actor,
+  { businessId, outletId }: { businessId: string; outletId: string | null },
+): Promise<void> {
+  if (outletId === null) {
+    requireBusinessOwner(actor, businessId);
+    return;
+  }
+
+  const { outlet } = await requireOutletSupervisor(context, actor, outletId);
+  if (outlet.businessId !== businessId) {
+    throw createNotFoundError('outletId', outletId);
+  }
 }

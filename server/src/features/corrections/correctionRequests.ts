@@ -32,7 +32,12 @@ export async function createCorrectionRequest(
     await notifySupervisors(
       context,
       { businessId, outletId, excludedStaffId: staffId },
-      { type: 'correction_requested', staffName, date: input.date },
+      {
+        type: 'correction_requested',
+        outletId: outletId ?? undefined,
+        staffName,
+        date: input.date,
+      },
     );
   }
 }

@@ -6,15 +6,13 @@ import { createNotFoundError } from '../../http/ApiError';
 import { getPathId } from '../../http/getPathId';
 import { parseInput } from '../../http/parseInput';
 import {
-  type Actor,
   findMembership,
   requireBusinessMember,
-  requireBusinessOwner,
   requireBusinessSupervisor,
-  requireOutletSupervisor,
+  requireScopeSupervisor,
 } from '../access';
 import { createHoliday, deleteHoliday } from './holidays';
-import { findHoliday, type HolidayScope, listHolidays } from './queries';
+import { findHoliday, listHolidays } from './queries';
 
 export function createHolidaysRouter(context: ServerContext): Router {
   const router = Router();
@@ -30,7 +28,7 @@ export function createHolidaysRouter(context: ServerContext): Router {
     const businessId = getPathId(request, 'businessId');
     requireBusinessSupervisor(request.actor, businessId);
     const holiday = { ...parseInput(createHolidaySchema, request.body), businessId };
-    await requireHolidayEditor(context, request.actor, holiday);
+    await requireScopeSupervisor(context, request.actor, holiday);
 
     response.status(201).json(await createHoliday(context, holiday));
   });
@@ -41,28 +39,11 @@ export function createHolidaysRouter(context: ServerContext): Router {
     if (!holiday || !findMembership(request.actor, holiday.businessId)) {
       throw createNotFoundError('holidayId', holidayId);
     }
-    await requireHolidayEditor(context, request.actor, holiday);
+    await requireScopeSupervisor(context, request.actor, holiday);
 
     await deleteHoliday(context, holiday);
     response.status(204).end();
   });
 
   return router;
-}
-
-/** Allows the owner, and for an outlet's holiday also its managers. */
-async function requireHolidayEditor(
-  context: ServerContext,
-  actor: Actor,
-  { businessId, outletId }: HolidayScope,
-): Promise<void> {
-  if (outletId === null) {
-    requireBusinessOwner(actor, businessId);
-    return;
-  }
-
-  const { outlet } = await requireOutletSupervisor(context, actor, outletId);
-  if (outlet.businessId !== businessId) {
-    throw createNotFoundError('outletId', outletId);
-  }
 }

@@ -14,7 +14,7 @@ export async function acknowledgeNotifications(
   // Supervisors see whether a selfie request has reached the phone.
   for (const { businessId, outletId, staffId } of actor.memberships) {
     if (selfieEvents.some((event) => event.staffId === staffId)) {
-      realtime.publish({ topic: 'selfies', businessId, outletId });
+      realtime.publish({ topic: 'selfies', businessId, outletId, staffId });
     }
   }
 }

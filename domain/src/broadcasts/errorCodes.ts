@@ -1,0 +1,1 @@
+export type BroadcastErrorCode = 'broadcast_has_no_recipients';

@@ -1,0 +1,3 @@
+export * from './broadcast';
+export * from './errorCodes';
+export * from './schemas';
