@@ -7,6 +7,7 @@ import {
   toLocalDate,
 } from '@dinbahi/domain/time';
 import type { TFunction } from 'i18next';
+import moment from 'moment';
 
 import { formatDate } from './formatDates';
 
@@ -33,6 +34,11 @@ export function formatDuration(t: TFunction, durationMin: number): string {
   if (hours === 0) return t('formats.minutes', { minutes });
   if (minutes === 0) return t('formats.hours', { hours });
   return `${t('formats.hours', { hours })} ${t('formats.minutes', { minutes })}`;
+}
+
+/** Formats a duration under one hour as `14:05`. */
+export function formatCountdown(remainingMs: number): string {
+  return moment.utc(remainingMs).format('mm:ss');
 }
 
 /** Formats as `5 min ago`, in the largest whole unit. */

@@ -74,7 +74,8 @@ export type AppParamList = {
   /** `expiresAt` gives a countdown when the request cannot be fetched. */
   TakeSelfie: { selfieRequestId: string; expiresAt?: string };
   SelfieRequest: { selfieRequestId: string };
-  StaffSelfies: { staffId: string };
+  /** Without parameters, it lists the user's own. */
+  Selfies: { staffId: string; staffName: string } | undefined;
 
   // Account
   Businesses: undefined;

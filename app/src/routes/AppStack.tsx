@@ -30,6 +30,9 @@ import { PayslipDaysScreen } from '../pages/payroll/PayslipDaysScreen';
 import { QueueScreen } from '../pages/queue/QueueScreen';
 import { ScannerScreen } from '../pages/scan/ScannerScreen';
 import { ScanResultScreen } from '../pages/scan/ScanResultScreen';
+import { SelfieRequestScreen } from '../pages/selfies/request/SelfieRequestScreen';
+import { SelfiesScreen } from '../pages/selfies/SelfiesScreen';
+import { TakeSelfieScreen } from '../pages/selfies/take/TakeSelfieScreen';
 import { ManageStaffScreen } from '../pages/staff/detail/ManageStaffScreen';
 import { StaffDetailScreen } from '../pages/staff/detail/StaffDetailScreen';
 import { AddStaffScreen } from '../pages/staff/forms/AddStaffScreen';
@@ -85,6 +88,11 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="ScanResult" component={ScanResultScreen} />
       <Stack.Screen name="Queue" component={QueueScreen} />
+
+      {/* Selfies */}
+      <Stack.Screen name="TakeSelfie" component={TakeSelfieScreen} />
+      <Stack.Screen name="SelfieRequest" component={SelfieRequestScreen} />
+      <Stack.Screen name="Selfies" component={SelfiesScreen} />
 
       {/* Account */}
       <Stack.Screen name="Businesses" component={BusinessesScreen} />

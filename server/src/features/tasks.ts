@@ -1,9 +1,11 @@
 import type { Job } from '../jobs/Job';
 import { deleteExpiredSignInDataJob } from './auth/deleteExpiredSignInDataJob';
 import { deleteOldNotificationsJob } from './notifications/deleteOldNotificationsJob';
+import { deleteOldSelfiesJob } from './selfies/deleteOldSelfiesJob';
 
 export const jobs: Job[] = [
   // A job that is not listed here stays in the queue.
   deleteExpiredSignInDataJob,
   deleteOldNotificationsJob,
+  deleteOldSelfiesJob,
 ];

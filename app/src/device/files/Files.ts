@@ -16,9 +16,11 @@ export interface Files {
   download(request: DownloadRequest): Promise<LocalFile>;
   /** Deletes downloaded and generated files, so that the next user of the phone gets none. */
   clearCache(): Promise<void>;
+  /** Deletes a file that the camera or `Images` wrote. Does nothing when it does not exist. */
+  deleteTemporaryFile(file: LocalFile): Promise<void>;
   /** Copies a JPEG to storage that the system never clears. */
   persistPhoto(photoId: string, photo: LocalFile): Promise<void>;
-  getPersistedPhoto(photoId: string): Promise<LocalFile | null>;
+  getPersistedPhoto(photoId: string): LocalFile | null;
   /** Does nothing when the photo does not exist. */
   deletePersistedPhoto(photoId: string): Promise<void>;
   /** Opens the system share sheet. */

@@ -59,6 +59,14 @@ describe('download', () => {
   });
 });
 
+it('deletes a temporary file', async () => {
+  const uri = writeCacheFile('camera.jpg', 'jpeg');
+
+  await nativeFiles.deleteTemporaryFile({ uri });
+
+  expect(new File(uri).exists).toBe(false);
+});
+
 describe('a persisted photo', () => {
   it('survives the deletion of its source', async () => {
     const uri = writeCacheFile('selfie.jpg', 'jpeg');
@@ -66,7 +74,7 @@ describe('a persisted photo', () => {
 
     new File(uri).delete();
 
-    expect(await nativeFiles.getPersistedPhoto('kept')).toMatchObject({ sizeBytes: 4 });
+    expect(nativeFiles.getPersistedPhoto('kept')).toMatchObject({ sizeBytes: 4 });
   });
 
   it('can be deleted twice', async () => {
@@ -75,7 +83,7 @@ describe('a persisted photo', () => {
     await nativeFiles.deletePersistedPhoto('sent');
     await nativeFiles.deletePersistedPhoto('sent');
 
-    expect(await nativeFiles.getPersistedPhoto('sent')).toBeNull();
+    expect(nativeFiles.getPersistedPhoto('sent')).toBeNull();
   });
 });
 

@@ -11,21 +11,23 @@ function getPhotoFile(photoId: string): File {
   return new File(Paths.document, `photo-${photoId}.jpg`);
 }
 
+function deleteExistingFile(file: File): void {
+  if (file.exists) {
+    file.delete();
+  }
+}
+
 export const nativeFiles: Files = {
   download: downloadFile,
   clearCache: async () => deleteCacheDirectory(),
+  deleteTemporaryFile: async ({ uri }) => deleteExistingFile(new File(uri)),
   persistPhoto: (photoId, photo) =>
     new File(photo.uri).copy(getPhotoFile(photoId), { overwrite: true }),
-  async getPersistedPhoto(photoId) {
+  getPersistedPhoto(photoId) {
     const file = getPhotoFile(photoId);
     return file.exists ? describePhoto(file.uri) : null;
   },
-  async deletePersistedPhoto(photoId) {
-    const file = getPhotoFile(photoId);
-    if (file.exists) {
-      file.delete();
-    }
-  },
+  deletePersistedPhoto: async (photoId) => deleteExistingFile(getPhotoFile(photoId)),
   share: ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
   save: saveFile,
   appendToFormData(formData, fieldName, { uri, name, mimeType }) {

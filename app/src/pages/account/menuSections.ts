@@ -47,6 +47,7 @@ const OWN_WORK_ITEMS: MenuItem[] = [
     titleKey: 'advances.myTitle',
     roles: ['manager', 'staff'],
   },
+  { route: 'Selfies', icon: 'camera', titleKey: 'selfies.myTitle', roles: ['manager', 'staff'] },
 ];
 
 export const MENU_SECTIONS: { titleKey: ParseKeys; items: MenuItem[] }[] = [

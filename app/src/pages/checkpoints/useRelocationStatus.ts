@@ -1,10 +1,10 @@
 import { RELOCATION_WINDOW_MS } from '@dinbahi/domain/attendance';
 import type { Checkpoint } from '@dinbahi/domain/outlets';
 import { MINUTE_MS, SECOND_MS } from '@dinbahi/domain/time';
-import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/useNow';
+import { formatCountdown } from '../../i18n';
 
 interface RelocationStatus {
   isUnlocked: boolean;
@@ -25,7 +25,7 @@ export function useRelocationStatus({ lat, relocateUntil }: Checkpoint): Relocat
   }
 
   // A phone whose clock is behind the server's would otherwise show more than the window.
-  const time = moment.utc(Math.min(remainingMs, RELOCATION_WINDOW_MS)).format('mm:ss');
+  const time = formatCountdown(Math.min(remainingMs, RELOCATION_WINDOW_MS));
 
   return { isUnlocked: true, description: t('checkpoints.relocation.countdown', { time }) };
 }

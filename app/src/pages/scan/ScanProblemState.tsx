@@ -22,15 +22,21 @@ const PROBLEMS: Record<ScanProblem, { icon: IconName; needsSettings: boolean }> 
 
 interface ScanProblemStateProps {
   problem: ScanProblem;
+  /** Replaces a message that speaks of a scan. */
+  customMessage?: string;
   onRetry: () => unknown;
 }
 
-export function ScanProblemState({ problem, onRetry }: ScanProblemStateProps): ReactElement {
+export function ScanProblemState({
+  problem,
+  customMessage,
+  onRetry,
+}: ScanProblemStateProps): ReactElement {
   const { t } = useTranslation();
   const { linking } = useDevice();
   const { icon, needsSettings } = PROBLEMS[problem];
   const title = t(`scan.problems.${problem}.title`);
-  const message = t(`scan.problems.${problem}.message`);
+  const message = customMessage ?? t(`scan.problems.${problem}.message`);
 
   useAnnouncement(`${title}. ${message}`, 'error');
 

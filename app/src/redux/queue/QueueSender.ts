@@ -1,5 +1,6 @@
 import type { ChangeTopic } from '@dinbahi/domain/realtime';
 
+import type { Files } from '../../device/files/Files';
 import type { ApiResult } from '../../services/httpClient';
 import type { AppThunk } from '../store';
 import type { QueueItem } from './queueItem';
@@ -19,4 +20,6 @@ export interface QueueSender<Item extends QueueItem = QueueItem> {
   send(items: Item[]): AppThunk<Promise<ApiResult<Item[]>>>;
   /** Removes what must not stay on the phone once the server has answered. */
   redact?(item: Item): Item;
+  /** Deletes the files of an item that the server has answered. */
+  deleteFiles?(item: Item, files: Files): Promise<void>;
 }

@@ -45,10 +45,17 @@ interface LeaveRequestContent {
   payload: LeaveRequestPayload;
 }
 
+/** The item's `id` is the selfie request's, and also names the persisted photo. */
+interface SelfieContent {
+  kind: 'selfie';
+  payload: MeasuredPosition & { isMocked: boolean };
+}
+
 /** Each kind has a sender in `queueSenders.ts`. */
-type QueueContent = PunchContent | LeaveRequestContent;
+type QueueContent = PunchContent | LeaveRequestContent | SelfieContent;
 
 export type PunchItem = QueueEnvelope & PunchContent;
 export type LeaveRequestItem = QueueEnvelope & LeaveRequestContent;
+export type SelfieItem = QueueEnvelope & SelfieContent;
 export type QueueItem = QueueEnvelope & QueueContent;
 export type NewQueueItem = Pick<QueueEnvelope, 'id' | 'staffId' | 'atMs'> & QueueContent;

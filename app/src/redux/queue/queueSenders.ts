@@ -1,6 +1,11 @@
 import { leaveRequestSender } from './leaveRequestSender';
 import { punchSender } from './punchSender';
 import type { QueueSender } from './QueueSender';
+import { selfieSender } from './selfieSender';
 
 /** In sending order. Punches are first: the server keeps a ping only after its check-in. */
-export const QUEUE_SENDERS: readonly QueueSender[] = [punchSender, leaveRequestSender];
+export const QUEUE_SENDERS: readonly QueueSender[] = [
+  punchSender,
+  leaveRequestSender,
+  selfieSender,
+];

@@ -30,8 +30,9 @@ export function createFakeFiles(connectivity: Connectivity): FakeFiles {
     },
     // Memory files have no cache directory to clear.
     clearCache: async () => {},
+    deleteTemporaryFile: async () => {},
     persistPhoto: async (photoId, photo) => void persistedPhotos.set(photoId, photo),
-    getPersistedPhoto: async (photoId) => persistedPhotos.get(photoId) ?? null,
+    getPersistedPhoto: (photoId) => persistedPhotos.get(photoId) ?? null,
     deletePersistedPhoto: async (photoId) => void persistedPhotos.delete(photoId),
     share: async (file) => void shared.push(file),
     async save(file) {

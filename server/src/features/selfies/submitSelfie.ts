@@ -2,6 +2,7 @@ import type { SelfieRequest } from '@dinbahi/domain/selfies';
 
 import type { ServerContext } from '../../context';
 import type { ActorMembership } from '../access';
+import { storePings, type NewPing } from '../locations/storePings';
 import { notifyStaff } from '../notifications/notify';
 import type { SelfieUpload } from './receiveSelfieUpload';
 
@@ -10,7 +11,7 @@ export async function submitSelfie(
   context: ServerContext,
   membership: ActorMembership,
   { id: selfieRequestId, requestedAt, requestedBy }: SelfieRequest,
-  { photo, takenAtMs, ...location }: SelfieUpload,
+  { photo, takenAtMs, isMocked, ...position }: SelfieUpload,
 ): Promise<void> {
   const { staffId, staffName, businessId, outletId } = membership;
   const receivedAt = context.clock.now();
@@ -19,29 +20,35 @@ export async function submitSelfie(
     Math.min(Math.max(takenAtMs, Date.parse(requestedAt)), receivedAt.getTime()),
   );
 
-  const isStored = await context.db.transaction().execute(async (db) => {
+  const ping: NewPing = { ...position, id: selfieRequestId, at: takenAt, source: 'selfie' };
+
+  const stored = await context.db.transaction().execute(async (db) => {
     const updatedRow = await db
       .updateTable('selfieRequests')
-      .set({ ...location, takenAt, receivedAt })
+      .set({ ...position, isMocked, takenAt, receivedAt })
       .where('id', '=', selfieRequestId)
       .where('receivedAt', 'is', null)
       .returning('id')
       .executeTakeFirst();
     if (!updatedRow) {
-      return false;
+      return null;
     }
 
     await db.insertInto('selfiePhotos').values({ selfieRequestId, content: photo }).execute();
 
-    return true;
+    return { pingCount: isMocked ? 0 : await storePings(db, membership, [ping]) };
   });
-
-  if (isStored) {
-    context.realtime.publish({ topic: 'selfies', businessId, outletId, staffId });
-    await notifyStaff(context, [requestedBy], {
-      type: 'selfie_submitted',
-      selfieRequestId,
-      staffName,
-    });
+  if (!stored) {
+    return;
   }
+
+  context.realtime.publish({ topic: 'selfies', businessId, outletId, staffId });
+  if (stored.pingCount > 0) {
+    context.realtime.publish({ topic: 'locations', businessId, outletId });
+  }
+  await notifyStaff(context, [requestedBy], {
+    type: 'selfie_submitted',
+    selfieRequestId,
+    staffName,
+  });
 }

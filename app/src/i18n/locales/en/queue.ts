@@ -13,7 +13,7 @@ export const queue = {
   pending: 'Waiting to send',
   pendingHint: 'What is waiting is sent as soon as you have internet.',
   rejected: 'Not accepted',
-  kinds: { punch: 'Scan', leaveRequest: 'Leave request' },
+  kinds: { punch: 'Scan', leaveRequest: 'Leave request', selfie: 'Selfie' },
   sendNow: 'Send now',
   sendFailed: 'Not sent yet. Everything is still saved on this phone.',
   dismiss: 'Dismiss {{title}}',

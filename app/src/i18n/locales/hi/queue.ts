@@ -15,7 +15,7 @@ export const queue: typeof en.queue = {
   pending: 'भेजना बाकी',
   pendingHint: 'जो भेजना बाकी है, वह इंटरनेट आते ही अपने आप चला जाएगा।',
   rejected: 'नहीं माने गए',
-  kinds: { punch: 'स्कैन', leaveRequest: 'छुट्टी की अर्ज़ी' },
+  kinds: { punch: 'स्कैन', leaveRequest: 'छुट्टी की अर्ज़ी', selfie: 'सेल्फ़ी' },
   sendNow: 'अभी भेजें',
   sendFailed: 'अभी नहीं गया। सब कुछ इस फ़ोन में सेव है।',
   dismiss: '{{title}} हटाएँ',

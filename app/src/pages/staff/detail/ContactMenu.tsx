@@ -3,8 +3,8 @@ import { formatPhone } from '@dinbahi/domain/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GroupedList, Row, showToast } from '../../../components';
-import { useDevice } from '../../../device/DeviceProvider';
+import { GroupedList, Row } from '../../../components';
+import { useContactLinks } from '../../../hooks/useContactLinks';
 import { useAppNavigation } from '../../../navigation';
 
 interface ContactMenuProps {
@@ -15,14 +15,8 @@ interface ContactMenuProps {
 export function ContactMenu({ staff, isEditable }: ContactMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { linking } = useDevice();
+  const { openDialer } = useContactLinks();
   const { phone } = staff;
-
-  async function openDialer(phoneNumber: string): Promise<void> {
-    if (!(await linking.openDialer(phoneNumber))) {
-      showToast(t('staff.detail.noDialer'), 'error');
-    }
-  }
 
   return (
     <GroupedList>

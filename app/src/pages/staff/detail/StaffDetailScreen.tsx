@@ -6,6 +6,7 @@ import { IconButton, Screen, SegmentedTabs } from '../../../components';
 import type { AppScreenProps } from '../../../navigation';
 import { useAppDispatch } from '../../../redux/hooks';
 import { api } from '../../../services/api';
+import { StaffSelfieActions } from '../../selfies/StaffSelfieActions';
 import { formatPayRate } from '../formatPayRate';
 import { StaffLoader } from '../StaffLoader';
 import { STAFF_TABS } from './staffTabs';
@@ -43,6 +44,7 @@ export function StaffDetailScreen({
           onRefresh={refetchAllReads}
         >
           <StaffStatusBanner staff={staff} />
+          <StaffSelfieActions staff={staff} />
           <SegmentedTabs options={tabOptions} value={tabName} onChange={setTabName} />
           {STAFF_TABS.find(({ name }) => name === tabName)?.renderContent(staff, date)}
         </Screen>

@@ -5,6 +5,7 @@ import { showToast } from '../../../components';
 import { useDevice } from '../../../device/DeviceProvider';
 import type { EmailDraft, SmsDraft } from '../../../device/linking/Linking';
 import { useApiAction } from '../../../hooks/useApiAction';
+import { useContactLinks } from '../../../hooks/useContactLinks';
 import { useShareSignInCodeMutation } from '../../../services/signInCodesApi';
 
 interface CodeMessages {
@@ -18,14 +19,9 @@ interface CodeMessages {
 export function useCodeMessages(): CodeMessages {
   const { t } = useTranslation();
   const { linking } = useDevice();
+  const { openSms } = useContactLinks();
   const runAction = useApiAction();
   const [shareSignInCode] = useShareSignInCodeMutation();
-
-  async function openSms(draft: SmsDraft): Promise<void> {
-    if (!(await linking.openSms(draft))) {
-      showToast(t('staff.invite.noSmsApp'), 'error');
-    }
-  }
 
   async function openEmail(draft: EmailDraft): Promise<void> {
     if (!(await linking.openEmail(draft))) {

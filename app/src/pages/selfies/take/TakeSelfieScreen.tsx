@@ -1,0 +1,62 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../../components';
+import { getQueryData, QueryFallback } from '../../../components/query';
+import { useMembership } from '../../../hooks/useMembership';
+import type { AppScreenProps } from '../../../navigation';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectQueueItems } from '../../../redux/queue/queueSelectors';
+import { isRefusal } from '../../../services/requestError';
+import {
+  useGetSelfieRequestQuery,
+  useMarkSelfieRequestOpenedMutation,
+} from '../../../services/selfiesApi';
+import { SelfieSteps } from './SelfieSteps';
+import { SentStep } from './SentStep';
+
+/** With `expiresAt` among its parameters, it works before the request is fetched and offline. */
+export function TakeSelfieScreen({ route }: AppScreenProps<'TakeSelfie'>): ReactElement {
+  const { selfieRequestId } = route.params;
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const query = useGetSelfieRequestQuery(selfieRequestId);
+  const [markOpened] = useMarkSelfieRequestOpenedMutation();
+  const queueItem = useAppSelector((state) =>
+    selectQueueItems(state).find(({ id }) => id === selfieRequestId),
+  );
+
+  useEffect(() => {
+    void markOpened(selfieRequestId);
+  }, [markOpened, selfieRequestId]);
+
+  const request = getQueryData(query);
+  const expiresAt = request?.expiresAt ?? route.params.expiresAt;
+
+  if (request?.selfie) {
+    return <SentStep delivery={request.status === 'done' ? 'received' : 'late'} />;
+  }
+  if (queueItem && queueItem.status !== 'rejected') {
+    return <SentStep delivery={queueItem.status} />;
+  }
+  if (!expiresAt || isRefusal(query.error)) {
+    return (
+      <Screen title={t('selfies.take.title')}>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+
+  return (
+    <SelfieSteps
+      // A tap on a newer notification changes the parameters of this screen.
+      key={selfieRequestId}
+      selfieRequestId={selfieRequestId}
+      staffId={request?.staffId ?? membership.staffId}
+      requestedByName={request?.requestedByName}
+      expiresAt={expiresAt}
+      clockOffsetMs={request?.clockOffsetMs ?? 0}
+      rejectionReason={queueItem?.reason ?? null}
+    />
+  );
+}
