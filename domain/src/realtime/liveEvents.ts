@@ -11,6 +11,7 @@ export const CHANGE_TOPICS = [
   'locations',
   'outlets',
   'payroll',
+  'payslips',
   'selfies',
   'signInRequests',
   'staff',

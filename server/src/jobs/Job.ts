@@ -1,11 +1,16 @@
 import type { ServerContext } from '../context';
 
+/** For a job that is enqueued by the thousand, so that other jobs never wait behind it. */
+export const BULK_PRIORITY = 10;
+
 /** A background job. It is retried with exponential backoff, so `run` must be safe to repeat. */
 export interface Job<Payload = unknown> {
   name: string;
   /** A crontab pattern in UTC, for a job that runs on a schedule. */
   cron?: string;
-  /** Runs with the same queue name execute one at a time, so a bulk job occupies one worker. */
-  queueName?: string;
-  run(context: ServerContext, payload: Payload): Promise<void>;
+  /** Of the runs that are due, the one with the lowest number starts first. The default is 0. */
+  priority?: number;
+  /** The default is 25, which spans four days. */
+  maxAttempts?: number;
+  run(context: ServerContext, payload: Payload, attempt: { isLast: boolean }): Promise<void>;
 }

@@ -11,7 +11,8 @@ export async function enqueueJobs<Payload>(
 ): Promise<void> {
   const jobSpecs = payloads.map((payload) => ({
     identifier: job.name,
-    queue_name: job.queueName,
+    priority: job.priority,
+    max_attempts: job.maxAttempts,
     payload,
   }));
 

@@ -20,7 +20,8 @@ export async function startJobRunner(
   const taskList: TaskList = {};
   const cronItems: CronItem[] = [];
   for (const job of jobs) {
-    taskList[job.name] = (payload) => job.run(context, payload);
+    taskList[job.name] = (payload, { job: row }) =>
+      job.run(context, payload, { isLast: row.attempts >= row.max_attempts });
     if (job.cron) {
       cronItems.push({ task: job.name, match: job.cron });
     }
