@@ -1,6 +1,7 @@
 export * from './createI18n';
 export * from './formatDates';
 export * from './formatDistance';
+export * from './formatFileSize';
 export * from './formatTimes';
 export * from './languages';
 export * from './translateErrorCode';

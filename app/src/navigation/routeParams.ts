@@ -1,4 +1,5 @@
-import type { RequestCodeInput } from '@dinbahi/domain/auth';
+import type { DeleteAccountWithCodeInput, RequestCodeInput } from '@dinbahi/domain/auth';
+import type { StaffDocument } from '@dinbahi/domain/documents';
 import type { Outlet } from '@dinbahi/domain/outlets';
 import type { LocalDate, Month } from '@dinbahi/domain/time';
 import type { NavigatorScreenParams } from '@react-navigation/native';
@@ -7,6 +8,7 @@ export type SignedOutParamList = {
   SignIn: undefined;
   SignInCode: { recipient: RequestCodeInput };
   JoinScanner: undefined;
+  DeleteAccountWithCode: DeleteAccountWithCodeInput;
 };
 
 /** The tabs of all roles. */
@@ -28,6 +30,7 @@ export type AppParamList = {
 
   // Onboarding
   Welcome: undefined;
+  AccessClosed: undefined;
   CreateBusiness: undefined;
   AcceptInvite: { inviteCode: string } | undefined;
 
@@ -64,6 +67,11 @@ export type AppParamList = {
   Earnings: undefined;
   MyAdvances: undefined;
 
+  // Documents
+  AddDocument: { staffId: string; staffName: string };
+  Document: { document: StaffDocument; staffName: string };
+  MyDocuments: undefined;
+
   // Scanning
   ManagerHome: undefined;
   Scanner: undefined;
@@ -80,6 +88,7 @@ export type AppParamList = {
   // Account
   Businesses: undefined;
   Profile: undefined;
+  DeleteAccount: undefined;
 
   // Business and outlets
   BusinessSettings: undefined;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { AppParamList } from '../navigation';
 import { BusinessesScreen } from '../pages/account/BusinessesScreen';
+import { DeleteAccountScreen } from '../pages/account/deletion/DeleteAccountScreen';
 import { ProfileScreen } from '../pages/account/ProfileScreen';
 import { MyAdvancesScreen } from '../pages/advances/MyAdvancesScreen';
 import { MyAttendanceScreen } from '../pages/attendance/MyAttendanceScreen';
@@ -12,6 +13,9 @@ import { BusinessSettingsScreen } from '../pages/business/BusinessSettingsScreen
 import { DeleteBusinessScreen } from '../pages/business/DeleteBusinessScreen';
 import { CheckpointScreen } from '../pages/checkpoints/CheckpointScreen';
 import { CheckpointsScreen } from '../pages/checkpoints/CheckpointsScreen';
+import { AddDocumentScreen } from '../pages/documents/AddDocumentScreen';
+import { DocumentScreen } from '../pages/documents/DocumentScreen';
+import { MyDocumentsScreen } from '../pages/documents/MyDocumentsScreen';
 import { HolidaysScreen } from '../pages/holidays/HolidaysScreen';
 import { HomeScreen } from '../pages/home/HomeScreen';
 import { ApplyForLeaveScreen } from '../pages/leave/form/ApplyForLeaveScreen';
@@ -83,6 +87,11 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="MyAdvances" component={MyAdvancesScreen} />
 
+      {/* Documents */}
+      <Stack.Screen name="AddDocument" component={AddDocumentScreen} />
+      <Stack.Screen name="Document" component={DocumentScreen} />
+      <Stack.Screen name="MyDocuments" component={MyDocumentsScreen} />
+
       {/* Scanning */}
       <Stack.Screen name="ManagerHome" component={HomeScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
@@ -99,6 +108,7 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="CreateBusiness" component={CreateBusinessScreen} />
       <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
 
       {/* Business and outlets */}
       <Stack.Screen name="BusinessSettings" component={BusinessSettingsScreen} />

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import type { AppParamList } from '../navigation';
+import { DeleteAccountScreen } from '../pages/account/deletion/DeleteAccountScreen';
 import { AcceptInviteScreen } from '../pages/onboarding/AcceptInviteScreen';
 import { CreateBusinessScreen } from '../pages/onboarding/CreateBusinessScreen';
 import { WelcomeScreen } from '../pages/onboarding/WelcomeScreen';
@@ -15,6 +16,7 @@ export function OnboardingStack(): ReactElement {
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="CreateBusiness" component={CreateBusinessScreen} />
       <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

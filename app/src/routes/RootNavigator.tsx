@@ -5,13 +5,13 @@ import { Screen } from '../components';
 import { QueryFallback } from '../components/query';
 import { MembershipContext } from '../hooks/useMembership';
 import type { AppParamList } from '../navigation';
-import { AccessClosedScreen } from '../pages/onboarding/AccessClosedScreen';
 import { selectAccount, selectIsSignedIn, selectUserId } from '../redux/authSlice';
 import { useAppSelector } from '../redux/hooks';
 import type { RootState } from '../redux/rootReducer';
 import { selectMembership } from '../redux/selectMembership';
 import { useGetAccountQuery } from '../services/accountApi';
 import { useNavigationTheme } from '../theme';
+import { AccessClosedStack } from './AccessClosedStack';
 import { AppStack } from './AppStack';
 import { OnboardingStack } from './OnboardingStack';
 import { SignedOutStack } from './SignedOutStack';
@@ -38,7 +38,7 @@ function SignedInNavigator(): ReactElement {
   }
   if (!membership) {
     return account.scopeStaffId ? (
-      <AccessClosedScreen onRetry={accountQuery.refetch} />
+      <AccessClosedStack onRetry={accountQuery.refetch} />
     ) : (
       <OnboardingStack />
     );

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import type { SignedOutParamList } from '../navigation';
+import { DeleteAccountWithCodeScreen } from '../pages/account/deletion/DeleteAccountWithCodeScreen';
 import { JoinScannerScreen } from '../pages/auth/join/JoinScannerScreen';
 import { SignInCodeScreen } from '../pages/auth/SignInCodeScreen';
 import { SignInScreen } from '../pages/auth/SignInScreen';
@@ -21,10 +22,15 @@ export function SignedOutStack(): ReactElement {
       </Stack.Screen>
       <Stack.Screen name="SignInCode">
         {({ navigation, route }) => (
-          <SignInCodeScreen recipient={route.params.recipient} onBack={() => navigation.goBack()} />
+          <SignInCodeScreen
+            recipient={route.params.recipient}
+            onBack={() => navigation.goBack()}
+            onDeleteAccount={(input) => navigation.navigate('DeleteAccountWithCode', input)}
+          />
         )}
       </Stack.Screen>
       <Stack.Screen name="JoinScanner" component={JoinScannerScreen} />
+      <Stack.Screen name="DeleteAccountWithCode" component={DeleteAccountWithCodeScreen} />
     </Stack.Navigator>
   );
 }

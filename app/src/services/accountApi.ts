@@ -1,5 +1,6 @@
 import type {
   Account,
+  DeleteAccountWithCodeInput,
   RequestCodeInput,
   SignInResult,
   UpdateProfileInput,
@@ -16,6 +17,9 @@ export const accountApi = api.injectEndpoints({
     verifySignInCode: build.mutation<SignInResult, VerifyCodeInput>({
       query: (data) => ({ method: 'POST', url: '/auth/verify', data }),
     }),
+    deleteAccountWithCode: build.mutation<void, DeleteAccountWithCodeInput>({
+      query: (data) => ({ method: 'POST', url: '/auth/delete-account', data }),
+    }),
     getAccount: build.query<Account, void>({
       query: () => ({ url: '/me' }),
       providesTags: ['account'],
@@ -28,6 +32,7 @@ export const accountApi = api.injectEndpoints({
 });
 
 export const {
+  useDeleteAccountWithCodeMutation,
   useGetAccountQuery,
   useRequestSignInCodeMutation,
   useUpdateProfileMutation,

@@ -50,6 +50,19 @@ export function matchesBusinessName(confirmationName: string, businessName: stri
   return normaliseName(confirmationName) === normaliseName(businessName);
 }
 
+/** `confirmationNames` holds the typed names, keyed by business id. */
+export function listUnconfirmedBusinessIds(
+  businesses: readonly { businessId: string; businessName: string }[],
+  confirmationNames: Record<string, string>,
+): string[] {
+  return businesses
+    .filter(
+      ({ businessId, businessName }) =>
+        !matchesBusinessName(confirmationNames[businessId] ?? '', businessName),
+    )
+    .map(({ businessId }) => businessId);
+}
+
 function normaliseName(name: string): string {
   return name.normalize().toLowerCase().replace(/\s/g, '');
 }

@@ -2,3 +2,4 @@ export * from './escapeHtml';
 export * from './formatPhone';
 export * from './languages';
 export * from './toLatinDigits';
+export * from './toSafeFileName';

@@ -1,8 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 
+import { toSafeFileName } from '@dinbahi/domain/text';
 import type { Response } from 'express';
-
-import { toSafeFileName } from './toSafeFileName';
 
 export interface FileResponse {
   /** May contain any text that a user typed. */

@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupedList, Row, useConfirm } from '../../components';
 import { useApiAction } from '../../hooks/useApiAction';
+import { useAppNavigation } from '../../navigation';
 import { selectIsFullSession } from '../../redux/authSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPendingCount } from '../../redux/queue/queueSelectors';
 import { signOut } from '../../redux/session';
+import { DeleteAccountRow } from './deletion/DeleteAccountRow';
 
 export function SignOutMenu(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const confirm = useConfirm();
   const dispatch = useAppDispatch();
   const runAction = useApiAction();
@@ -36,6 +39,7 @@ export function SignOutMenu(): ReactElement {
   return (
     <GroupedList>
       <Row icon="signOut" title={t('account.signOut')} isDestructive onPress={confirmSignOut} />
+      <DeleteAccountRow onPress={() => navigation.navigate('DeleteAccount')} />
     </GroupedList>
   );
 }

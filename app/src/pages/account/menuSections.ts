@@ -48,6 +48,12 @@ const OWN_WORK_ITEMS: MenuItem[] = [
     roles: ['manager', 'staff'],
   },
   { route: 'Selfies', icon: 'camera', titleKey: 'selfies.myTitle', roles: ['manager', 'staff'] },
+  {
+    route: 'MyDocuments',
+    icon: 'document',
+    titleKey: 'documents.myTitle',
+    roles: ['manager', 'staff'],
+  },
 ];
 
 export const MENU_SECTIONS: { titleKey: ParseKeys; items: MenuItem[] }[] = [

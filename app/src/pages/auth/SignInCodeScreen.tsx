@@ -1,6 +1,7 @@
 import {
   codeFormSchema,
   SIGN_IN_CODE_LIFETIME_MIN,
+  type DeleteAccountWithCodeInput,
   type RequestCodeInput,
 } from '@dinbahi/domain/auth';
 import { formatPhone } from '@dinbahi/domain/text';
@@ -22,18 +23,27 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { useAppDispatch } from '../../redux/hooks';
 import { startSession } from '../../redux/session';
 import { useVerifySignInCodeMutation } from '../../services/accountApi';
+import { hasErrorCode } from '../../services/requestError';
+import { DeleteAccountRow } from '../account/deletion/DeleteAccountRow';
 import { ResendCodeButton } from './ResendCodeButton';
 
 interface SignInCodeScreenProps {
   recipient: RequestCodeInput;
   onBack: () => void;
+  /** Offered to a deactivated user, who cannot sign in to delete their account. */
+  onDeleteAccount?: (input: DeleteAccountWithCodeInput) => void;
 }
 
-export function SignInCodeScreen({ recipient, onBack }: SignInCodeScreenProps): ReactElement {
+export function SignInCodeScreen({
+  recipient,
+  onBack,
+  onDeleteAccount,
+}: SignInCodeScreenProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [verifyCode] = useVerifySignInCodeMutation();
+  const [verifyCode, { error }] = useVerifySignInCodeMutation();
   const channel = recipient.email ? 'email' : 'sms';
+  const deactivatedEmail = hasErrorCode(error, 'staff_deactivated') ? recipient.email : undefined;
 
   const form = useApiForm({
     schema: codeFormSchema,
@@ -76,6 +86,13 @@ export function SignInCodeScreen({ recipient, onBack }: SignInCodeScreenProps): 
           />
           <ResendCodeButton recipient={recipient} channel={channel} />
         </Card>
+        {deactivatedEmail && onDeleteAccount && (
+          <GroupedList>
+            <DeleteAccountRow
+              onPress={() => onDeleteAccount({ email: deactivatedEmail, code: form.values.code })}
+            />
+          </GroupedList>
+        )}
         {channel === 'sms' && (
           <GroupedList>
             <Row

@@ -18,11 +18,13 @@ import {
   useGetBusinessSettingsQuery,
   useUpdateBusinessMutation,
 } from '../../services/businessesApi';
+import { ExportRecordsMenu } from './ExportRecordsMenu';
 
 export function BusinessSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { businessId, businessName, payCycleDay, timeZone } = useMembership();
+  const owner = useMembership();
+  const { businessId, businessName, payCycleDay, timeZone } = owner;
   const { currentData: settings } = useGetBusinessSettingsQuery(businessId);
   const [updateBusiness] = useUpdateBusinessMutation();
   const form = useApiForm({
@@ -60,6 +62,7 @@ export function BusinessSettingsScreen(): ReactElement {
         )}
         <Row icon="clock" tone="info" title={t('business.timeZone')} detail={timeZone} />
       </GroupedList>
+      <ExportRecordsMenu owner={owner} />
       <GroupedList>
         <Row
           icon="delete"

@@ -6,10 +6,12 @@ import { Banner, Card, FormScreen, GroupedList, Row, showToast, TextField } from
 import { useApiForm } from '../../hooks/useApiForm';
 import { useMembership } from '../../hooks/useMembership';
 import { useDeleteBusinessMutation } from '../../services/businessesApi';
+import { ExportRecordsMenu } from './ExportRecordsMenu';
 
 export function DeleteBusinessScreen(): ReactElement {
   const { t } = useTranslation();
-  const { businessId, businessName } = useMembership();
+  const owner = useMembership();
+  const { businessId, businessName } = owner;
   const [deleteBusiness] = useDeleteBusinessMutation();
   const form = useApiForm({
     schema: deleteBusinessSchema,
@@ -41,6 +43,7 @@ export function DeleteBusinessScreen(): ReactElement {
         <Row icon="payslip" tone="neutral" title={t('business.deletion.pay')} />
         <Row icon="outlet" tone="neutral" title={t('business.deletion.outlets')} />
       </GroupedList>
+      <ExportRecordsMenu owner={owner} />
       <Card variant="form">
         <TextField
           name="confirmationName"

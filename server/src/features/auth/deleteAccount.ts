@@ -1,6 +1,6 @@
 import type { FieldErrors } from '@dinbahi/domain/api';
 import type { DeleteAccountInput, DeleteAccountWithCodeInput } from '@dinbahi/domain/auth';
-import { matchesBusinessName } from '@dinbahi/domain/businesses';
+import { listUnconfirmedBusinessIds } from '@dinbahi/domain/businesses';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
@@ -103,13 +103,11 @@ async function deleteOwnedBusinesses(
 ): Promise<string[]> {
   const businesses = await transaction
     .selectFrom('businesses')
-    .select(['id', 'name'])
+    .select(['id as businessId', 'name as businessName'])
     .where('ownerId', '=', userId)
     .execute();
 
-  const unconfirmedIds = businesses
-    .filter(({ id, name }) => !matchesBusinessName(confirmationNames[id] ?? '', name))
-    .map(({ id }) => id);
+  const unconfirmedIds = listUnconfirmedBusinessIds(businesses, confirmationNames);
   if (unconfirmedIds.length > 0) {
     const message = `confirmationNames lacks the name of businessId=${unconfirmedIds.join(', ')}`;
     const fieldErrors: FieldErrors = Object.fromEntries(
@@ -118,7 +116,7 @@ async function deleteOwnedBusinesses(
     throw new ApiError(400, 'business_name_mismatch', message, fieldErrors);
   }
 
-  const businessIds = businesses.map(({ id }) => id);
+  const businessIds = businesses.map(({ businessId }) => businessId);
   return deleteBusinessRecords(transaction, businessIds);
 }
 

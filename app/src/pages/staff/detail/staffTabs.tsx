@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { AdvanceLedger } from '../../advances/AdvanceLedger';
 import { AttendanceCalendar } from '../../attendance/AttendanceCalendar';
+import { DocumentList } from '../../documents/DocumentList';
 import { StaffLeaveTab } from '../../leave/StaffLeaveTab';
 
 interface StaffTab {
@@ -30,5 +31,10 @@ export const STAFF_TABS: StaffTab[] = [
     name: 'advances',
     labelKey: 'staff.detail.advances',
     renderContent: (staff) => <AdvanceLedger staffId={staff.id} />,
+  },
+  {
+    name: 'documents',
+    labelKey: 'documents.title',
+    renderContent: (staff) => <DocumentList staffId={staff.id} staffName={staff.name} />,
   },
 ];

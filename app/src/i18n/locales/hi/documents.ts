@@ -1,0 +1,40 @@
+import type * as en from '../en';
+
+export const documents: typeof en.documents = {
+  title: 'कागज़',
+  myTitle: 'मेरे कागज़',
+  count_one: '{{count}} कागज़',
+  count_other: '{{count}} कागज़',
+  empty: {
+    title: 'अभी कोई कागज़ नहीं',
+    message: 'आधार, पैन और बैंक के कागज़ यहाँ फ़ोटो या PDF में रखें।',
+    ownMessage: 'मालिक आपके जो कागज़ रखेंगे, वे यहाँ दिखेंगे।',
+  },
+  add: 'कागज़ जोड़ें',
+  added: 'कागज़ जुड़ गया',
+  name: 'कागज़ का नाम',
+  names: {
+    aadhaar: 'आधार',
+    pan: 'पैन',
+    passbook: 'बैंक पासबुक',
+    licence: 'ड्राइविंग लाइसेंस',
+    joiningLetter: 'जॉइनिंग लेटर',
+  },
+  file: 'फ़ोटो या PDF, {{maxSize}} तक',
+  fileRequired: 'फ़ोटो लें या फ़ाइल चुनें।',
+  fileTooLarge: 'यह फ़ाइल {{maxSize}} से बड़ी है। छोटी फ़ाइल चुनें या फ़ोटो लें।',
+  takePhoto: 'फ़ोटो लें',
+  pickPhoto: 'गैलरी से चुनें',
+  pickPdf: 'PDF चुनें',
+  removeFile: 'दूसरी फ़ाइल चुनें',
+  cameraDenied: 'कागज़ की फ़ोटो लेने के लिए दिनबही को कैमरा चाहिए। सेटिंग में इजाज़त दें।',
+  photo: 'फ़ोटो',
+  pdf: 'PDF',
+  viewPdf: 'देखें या प्रिंट करें',
+  deleteTitle: '{{name}} मिटाएँ?',
+  deleteMessage: 'मिटाने के बाद यह वापस नहीं आएगा।',
+  deleted: 'कागज़ मिट गया',
+  errors: {
+    document_limit_reached: 'इनके 50 कागज़ पहले से हैं। पहले कोई एक मिटाएँ।',
+  },
+};
