@@ -37,6 +37,8 @@ export { SelectField } from './forms/SelectField';
 export { SwitchField } from './forms/SwitchField';
 export { TextField } from './forms/TextField';
 export { TimeField } from './forms/TimeField';
+export { useConfirmDiscard } from './forms/useConfirmDiscard';
+export { useDiscardGuard } from './forms/useDiscardGuard';
 export { useFormField } from './forms/useFormField';
 export { WeekdaysField } from './forms/WeekdaysField';
 export { Backdrop } from './layout/Backdrop';

@@ -1,4 +1,5 @@
 import type { DeleteAccountWithCodeInput, RequestCodeInput } from '@dinbahi/domain/auth';
+import type { CorrectionTimes } from '@dinbahi/domain/corrections';
 import type { StaffDocument } from '@dinbahi/domain/documents';
 import type { Outlet } from '@dinbahi/domain/outlets';
 import type { LocalDate, Month } from '@dinbahi/domain/time';
@@ -36,6 +37,10 @@ export type AppParamList = {
 
   // Attendance
   MyAttendance: { date: LocalDate } | undefined;
+  Reviews: { outletId?: string; month?: Month } | undefined;
+  CorrectDay: { staffId: string; staffName: string; date: LocalDate; times?: CorrectionTimes };
+  MarkDay: { outletId: string };
+  MarkRange: { staffId: string };
 
   // Leave
   MyLeave: undefined;

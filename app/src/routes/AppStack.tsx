@@ -13,6 +13,9 @@ import { BusinessSettingsScreen } from '../pages/business/BusinessSettingsScreen
 import { DeleteBusinessScreen } from '../pages/business/DeleteBusinessScreen';
 import { CheckpointScreen } from '../pages/checkpoints/CheckpointScreen';
 import { CheckpointsScreen } from '../pages/checkpoints/CheckpointsScreen';
+import { CorrectDayScreen } from '../pages/corrections/CorrectDayScreen';
+import { MarkDayScreen } from '../pages/corrections/marks/MarkDayScreen';
+import { MarkRangeScreen } from '../pages/corrections/marks/MarkRangeScreen';
 import { AddDocumentScreen } from '../pages/documents/AddDocumentScreen';
 import { DocumentScreen } from '../pages/documents/DocumentScreen';
 import { MyDocumentsScreen } from '../pages/documents/MyDocumentsScreen';
@@ -32,6 +35,7 @@ import { AdjustPayslipScreen } from '../pages/payroll/AdjustPayslipScreen';
 import { EarningsScreen } from '../pages/payroll/EarningsScreen';
 import { PayslipDaysScreen } from '../pages/payroll/PayslipDaysScreen';
 import { QueueScreen } from '../pages/queue/QueueScreen';
+import { ReviewsScreen } from '../pages/reviews/ReviewsScreen';
 import { ScannerScreen } from '../pages/scan/ScannerScreen';
 import { ScanResultScreen } from '../pages/scan/ScanResultScreen';
 import { SelfieRequestScreen } from '../pages/selfies/request/SelfieRequestScreen';
@@ -59,6 +63,10 @@ export function AppStack(): ReactElement {
 
       {/* Attendance */}
       <Stack.Screen name="MyAttendance" component={MyAttendanceScreen} />
+      <Stack.Screen name="Reviews" component={ReviewsScreen} />
+      <Stack.Screen name="CorrectDay" component={CorrectDayScreen} />
+      <Stack.Screen name="MarkDay" component={MarkDayScreen} />
+      <Stack.Screen name="MarkRange" component={MarkRangeScreen} />
 
       {/* Leave */}
       <Stack.Screen name="MyLeave" component={LeaveScreen} />

@@ -1,6 +1,6 @@
 import type { WorkCalendar } from '../schedule';
 import type { LocalDate, TimeOfDay } from '../time';
-import type { DayClass, DayFlag, DayLeave } from './attendanceDay';
+import type { CorrectedClass, DayClass, DayFlag, DayLeave } from './attendanceDay';
 import type { PunchRejectionReason } from './errorCodes';
 import type { Geofence } from './geofence';
 import type { PunchKind } from './punchKinds';
@@ -11,6 +11,8 @@ export type PunchView = { id: string; at: string; checkpointName: string | null 
 );
 
 export interface CorrectionNote {
+  /** Null if the correction sets the in and out times. */
+  class: CorrectedClass | null;
   reason: string;
   correctedByName: string;
   correctedAt: string;

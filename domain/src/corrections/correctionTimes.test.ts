@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildPunches, DATE, parseTimeMs } from '../attendance/test/builders';
+import { DATE, parseTimeMs } from '../attendance/test/builders';
 import { getWorkday } from '../schedule';
 import { buildCalendar, TIME_ZONE } from '../schedule/test/builders';
-import { resolveCorrectionTimes, suggestCorrectionTimes } from './correctionTimes';
+import { resolveCorrectionTimes } from './correctionTimes';
 
 const DAY_SHIFT = getWorkday(buildCalendar(), DATE);
 const NIGHT_SHIFT = getWorkday(buildCalendar({ shiftStart: '22:00', shiftEnd: '06:00' }), DATE);
@@ -44,21 +44,5 @@ describe('resolveCorrectionTimes', () => {
     ['02:00', '02:00'],
   ])('returns null for in at %s and out at %s', (inTime, outTime) => {
     expect(resolveTimes(DAY_SHIFT, inTime, outTime)).toBeNull();
-  });
-});
-
-describe('suggestCorrectionTimes', () => {
-  it.each([
-    [['09:05'], '09:05', '18:00'],
-    [['09:05:00', '09:05:30'], '09:05', '18:00'],
-    [['18:10'], '09:00', '18:10'],
-    [['09:05', '17:30'], '09:05', '17:30'],
-    [['09:05', '13:00', '14:00'], '09:05', '18:00'],
-    [['09:05', '13:00', '18:20'], '09:05', '18:20'],
-  ])('for punches at %j proposes %s–%s', (times, inTime, outTime) => {
-    expect(suggestCorrectionTimes(buildPunches(times), DAY_SHIFT, TIME_ZONE)).toEqual({
-      inTime,
-      outTime,
-    });
   });
 });

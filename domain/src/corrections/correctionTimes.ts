@@ -1,14 +1,5 @@
-import { assignPunchKinds, type TimedPunch } from '../attendance';
 import type { Workday } from '../schedule';
-import {
-  formatTimeOfDay,
-  HOUR_MS,
-  MINUTE_MS,
-  MINUTES_PER_DAY,
-  type TimeOfDay,
-  toInstantMs,
-  toMinuteOfDay,
-} from '../time';
+import { HOUR_MS, MINUTES_PER_DAY, type TimeOfDay, toInstantMs, toMinuteOfDay } from '../time';
 import type { CorrectionTimes } from './schemas';
 
 /** Overtime can pass the workday's end. Beyond this, the two times were entered in reverse. */
@@ -32,40 +23,6 @@ export function resolveCorrectionTimes(
   );
 
   return outMs === undefined || times.inTime === times.outTime ? null : { inMs, outMs };
-}
-
-/**
- * Proposes the first and last of `punches` as a day's times. A lone punch is paired with the
- * shift's start or end, whichever is farther from it.
- */
-export function suggestCorrectionTimes(
-  punches: readonly TimedPunch[],
-  workday: Workday,
-  timeZone: string,
-): CorrectionTimes {
-  const { shiftStart, shiftEnd } = workday.schedule;
-  const [firstPunch, ...laterPunches] = assignPunchKinds(punches).filter(
-    ({ kind }) => kind !== 'ignored',
-  );
-  if (!firstPunch) {
-    return { inTime: shiftStart, outTime: shiftEnd };
-  }
-
-  const firstTime = formatTimeOfDay(firstPunch.atMs, timeZone);
-  const lastPunch = laterPunches.at(-1);
-  const shiftEndMs = workday.shiftStartMs + workday.shiftMin * MINUTE_MS;
-
-  if (lastPunch) {
-    const isReturnFromBreak = lastPunch.kind === 'in' && lastPunch.atMs < shiftEndMs;
-    return {
-      inTime: firstTime,
-      outTime: isReturnFromBreak ? shiftEnd : formatTimeOfDay(lastPunch.atMs, timeZone),
-    };
-  }
-
-  return firstPunch.atMs < (workday.shiftStartMs + shiftEndMs) / 2
-    ? { inTime: firstTime, outTime: shiftEnd }
-    : { inTime: shiftStart, outTime: firstTime };
 }
 
 /** Returns `time` on the date before the workday's, on its own date and on the next. */

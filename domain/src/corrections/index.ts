@@ -1,4 +1,6 @@
 export * from './correctionTimes';
 export * from './errorCodes';
+export * from './marks';
 export * from './responses';
 export * from './schemas';
+export * from './suggestions';

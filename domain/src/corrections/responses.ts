@@ -1,6 +1,6 @@
 import type { DayClass, DayFlag, PunchRejectionReason } from '../attendance';
-import type { LocalDate } from '../time';
-import type { CorrectionTimes } from './schemas';
+import type { LocalDate, TimeOfDay } from '../time';
+import type { CorrectionTimes, DayChange } from './schemas';
 
 export type CorrectionRequestStatus = 'pending' | 'approved' | 'rejected';
 
@@ -18,20 +18,31 @@ export interface CorrectionRequestList {
   correctionRequests: CorrectionRequest[];
 }
 
-/** Why a day waits for review: one of its flags, or the reason why a scan was rejected. */
-export type ReviewCause = DayFlag | PunchRejectionReason;
+export type ReviewFlag = DayFlag | 'scanned_after_correction';
+
+/** The class that says "did not work". Null on leave, whose pay either class would remove. */
+export type UnworkedClass = 'absent' | 'off' | null;
+
+export interface ClockError {
+  punchId: string;
+  phoneTime: TimeOfDay;
+  actualTime: TimeOfDay;
+}
 
 export interface DayReview {
   staffId: string;
   staffName: string;
   date: LocalDate;
   class: DayClass | null;
-  flags: DayFlag[];
+  flags: ReviewFlag[];
   rejectionReasons: PunchRejectionReason[];
   /** For the `shared_device` flag: who else scanned with the same phone. */
   sharedDeviceNames: string[];
+  clockErrors: ClockError[];
   /** From the day's valid and rejected scans, with any clock skew removed. */
   suggestedTimes: CorrectionTimes;
+  /** Null if the day looks right as it is. */
+  suggestedFix: DayChange | null;
 }
 
 /** Response of `GET /outlets/:outletId/reviews`. */
@@ -46,6 +57,8 @@ export interface RegisterEntry {
   name: string;
   class: DayClass | null;
   isCheckedIn: boolean;
+  isCorrected: boolean;
+  unworkedClass: UnworkedClass;
 }
 
 /** Response of `GET /outlets/:outletId/attendance/:date`, in name order. */

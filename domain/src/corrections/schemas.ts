@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { checkDateRange, idSchema, localDateSchema, noteSchema, timeOfDaySchema } from '../api';
+import {
+  checkDateRange,
+  idSchema,
+  localDateSchema,
+  monthSchema,
+  noteSchema,
+  timeOfDaySchema,
+} from '../api';
 import { CORRECTED_CLASSES, type CorrectedClass } from '../attendance';
 
 export const MAX_MARKS_PER_REQUEST = 10_000;
@@ -64,6 +71,10 @@ export const createCorrectionRequestSchema = correctionTimesSchema.extend({
 
 export const correctionDecisionSchema = z.object({ status: z.enum(['approved', 'rejected']) });
 
+/** `month` limits the reviews to that pay period. */
+export const reviewFilterSchema = z.object({ month: monthSchema.optional() });
+
+export type ReviewFilterInput = z.infer<typeof reviewFilterSchema>;
 export type CorrectDayInput = DayChange & { reason: string };
 export type MarkDayInput = z.infer<typeof markDaySchema>;
 export type MarkRangeInput = z.infer<typeof markRangeSchema>;

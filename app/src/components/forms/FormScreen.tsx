@@ -1,10 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 
 import { Screen, type ScreenProps } from '../layout/Screen';
 import { FormActions, type FormActionsProps } from './FormActions';
-import { useConfirmDiscard } from './useConfirmDiscard';
+import { useDiscardGuard } from './useDiscardGuard';
 
 type FormScreenProps<Values> = FormActionsProps<Values> &
   Pick<ScreenProps, 'title' | 'subtitle' | 'trailing' | 'footer' | 'children'>;
@@ -19,12 +18,8 @@ export function FormScreen<Values>({
   ...actionProps
 }: FormScreenProps<Values>): ReactElement {
   const { form } = actionProps;
-  const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
 
-  usePreventRemove(form.dirty && !form.isSubmitting, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
+  useDiscardGuard(form.dirty && !form.isSubmitting);
 
   return (
     <FormikProvider value={form}>

@@ -1,46 +1,34 @@
-import { getMonth, getMonthRange, type LocalDate } from '@dinbahi/domain/time';
-import { type ReactElement, useState } from 'react';
+import { getMonth } from '@dinbahi/domain/time';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, EmptyState, MonthBar } from '../../components';
 import { getQueryData, QueryFallback, QueryStaleNote } from '../../components/query';
 import { useToday } from '../../hooks/useToday';
-import { useGetAttendanceQuery } from '../../services/attendanceApi';
 import { DayDetail } from './DayDetail';
 import { MonthGrid } from './MonthGrid';
 import { MonthTotals } from './MonthTotals';
+import type { CalendarState } from './useAttendanceCalendar';
 
-interface AttendanceCalendarProps {
-  staffId: string;
-  initialDate?: LocalDate;
-}
-
-export function AttendanceCalendar({
-  staffId,
-  initialDate,
-}: AttendanceCalendarProps): ReactElement {
+export function AttendanceCalendar({ calendar }: { calendar: CalendarState }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const [selectedDate, setSelectedDate] = useState(initialDate ?? today);
-  const [month, setMonth] = useState(getMonth(selectedDate));
-
-  const query = useGetAttendanceQuery({ staffId, ...getMonthRange(month) });
+  const { query, month, selectedDay, selectMonth, selectDate } = calendar;
   const days = getQueryData(query)?.days;
-  const selectedDay = days?.find(({ date }) => date === selectedDate) ?? days?.at(-1);
 
   return (
     <>
       {days && <QueryStaleNote query={query} />}
       <Card style={styles.card}>
-        <MonthBar month={month} onChange={setMonth} maxMonth={getMonth(today)} />
+        <MonthBar month={month} onChange={selectMonth} maxMonth={getMonth(today)} />
         {days ? (
           <>
             <MonthGrid
               month={month}
               days={days}
               selectedDate={selectedDay?.date}
-              onSelect={setSelectedDate}
+              onSelect={selectDate}
             />
             <MonthTotals days={days} />
           </>

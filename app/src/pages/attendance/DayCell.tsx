@@ -34,11 +34,13 @@ export function DayCell({ date, day, isSelected, onPress }: DayCellProps): React
   }
 
   const { label, mark, tone } = describeDay(t, day);
-  const flagLabels = day.flags.map((flag) => t(`attendance.flags.${flag}`));
+  const noteLabels = day.correction
+    ? [t('attendance.correctedBy', { name: day.correction.correctedByName })]
+    : day.flags.map((flag) => t(`attendance.flags.${flag}`));
 
   return (
     <Touchable
-      label={[formatDate(t, date), label, ...flagLabels].join(', ')}
+      label={[formatDate(t, date), label, ...noteLabels].join(', ')}
       aria-selected={isSelected}
       onPress={onPress}
       style={[
@@ -53,9 +55,14 @@ export function DayCell({ date, day, isSelected, onPress }: DayCellProps): React
       <AppText variant="caption" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
         {mark}
       </AppText>
-      {day.flags.length > 0 && (
+      {noteLabels.length > 0 && (
         <View style={styles.flag}>
-          <Icon name="warning" tone="warning" size={14} isBold />
+          <Icon
+            name={day.correction ? 'edit' : 'warning'}
+            tone={day.correction ? 'info' : 'warning'}
+            size={14}
+            isBold
+          />
         </View>
       )}
     </Touchable>

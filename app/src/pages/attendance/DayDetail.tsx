@@ -13,7 +13,7 @@ export function DayDetail({ day }: { day: CalendarDay }): ReactElement {
   const { timeZone } = useMembership();
   const shift = t('attendance.shift', { start: day.shiftStart, end: day.shiftEnd });
   const workedSpan =
-    day.firstIn && day.lastOut
+    day.firstIn && day.lastOut && !day.correction?.class
       ? `${formatTime(day.firstIn, timeZone)}–${formatTime(day.lastOut, timeZone)}`
       : undefined;
 
@@ -24,7 +24,9 @@ export function DayDetail({ day }: { day: CalendarDay }): ReactElement {
           icon="calendarEdit"
           tone="info"
           title={t('attendance.correctedBy', { name: day.correction.correctedByName })}
-          detail={`${day.correction.reason} · ${formatDateTime(t, day.correction.correctedAt, timeZone)}`}
+          detail={[day.correction.reason, formatDateTime(t, day.correction.correctedAt, timeZone)]
+            .filter(Boolean)
+            .join(' · ')}
         />
       )}
       {day.flags.map((flag) => (

@@ -1,5 +1,5 @@
 import { formatRupees } from '@dinbahi/domain/money';
-import type { PayrollRunSummary } from '@dinbahi/domain/payroll';
+import type { PayrollRunSummary, PayrollWarningKind } from '@dinbahi/domain/payroll';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { getQueryData, QueryContent } from '../../components/query';
 import { formatDateRange, formatMonth } from '../../i18n';
+import { useAppNavigation } from '../../navigation';
 import { describeActionError } from '../../services/describeError';
 import { useFinalisePayrollRunMutation, useGetPayrollRunQuery } from '../../services/payrollApi';
 import { describeRunTotal } from './describePayroll';
@@ -26,6 +27,7 @@ interface FinaliseSheetProps {
 
 export function FinaliseSheet({ run, onClose }: FinaliseSheetProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { outletId, month } = run;
   const [includeRemainingDays, setIncludeRemainingDays] = useState(false);
   const [finalisePayrollRun, { error }] = useFinalisePayrollRunMutation();
@@ -40,6 +42,17 @@ export function FinaliseSheet({ run, onClose }: FinaliseSheetProps): ReactElemen
       showToast(t('payroll.finalise.done', { month: formatMonth(t, month) }));
     }
   }
+
+  const warningHandlers: Partial<Record<PayrollWarningKind, () => void>> = {
+    open_reviews: () => {
+      onClose();
+      navigation.navigate('Reviews', { outletId, month });
+    },
+    pending_leave: () => {
+      onClose();
+      navigation.navigate('LeaveRequests', { outletId });
+    },
+  };
 
   const footer = draft && (
     <>
@@ -72,7 +85,11 @@ export function FinaliseSheet({ run, onClose }: FinaliseSheetProps): ReactElemen
         {(data) => (
           <>
             {data.warnings.map((warning) => (
-              <PayrollWarningBanner key={warning.kind} warning={warning} />
+              <PayrollWarningBanner
+                key={warning.kind}
+                warning={warning}
+                onPress={warningHandlers[warning.kind]}
+              />
             ))}
             <ValueLine
               label={describeRunTotal(t, data)}

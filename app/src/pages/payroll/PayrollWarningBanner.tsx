@@ -11,7 +11,15 @@ const WARNING_ICONS: Record<PayrollWarningKind, IconName> = {
   days_before_added: 'userAdd',
 };
 
-export function PayrollWarningBanner({ warning }: { warning: PayrollWarning }): ReactElement {
+interface PayrollWarningBannerProps {
+  warning: PayrollWarning;
+  onPress: (() => void) | undefined;
+}
+
+export function PayrollWarningBanner({
+  warning,
+  onPress,
+}: PayrollWarningBannerProps): ReactElement {
   const { t } = useTranslation();
   const names = warning.staffNames.join(', ');
   const unnamedCount = warning.staffCount - warning.staffNames.length;
@@ -24,6 +32,7 @@ export function PayrollWarningBanner({ warning }: { warning: PayrollWarning }): 
       detail={
         unnamedCount > 0 ? t('payroll.finalise.moreNames', { names, count: unnamedCount }) : names
       }
+      onPress={onPress}
     />
   );
 }

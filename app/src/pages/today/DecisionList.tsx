@@ -1,11 +1,16 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupedList, Row } from '../../components';
+import { getQueryData } from '../../components/query';
 import { usePendingLeave } from '../../hooks/usePendingLeave';
 import { useSelectedOutlet } from '../../hooks/useSelectedOutlet';
 import { useSignInRequests } from '../../hooks/useSignInRequests';
+import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation';
+import { useListReviewsQuery } from '../../services/correctionsApi';
+import { summariseReview } from '../reviews/describeReview';
 
 const MAX_NAME_COUNT = 3;
 
@@ -16,6 +21,15 @@ export function DecisionList(): ReactElement {
   const signInRequests = useSignInRequests();
   const outletId = useSelectedOutlet().outlet?.id;
   const pendingLeave = usePendingLeave(outletId);
+  const today = useToday();
+
+  const reviewsQuery = useListReviewsQuery(outletId ? { outletId } : skipToken);
+  const {
+    correctionRequests = [],
+    reviews = [],
+    reviewCount = 0,
+  } = getQueryData(reviewsQuery) ?? {};
+  const [latestReview] = reviews;
 
   return (
     <GroupedList title={t('today.decisions')}>
@@ -34,6 +48,23 @@ export function DecisionList(): ReactElement {
           title={t('leave.pending.count', { count: pendingLeave.totalCount })}
           detail={formatStaffNames(pendingLeave.requests)}
           onPress={() => navigation.navigate('LeaveRequests', { outletId })}
+        />
+      )}
+      {correctionRequests.length > 0 && (
+        <Row
+          icon="calendarEdit"
+          title={t('reviews.requestCount', { count: correctionRequests.length })}
+          detail={formatStaffNames(correctionRequests)}
+          onPress={() => navigation.navigate('Reviews', { outletId })}
+        />
+      )}
+      {latestReview && (
+        <Row
+          icon="warning"
+          tone="warning"
+          title={t('reviews.dayCount', { count: reviewCount })}
+          detail={summariseReview(t, latestReview, today)}
+          onPress={() => navigation.navigate('Reviews', { outletId })}
         />
       )}
     </GroupedList>

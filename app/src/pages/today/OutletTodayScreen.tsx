@@ -6,6 +6,7 @@ import { EmptyState } from '../../components';
 import { getQueryData, QuerySectionListScreen } from '../../components/query';
 import { useToday } from '../../hooks/useToday';
 import { formatDateWithWeekday } from '../../i18n';
+import { useAppNavigation } from '../../navigation';
 import { OutletPicker } from '../outlets/OutletPicker';
 import { NoStaffState } from '../staff/NoStaffState';
 import { buildTodaySections } from './buildTodaySections';
@@ -16,6 +17,7 @@ import { useTodayQuery } from './useTodayQuery';
 
 export function OutletTodayScreen({ outletId }: { outletId: string }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const date = useToday();
   const query = useTodayQuery(outletId, date);
   const [selectedGroup, setSelectedGroup] = useState<TodayGroup | null>(null);
@@ -32,7 +34,12 @@ export function OutletTodayScreen({ outletId }: { outletId: string }): ReactElem
       listHeader={
         <>
           {hasStaff && (
-            <TodaySummary today={today} selectedGroup={selectedGroup} onSelect={setSelectedGroup} />
+            <TodaySummary
+              today={today}
+              selectedGroup={selectedGroup}
+              onSelect={setSelectedGroup}
+              onMarkAttendance={() => navigation.navigate('MarkDay', { outletId })}
+            />
           )}
           <DecisionList />
         </>

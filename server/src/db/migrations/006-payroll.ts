@@ -88,6 +88,4 @@ export const payrollSql = `
     unique (payslip_id, advance_id)
   );
   create index on advance_entries (advance_id);
-
-  create index punches_rejected_index on punches (staff_id, at) where status = 'rejected';
 `;

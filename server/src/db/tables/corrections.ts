@@ -1,4 +1,4 @@
-import type { CorrectionRequestStatus, ReviewCause } from '@dinbahi/domain/corrections';
+import type { CorrectionRequestStatus } from '@dinbahi/domain/corrections';
 import type { LocalDate, TimeOfDay } from '@dinbahi/domain/time';
 
 export interface CorrectionTables {
@@ -13,5 +13,6 @@ export interface CorrectionTables {
     createdAt: Date;
   };
   /** A dismissal covers one cause, so a later problem on the same day is still reviewed. */
-  reviewDismissals: { staffId: string; date: LocalDate; cause: ReviewCause };
+  /** `cause` is a review flag, or the id of a rejected punch. */
+  reviewDismissals: { staffId: string; date: LocalDate; cause: string };
 }

@@ -53,7 +53,7 @@ async function loadCorrectionNotes(
 ): Promise<Map<LocalDate, CorrectionNote>> {
   const rows = await db
     .selectFrom('attendanceCorrections')
-    .select(['date', 'reason', 'correctedByName', 'correctedAt'])
+    .select(['date', 'class', 'reason', 'correctedByName', 'correctedAt'])
     .where('staffId', '=', staffId)
     .where((eb) => eb.between('date', range.from, range.to))
     .execute();

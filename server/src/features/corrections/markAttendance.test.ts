@@ -47,6 +47,14 @@ describe('many people for one day', () => {
     ]);
   });
 
+  it('offers a day off in place of an absence on a weekly off', async () => {
+    const { owner } = await createWorkplace(server);
+
+    const response = await owner.client.get(`/outlets/${owner.outletId}/attendance/2026-09-20`);
+
+    expect(response.body.entries).toMatchObject([{ unworkedClass: 'off' }]);
+  });
+
   it("stores nothing if one mark is for another business's staff", async () => {
     const { owner, staff } = await createWorkplace(server);
     const otherWorkplace = await createWorkplace(server);

@@ -1,4 +1,10 @@
-import type { DayRegister, MarkDayInput, MarkRangeInput } from '@dinbahi/domain/corrections';
+import {
+  type DayRegister,
+  getUnworkedClass,
+  isScheduledDay,
+  type MarkDayInput,
+  type MarkRangeInput,
+} from '@dinbahi/domain/corrections';
 import type { LocalDate } from '@dinbahi/domain/time';
 
 import type { ServerContext } from '../../context';
@@ -27,7 +33,13 @@ export async function loadDayRegister(
   const entries = staff.flatMap((person) =>
     (daysByStaffId.get(person.staffId) ?? [])
       .filter(({ phase }) => phase !== 'future')
-      .map((day) => ({ ...person, class: day.class, isCheckedIn: day.openInMs !== null })),
+      .map((day) => ({
+        ...person,
+        class: day.class,
+        isCheckedIn: day.openInMs !== null,
+        isCorrected: day.isCorrected,
+        unworkedClass: getUnworkedClass(day),
+      })),
   );
 
   return { entries };
@@ -86,7 +98,7 @@ export async function markRange(
     }
 
     const changes = days
-      .filter((day) => !day.isDayOff && !day.leave)
+      .filter(isScheduledDay)
       .map(({ date }) => ({ staffId: staff.id, date, change }));
     await applyCorrections(transaction, membership, { changes, range, reason, now });
 

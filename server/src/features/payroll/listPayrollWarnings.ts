@@ -4,11 +4,13 @@ import {
   type PayrollWarning,
   type PayrollWarningKind,
 } from '@dinbahi/domain/payroll';
-import { type DateRange, type LocalDate, MINUTES_PER_DAY, toInstantMs } from '@dinbahi/domain/time';
-import { sql } from 'kysely';
+import { type DateRange, isDateInRange } from '@dinbahi/domain/time';
 
 import type { Database } from '../../db/database';
 import { matchIds } from '../../db/expressions';
+import type { DayKey } from '../attendance/dayRecordQueries';
+import { listPendingCorrectionRequests } from '../corrections/correctionRequestQueries';
+import { listOpenReviews, type ReviewFilter } from '../reviews/listOpenReviews';
 import type { DraftPayslip } from './loadDraftPayslips';
 import type { PayrollScope } from './payrollScope';
 
@@ -17,17 +19,19 @@ const MAX_LISTED_NAMES = 3;
 /** Lists what the owner should look at before finalising `drafts`. */
 export async function listPayrollWarnings(
   db: Database,
-  { business, month }: PayrollScope,
+  { business, month, nowMs }: PayrollScope,
   drafts: readonly DraftPayslip[],
 ): Promise<PayrollWarning[]> {
   const period = getPayPeriod(month, business.payCycleDay);
   const staffIds = drafts.map(({ staff }) => staff.id);
-  const rejectedPunches = await loadRejectedPunches(db, staffIds, period, business.timeZone);
+  const daysToReview = await loadDaysToReview(db, { ...business, staffIds, range: period, nowMs });
   const pendingLeave = await loadPendingLeave(db, staffIds, period);
 
   return [
-    buildWarning('open_reviews', drafts, (draft) =>
-      countDaysToReview(draft, rejectedPunches.get(draft.staff.id) ?? []),
+    buildWarning(
+      'open_reviews',
+      drafts,
+      ({ staff }) => new Set(daysToReview.get(staff.id)?.map(({ date }) => date)).size,
     ),
     buildWarning('pending_leave', drafts, ({ staff }) => pendingLeave.get(staff.id)?.length ?? 0),
     buildWarning('days_before_added', drafts, countDaysBeforeAdded),
@@ -49,17 +53,6 @@ function buildWarning(
   };
 }
 
-function countDaysToReview(
-  { attendanceDays }: DraftPayslip,
-  rejectedPunches: readonly { date: LocalDate }[],
-): number {
-  return attendanceDays.filter(
-    (day) =>
-      !day.isCorrected &&
-      (day.flags.length > 0 || rejectedPunches.some((punch) => punch.date === day.date)),
-  ).length;
-}
-
 /** Nobody could scan before they were added, so these days are absences until they are corrected. */
 function countDaysBeforeAdded({ attendanceDays, staff }: DraftPayslip): number {
   return attendanceDays.filter(
@@ -67,22 +60,16 @@ function countDaysBeforeAdded({ attendanceDays, staff }: DraftPayslip): number {
   ).length;
 }
 
-async function loadRejectedPunches(
+/** A day with both an open review and a pending correction request is listed twice. */
+async function loadDaysToReview(
   db: Database,
-  staffIds: readonly string[],
-  period: DateRange,
-  timeZone: string,
-): Promise<Map<string, { date: LocalDate }[]>> {
-  const rows = await db
-    .selectFrom('punches')
-    .select(['staffId', sql<LocalDate>`(at at time zone ${timeZone})::date`.as('date')])
-    .where(matchIds('staffId', staffIds))
-    .where('status', '=', 'rejected')
-    .where('at', '>=', new Date(toInstantMs(period.from, 0, timeZone)))
-    .where('at', '<', new Date(toInstantMs(period.to, MINUTES_PER_DAY, timeZone)))
-    .execute();
+  filter: ReviewFilter,
+): Promise<Map<string, DayKey[]>> {
+  const reviews = await listOpenReviews(db, filter);
+  const requests = await listPendingCorrectionRequests(db, filter.staffIds);
+  const periodRequests = requests.filter(({ date }) => isDateInRange(date, filter.range));
 
-  return groupBy(rows, (row) => row.staffId);
+  return groupBy([...reviews, ...periodRequests], (day) => day.staffId);
 }
 
 async function loadPendingLeave(

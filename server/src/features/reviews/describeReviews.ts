@@ -1,13 +1,20 @@
 import { removeClockSkew, SHARED_DEVICE_WINDOW_MS } from '@dinbahi/domain/attendance';
 import { groupBy } from '@dinbahi/domain/collections';
-import { type DayReview, suggestCorrectionTimes } from '@dinbahi/domain/corrections';
+import {
+  type DayReview,
+  suggestCorrectionTimes,
+  suggestReviewFix,
+} from '@dinbahi/domain/corrections';
 import { getWorkday } from '@dinbahi/domain/schedule';
+import { formatTimeOfDay, getEffectiveEntry } from '@dinbahi/domain/time';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 import { toEpochMs } from '../../db/expressions';
 import { type DayKey, formatDayKey } from '../attendance/dayRecordQueries';
 import type { OpenReview } from './listOpenReviews';
+
+type NamedReview = OpenReview & { staffName: string };
 
 interface ReviewedPunch extends DayKey {
   id: string;
@@ -20,25 +27,46 @@ interface ReviewedPunch extends DayKey {
 export async function describeReviews(
   db: Database,
   businessId: string,
-  reviews: (OpenReview & { staffName: string })[],
+  reviews: NamedReview[],
 ): Promise<DayReview[]> {
   const punchesByDay = groupBy(await listValidPunches(db, businessId, reviews), formatDayKey);
 
-  return reviews.map(({ calendar, rejectedPunches, ...review }) => {
-    const validPunches = punchesByDay.get(formatDayKey(review)) ?? [];
-    const punches = [...validPunches, ...rejectedPunches].map((punch) => ({
-      id: punch.id,
-      atMs: removeClockSkew(punch),
-    }));
-    const workday = getWorkday(calendar, review.date);
+  return reviews.map((review) =>
+    describeReview(review, punchesByDay.get(formatDayKey(review)) ?? []),
+  );
+}
 
-    return {
-      ...review,
-      rejectionReasons: [...new Set(rejectedPunches.map(({ reason }) => reason))],
-      sharedDeviceNames: [...new Set(validPunches.flatMap((punch) => punch.sharedDeviceNames))],
-      suggestedTimes: suggestCorrectionTimes(punches, workday, calendar.timeZone),
-    };
-  });
+function describeReview(review: NamedReview, validPunches: ReviewedPunch[]): DayReview {
+  const { staffId, staffName, date, flags, calendar } = review;
+  const { timeZone } = calendar;
+
+  const punches = [
+    ...validPunches.map((punch) => ({ ...punch, status: 'valid' as const })),
+    ...review.rejectedPunches.map((punch) => ({ ...punch, status: 'rejected' as const })),
+  ]
+    .map((punch) => ({ ...punch, phoneAtMs: punch.atMs, atMs: removeClockSkew(punch) }))
+    .sort((a, b) => a.atMs - b.atMs);
+  const shift = { date, ...getEffectiveEntry(calendar.schedules, date).schedule };
+  const suggestedTimes = suggestCorrectionTimes(punches, shift, timeZone);
+
+  return {
+    staffId,
+    staffName,
+    date,
+    class: review.class,
+    flags,
+    rejectionReasons: [...new Set(review.openRejections.map(({ reason }) => reason))],
+    sharedDeviceNames: [...new Set(validPunches.flatMap((punch) => punch.sharedDeviceNames))],
+    clockErrors: punches
+      .filter(({ atMs, phoneAtMs }) => atMs !== phoneAtMs)
+      .map(({ id, atMs, phoneAtMs }) => ({
+        punchId: id,
+        phoneTime: formatTimeOfDay(phoneAtMs, timeZone),
+        actualTime: formatTimeOfDay(atMs, timeZone),
+      })),
+    suggestedTimes,
+    suggestedFix: suggestReviewFix(review, punches, suggestedTimes),
+  };
 }
 
 async function listValidPunches(

@@ -29,13 +29,10 @@ export async function dismissReview(
       return;
     }
 
-    const causes = new Set([
-      ...review.flags,
-      ...review.rejectedPunches.map(({ reason }) => reason),
-    ]);
+    const causes = [...review.flags, ...review.openRejections.map(({ id }) => id)];
     await transaction
       .insertInto('reviewDismissals')
-      .values([...causes].map((cause) => ({ staffId: staff.id, date, cause })))
+      .values(causes.map((cause) => ({ staffId: staff.id, date, cause })))
       .execute();
     await recordAuditEntry(transaction, {
       businessId,

@@ -1,5 +1,6 @@
-import { type DayClass, type DayFlag, removeClockSkew } from '@dinbahi/domain/attendance';
+import { type AttendanceDay, type DayClass, removeClockSkew } from '@dinbahi/domain/attendance';
 import { groupBy } from '@dinbahi/domain/collections';
+import { getUnworkedClass, type ReviewFlag, type UnworkedClass } from '@dinbahi/domain/corrections';
 import { getWorkdayDate } from '@dinbahi/domain/schedule';
 import { toLocalDate } from '@dinbahi/domain/time';
 
@@ -12,6 +13,7 @@ import {
   type StaffDaysFilter,
 } from '../attendance/loadStaffCalendars';
 import {
+  listDaysScannedAfterCorrection,
   listDismissals,
   listFlagCandidates,
   listRejectedPunches,
@@ -26,52 +28,62 @@ export interface ReviewFilter extends StaffDaysFilter {
 export interface OpenReview extends DayKey {
   calendar: StaffCalendar;
   class: DayClass | null;
-  flags: DayFlag[];
+  unworkedClass: UnworkedClass;
+  flags: ReviewFlag[];
   rejectedPunches: RejectedPunch[];
+  /** Those of `rejectedPunches` that still need a decision. */
+  openRejections: RejectedPunch[];
 }
 
 /** Lists the days with a flag or a rejected scan that nobody has corrected or dismissed. */
 export async function listOpenReviews(db: Database, filter: ReviewFilter): Promise<OpenReview[]> {
-  const flagCandidates = await listFlagCandidates(
-    db,
-    filter,
-    toLocalDate(filter.nowMs, filter.timeZone),
-  );
+  const today = toLocalDate(filter.nowMs, filter.timeZone);
+  const rescannedDays = await listDaysScannedAfterCorrection(db, filter);
+  const candidates = [...rescannedDays, ...(await listFlagCandidates(db, filter, today))];
   const rejectedPunches = await listRejectedPunches(db, filter);
 
-  const staffIds = [...new Set([...flagCandidates, ...rejectedPunches].map((row) => row.staffId))];
+  const staffIds = [...new Set([...candidates, ...rejectedPunches].map((row) => row.staffId))];
   const candidateFilter = { ...filter, staffIds };
   const calendars = await loadStaffCalendars(db, candidateFilter);
   const datedPunches = assignWorkdayDates(rejectedPunches, calendars);
 
   const daysByStaffId = await loadAttendanceDays(db, {
     ...candidateFilter,
-    dayKeys: [...flagCandidates, ...datedPunches],
+    dayKeys: [...candidates, ...datedPunches],
   });
   const dismissalsByDay = groupBy(await listDismissals(db, candidateFilter), formatDayKey);
   const punchesByDay = groupBy(datedPunches, formatDayKey);
+  const rescannedKeys = new Set(rescannedDays.map(formatDayKey));
+
+  function buildReview(calendar: StaffCalendar, day: AttendanceDay): OpenReview {
+    const dayKey = { staffId: calendar.staffId, date: day.date };
+    const key = formatDayKey(dayKey);
+    const dismissedCauses = new Set(dismissalsByDay.get(key)?.map(({ cause }) => cause));
+    const dayPunches = punchesByDay.get(key) ?? [];
+    const flags: readonly ReviewFlag[] = rescannedKeys.has(key)
+      ? ['scanned_after_correction']
+      : day.flags;
+
+    return {
+      ...dayKey,
+      calendar,
+      class: day.class,
+      unworkedClass: getUnworkedClass(day),
+      flags: flags.filter((flag) => !dismissedCauses.has(flag)),
+      rejectedPunches: dayPunches,
+      openRejections: day.isCorrected
+        ? []
+        : dayPunches.filter(({ id }) => !dismissedCauses.has(id)),
+    };
+  }
 
   const reviews = calendars.flatMap((calendar) =>
     (daysByStaffId.get(calendar.staffId) ?? [])
-      .filter((day) => !day.isCorrected && day.phase !== 'future')
-      .map((day) => {
-        const dayKey = { staffId: calendar.staffId, date: day.date };
-        const dayPunches = punchesByDay.get(formatDayKey(dayKey)) ?? [];
-        const dismissedCauses = new Set(
-          dismissalsByDay.get(formatDayKey(dayKey))?.map(({ cause }) => cause),
-        );
-
-        return {
-          ...dayKey,
-          calendar,
-          class: day.class,
-          flags: day.flags.filter((flag) => !dismissedCauses.has(flag)),
-          rejectedPunches: dayPunches.filter(({ reason }) => !dismissedCauses.has(reason)),
-        };
-      }),
+      .filter((day) => day.phase !== 'future')
+      .map((day) => buildReview(calendar, day)),
   );
 
-  return reviews.filter((review) => review.flags.length + review.rejectedPunches.length > 0);
+  return reviews.filter((review) => review.flags.length + review.openRejections.length > 0);
 }
 
 function assignWorkdayDates(

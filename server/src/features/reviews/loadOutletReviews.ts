@@ -1,5 +1,6 @@
 import { groupBy } from '@dinbahi/domain/collections';
-import type { OutletReviews } from '@dinbahi/domain/corrections';
+import type { OutletReviews, ReviewFilterInput } from '@dinbahi/domain/corrections';
+import { getPayPeriod } from '@dinbahi/domain/payroll';
 import { addDays, type DateRange, type LocalDate, toLocalDate } from '@dinbahi/domain/time';
 
 import type { Database } from '../../db/database';
@@ -16,14 +17,17 @@ const MAX_LISTED_REVIEWS = 100;
 export async function loadOutletReviews(
   context: AccessContext,
   access: OutletAccess,
+  { month }: ReviewFilterInput,
 ): Promise<OutletReviews> {
   const { db } = context;
-  const { businessId, timeZone } = access.membership;
+  const { businessId, payCycleDay, timeZone } = access.membership;
   const nowMs = context.clock.now().getTime();
 
   const staff = await listSupervisedStaff(context, access);
   const staffIds = staff.map(({ staffId }) => staffId);
-  const range = await loadReviewRange(db, access.outlet.id, toLocalDate(nowMs, timeZone));
+  const range = month
+    ? getPayPeriod(month, payCycleDay)
+    : await loadReviewRange(db, access.outlet.id, toLocalDate(nowMs, timeZone));
   const reviews = await listOpenReviews(db, { businessId, staffIds, range, timeZone, nowMs });
 
   const reviewsByStaffId = groupBy(reviews, (review) => review.staffId);

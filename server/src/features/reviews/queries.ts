@@ -1,5 +1,4 @@
 import type { PunchRejectionReason } from '@dinbahi/domain/attendance';
-import type { ReviewCause } from '@dinbahi/domain/corrections';
 import { addDays, type LocalDate } from '@dinbahi/domain/time';
 import { sql } from 'kysely';
 
@@ -7,6 +6,9 @@ import type { Database } from '../../db/database';
 import { matchIds, toEpochMs } from '../../db/expressions';
 import type { DayKey } from '../attendance/dayRecordQueries';
 import type { StaffDaysFilter } from '../attendance/loadStaffCalendars';
+
+/** A last scan this close to a correction's out time agrees with it. */
+const OUT_TIME_TOLERANCE_MIN = 15;
 
 export interface RejectedPunch {
   id: string;
@@ -38,6 +40,30 @@ export async function listFlagCandidates(
   return rows;
 }
 
+/**
+ * Finds days that were corrected while they ran, and whose later scans disagree. The correction
+ * takes precedence, so someone marked absent who then came to work would otherwise go unpaid.
+ */
+export async function listDaysScannedAfterCorrection(
+  db: Database,
+  { staffIds, range }: StaffDaysFilter,
+): Promise<DayKey[]> {
+  const { rows } = await sql<DayKey>`
+    select staff_id, date
+    from attendance_corrections
+    join attendance_days using (staff_id, date)
+    cross join greatest(last_out, open_in) as last_punch_at
+    where ${matchIds('staffId', staffIds)} and date between ${range.from} and ${range.to}
+      and last_punch_at > corrected_at
+      and (
+        class <> 'full'
+        or abs(extract(epoch from last_punch_at - out_at)) / 60 >= ${OUT_TIME_TOLERANCE_MIN}
+      )
+  `.execute(db);
+
+  return rows;
+}
+
 /** Filters by the time of receipt, because a wrong clock can put `at` in any year. */
 export function listRejectedPunches(
   db: Database,
@@ -56,7 +82,7 @@ export function listRejectedPunches(
 export function listDismissals(
   db: Database,
   { staffIds, range }: StaffDaysFilter,
-): Promise<(DayKey & { cause: ReviewCause })[]> {
+): Promise<(DayKey & { cause: string })[]> {
   return db
     .selectFrom('reviewDismissals')
     .selectAll()

@@ -17,9 +17,9 @@ const server = await startTestServer();
 
 const MONDAY = '2026-09-21';
 
-async function listReviews(supervisor) {
+async function listReviews(supervisor, query = '') {
   const response = await supervisor.client
-    .get(`/outlets/${supervisor.outletId}/reviews`)
+    .get(`/outlets/${supervisor.outletId}/reviews${query}`)
     .expect(200);
   return response.body.reviews;
 }
@@ -29,6 +29,16 @@ async function createMissingCheckOut(staffOptions) {
   await scanCheckpoint(server, workplace, `${MONDAY} 09:05`);
   server.clock.setTime(toIsoInstant('09:00'));
   return { ...workplace, dayPath: `/staff/${workplace.staff.staffId}/attendance/${MONDAY}` };
+}
+
+function getTodayPath({ staff }) {
+  return `/staff/${staff.staffId}/attendance/2026-09-22`;
+}
+
+function correctToday(workplace, change) {
+  return workplace.owner.client
+    .put(`${getTodayPath(workplace)}/correction`, { ...change, reason: 'Checked' })
+    .expect(200);
 }
 
 /** Scans at the server's 09:00 with a phone whose clock shows `phoneTime`. */
@@ -79,7 +89,11 @@ describe('the review list', () => {
     await scanWithWrongClock(workplace, '08:20');
 
     expect(await listReviews(workplace.owner)).toMatchObject([
-      { flags: ['clock_skew'], suggestedTimes: { inTime: '09:00' } },
+      {
+        flags: ['clock_skew'],
+        clockErrors: [{ phoneTime: '08:20', actualTime: '09:00' }],
+        suggestedFix: { inTime: '09:00', outTime: '18:00' },
+      },
     ]);
   });
 
@@ -142,6 +156,13 @@ describe('the review list', () => {
     expect(await listReviews(workplace.owner)).toMatchObject([{ flags: ['worked_on_leave'] }]);
   });
 
+  it('lists the days of an old pay period when its month is given', async () => {
+    const { owner } = await createMissingCheckOut();
+    server.clock.setTime(toIsoInstant('2026-12-01 09:00'));
+
+    expect(await listReviews(owner, '?month=2026-09')).toMatchObject([{ date: MONDAY }]);
+  });
+
   it("leaves a manager's own days to the owner", async () => {
     const { staff: manager } = await createMissingCheckOut({ role: 'manager' });
 
@@ -179,6 +200,18 @@ describe('deciding a review', () => {
     ]);
   });
 
+  it('opens a dismissed day again for another scan rejected for the same reason', async () => {
+    const workplace = await createWorkplace(server);
+    await scanCheckpoint(server, workplace, '09:00', { lat: 23 });
+    await workplace.owner.client.post(`${getTodayPath(workplace)}/dismiss-review`).expect(204);
+
+    await scanCheckpoint(server, workplace, '18:10', { lat: 23 });
+
+    expect(await listReviews(workplace.owner)).toMatchObject([
+      { suggestedFix: { inTime: '09:00', outTime: '18:10' } },
+    ]);
+  });
+
   it("removes it from the payroll draft's warnings", async () => {
     const { owner, dayPath } = await createMissingCheckOut();
 
@@ -187,4 +220,48 @@ describe('deciding a review', () => {
     const response = await owner.client.get(`/outlets/${owner.outletId}/payroll-runs/2026-09`);
     expect(response.body.warnings).toEqual([]);
   });
+});
+
+describe('a scan after a correction', () => {
+  const SHIFT_TIMES = { inTime: '09:00', outTime: '18:00' };
+
+  it.each([
+    [{ class: 'absent' }, '10:30', [{ inTime: '10:30', outTime: '18:00' }]],
+    [SHIFT_TIMES, '20:00', [{ inTime: '09:00', outTime: '20:00' }]],
+    [SHIFT_TIMES, '18:05', []],
+    [{ class: 'full' }, '18:05', []],
+  ])('to %j at %s offers the fixes %j', async (change, scanTime, expectedFixes) => {
+    const workplace = await createWorkplace(server);
+    await correctToday(workplace, change);
+
+    await scanCheckpoint(server, workplace, scanTime);
+
+    const reviews = await listReviews(workplace.owner);
+    expect(reviews.map((review) => review.suggestedFix)).toEqual(expectedFixes);
+  });
+
+  it('leaves the list with the next correction', async () => {
+    const workplace = await createWorkplace(server);
+    await correctToday(workplace, { class: 'absent' });
+    await scanCheckpoint(server, workplace, '10:30');
+
+    await correctToday(workplace, { class: 'half' });
+
+    expect(await listReviews(workplace.owner)).toEqual([]);
+  });
+});
+
+it("counts each day with a pending request once in the payroll draft's warning", async () => {
+  const { owner, staff } = await createMissingCheckOut();
+  const request = { staffId: staff.staffId, inTime: '09:00', outTime: '18:00' };
+
+  await staff.client.post('/correction-requests', { ...request, id: randomUUID(), date: MONDAY });
+  await staff.client.post('/correction-requests', {
+    ...request,
+    id: randomUUID(),
+    date: '2026-09-18',
+  });
+
+  const response = await owner.client.get(`/outlets/${owner.outletId}/payroll-runs/2026-09`);
+  expect(response.body.warnings).toMatchObject([{ kind: 'open_reviews', itemCount: 2 }]);
 });

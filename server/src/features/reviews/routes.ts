@@ -1,4 +1,4 @@
-import { dateParameterSchema } from '@dinbahi/domain/corrections';
+import { dateParameterSchema, reviewFilterSchema } from '@dinbahi/domain/corrections';
 import { Router } from 'express';
 
 import type { ServerContext } from '../../context';
@@ -14,8 +14,9 @@ export function createReviewsRouter(context: ServerContext): Router {
   router.get('/outlets/:outletId/reviews', async (request, response) => {
     const outletId = getPathId(request, 'outletId');
     const access = await requireOutletSupervisor(context, request.actor, outletId);
+    const filter = parseInput(reviewFilterSchema, request.query);
 
-    response.json(await loadOutletReviews(context, access));
+    response.json(await loadOutletReviews(context, access, filter));
   });
 
   router.post('/staff/:staffId/attendance/:date/dismiss-review', async (request, response) => {

@@ -3,10 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Screen, SegmentedTabs } from '../../../components';
+import { useMembership } from '../../../hooks/useMembership';
 import type { AppScreenProps } from '../../../navigation';
 import { useAppDispatch } from '../../../redux/hooks';
 import { api } from '../../../services/api';
 import { StaffSelfieActions } from '../../selfies/StaffSelfieActions';
+import { useAttendanceCalendar } from '../../attendance/useAttendanceCalendar';
+import { CorrectDayButtons } from '../../corrections/CorrectDayButtons';
 import { formatPayRate } from '../formatPayRate';
 import { StaffLoader } from '../StaffLoader';
 import { STAFF_TABS } from './staffTabs';
@@ -21,6 +24,8 @@ export function StaffDetailScreen({
   const dispatch = useAppDispatch();
   const [tabName, setTabName] = useState('attendance');
   const tabOptions = STAFF_TABS.map(({ name, labelKey }) => ({ value: name, label: t(labelKey) }));
+  const calendar = useAttendanceCalendar(staffId, date);
+  const canCorrect = useMembership().staffId !== staffId && tabName === 'attendance';
 
   // Each tab makes its own reads, which only their tags reach from here.
   function refetchAllReads(): Promise<unknown> {
@@ -42,11 +47,17 @@ export function StaffDetailScreen({
             />
           }
           onRefresh={refetchAllReads}
+          footer={
+            canCorrect &&
+            calendar.selectedDay && (
+              <CorrectDayButtons day={calendar.selectedDay} staffName={staff.name} />
+            )
+          }
         >
           <StaffStatusBanner staff={staff} />
           <StaffSelfieActions staff={staff} />
           <SegmentedTabs options={tabOptions} value={tabName} onChange={setTabName} />
-          {STAFF_TABS.find(({ name }) => name === tabName)?.renderContent(staff, date)}
+          {STAFF_TABS.find(({ name }) => name === tabName)?.renderContent(staff, calendar)}
         </Screen>
       )}
     </StaffLoader>

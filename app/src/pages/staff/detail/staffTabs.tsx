@@ -1,18 +1,17 @@
 import type { StaffDetail } from '@dinbahi/domain/staff';
-import type { LocalDate } from '@dinbahi/domain/time';
 import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { AdvanceLedger } from '../../advances/AdvanceLedger';
-import { AttendanceCalendar } from '../../attendance/AttendanceCalendar';
+import type { CalendarState } from '../../attendance/useAttendanceCalendar';
+import { StaffAttendanceTab } from '../../corrections/StaffAttendanceTab';
 import { DocumentList } from '../../documents/DocumentList';
 import { StaffLeaveTab } from '../../leave/StaffLeaveTab';
 
 interface StaffTab {
   name: string;
   labelKey: ParseKeys;
-  /** `date` is the day that the screen was opened for, if any. */
-  renderContent(staff: StaffDetail, date: LocalDate | undefined): ReactElement;
+  renderContent(staff: StaffDetail, calendar: CalendarState): ReactElement;
 }
 
 /** In display order. The content is rendered inside the screen's scroll view. */
@@ -20,7 +19,7 @@ export const STAFF_TABS: StaffTab[] = [
   {
     name: 'attendance',
     labelKey: 'staff.detail.attendance',
-    renderContent: (staff, date) => <AttendanceCalendar staffId={staff.id} initialDate={date} />,
+    renderContent: (staff, calendar) => <StaffAttendanceTab staff={staff} calendar={calendar} />,
   },
   {
     name: 'leave',

@@ -67,7 +67,9 @@ function DeactivateStaffForm({ staff }: { staff: Staff }): ReactElement {
           maxDate={today}
         />
       </Card>
-      {staff.joinDate <= today && <LastDaysList staffId={staff.id} endDate={form.values.endDate} />}
+      {staff.joinDate <= today && (
+        <LastDaysList staffId={staff.id} staffName={staff.name} endDate={form.values.endDate} />
+      )}
     </FormScreen>
   );
 }

@@ -10,11 +10,12 @@ import { DayRow } from '../../attendance/DayRow';
 
 interface LastDaysListProps {
   staffId: string;
+  staffName: string;
   endDate: LocalDate;
 }
 
 /** Covers the 48 hours in which a punch can still be waiting in the person's offline queue. */
-export function LastDaysList({ staffId, endDate }: LastDaysListProps): ReactElement {
+export function LastDaysList({ staffId, staffName, endDate }: LastDaysListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useGetAttendanceQuery({ staffId, from: addDays(endDate, -1), to: endDate });
@@ -33,7 +34,9 @@ export function LastDaysList({ staffId, endDate }: LastDaysListProps): ReactElem
               <DayRow
                 key={day.date}
                 day={day}
-                onPress={() => navigation.push('StaffDetail', { staffId, date: day.date })}
+                onPress={() =>
+                  navigation.navigate('CorrectDay', { staffId, staffName, date: day.date })
+                }
               />
             ))}
           </GroupedList>

@@ -1,0 +1,85 @@
+import { addDays } from '@dinbahi/domain/time';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, FormError, SearchField, StepperBar } from '../../../components';
+import { getQueryData, QueryListScreen } from '../../../components/query';
+import { useToday } from '../../../hooks/useToday';
+import { formatDateWithWeekday } from '../../../i18n';
+import type { AppScreenProps } from '../../../navigation';
+import { RegisterRow } from './RegisterRow';
+import { useDayRegister } from './useDayRegister';
+
+const MIN_SEARCHABLE_ENTRY_COUNT = 12;
+
+export function MarkDayScreen({ route }: AppScreenProps<'MarkDay'>): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [searchText, setSearchText] = useState('');
+  const { date, query, marks, unmarkedCount, ...register } = useDayRegister(route.params.outletId);
+
+  const entryCount = getQueryData(query)?.entries.length ?? 0;
+  const isSearching = searchText !== '';
+
+  const listHeader = (
+    <>
+      <StepperBar
+        title={formatDateWithWeekday(t, date)}
+        previous={{
+          label: t('corrections.register.previousDay'),
+          onPress: () => register.changeDate(addDays(date, -1)),
+        }}
+        next={{
+          label: t('corrections.register.nextDay'),
+          onPress: () => register.changeDate(addDays(date, 1)),
+          isDisabled: date >= today,
+        }}
+      />
+      {(isSearching || entryCount >= MIN_SEARCHABLE_ENTRY_COUNT) && (
+        <SearchField label={t('corrections.register.search')} onSearch={setSearchText} />
+      )}
+      {unmarkedCount > 0 && !isSearching && (
+        <Button
+          isCompact
+          variant="dark"
+          icon="userCheck"
+          label={t('corrections.register.markRest', { count: unmarkedCount })}
+          onPress={register.markRestPresent}
+        />
+      )}
+    </>
+  );
+  const footer = marks.size > 0 && (
+    <>
+      <FormError message={register.errorMessage} />
+      <Button
+        icon="check"
+        label={t('corrections.register.save', { count: marks.size })}
+        onPress={register.saveMarks}
+      />
+    </>
+  );
+
+  return (
+    <QueryListScreen
+      title={t('corrections.register.title')}
+      query={query}
+      listHeader={listHeader}
+      footer={footer}
+      getItems={({ entries }) =>
+        entries.filter(({ name }) => name.toLowerCase().includes(searchText.toLowerCase()))
+      }
+      getKey={(entry) => entry.staffId}
+      renderItem={(entry) => (
+        <RegisterRow entry={entry} mark={marks.get(entry.staffId)} onMark={register.setMark} />
+      )}
+      emptyState={
+        <EmptyState
+          icon={isSearching ? 'search' : 'staff'}
+          title={t('corrections.register.empty')}
+          message={t(`corrections.register.${isSearching ? 'noMatchHint' : 'emptyHint'}`)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { CorrectionRequest, CorrectionRequestStatus } from '@dinbahi/domain/corrections';
+import type { LocalDate } from '@dinbahi/domain/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GroupedList, Row } from '../../../components';
+import { formatDate } from '../../../i18n';
+import type { IconName, Tone } from '../../../theme';
+import { formatTimes } from '../describeTimes';
+
+const STATUS_APPEARANCE: Record<CorrectionRequestStatus, { icon: IconName; tone: Tone }> = {
+  pending: { icon: 'clock', tone: 'warning' },
+  approved: { icon: 'check', tone: 'success' },
+  rejected: { icon: 'close', tone: 'error' },
+};
+
+interface OwnRequestListProps {
+  requests: readonly CorrectionRequest[];
+  onSelect: (date: LocalDate) => void;
+}
+
+export function OwnRequestList({ requests, onSelect }: OwnRequestListProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <GroupedList title={t('corrections.request.listTitle')}>
+      {[...requests].reverse().map((request) => (
+        <Row
+          key={request.id}
+          {...STATUS_APPEARANCE[request.status]}
+          title={formatDate(t, request.date)}
+          detail={formatTimes(request)}
+          chip={{
+            label: t(`corrections.request.statuses.${request.status}`),
+            tone: STATUS_APPEARANCE[request.status].tone,
+          }}
+          onPress={() => onSelect(request.date)}
+        />
+      ))}
+    </GroupedList>
+  );
+}
