@@ -77,6 +77,12 @@ export type AppParamList = {
   Document: { document: StaffDocument; staffName: string };
   MyDocuments: undefined;
 
+  // Messages and Inbox
+  NewBroadcast: undefined;
+  SentBroadcast: { broadcastId: string };
+  ManagerInbox: undefined;
+  ReceivedBroadcast: { broadcastId: string };
+
   // Scanning
   ManagerHome: undefined;
   Scanner: undefined;

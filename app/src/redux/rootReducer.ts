@@ -4,6 +4,7 @@ import { persistReducer } from 'redux-persist';
 import type { KeyValueStorage } from '../device/storage/KeyValueStorage';
 import { api } from '../services/api';
 import { authSlice, type AuthState } from './authSlice';
+import { inboxSlice, type InboxState } from './inboxSlice';
 import { notificationsSlice, type NotificationsState } from './notificationsSlice';
 import { preferencesSlice, type PreferencesState } from './preferencesSlice';
 import { queueSlice, type QueueState } from './queue/queueSlice';
@@ -13,6 +14,7 @@ import { scanContextSlice, type ScanContextState } from './scanContextSlice';
 export type RootState = {
   api: ReturnType<typeof api.reducer>;
   auth: AuthState;
+  inbox: InboxState;
   notifications: NotificationsState;
   preferences: PreferencesState;
   queue: QueueState;
@@ -35,6 +37,7 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
   return combineReducers({
     api: api.reducer,
     auth: persistSlice(authSlice, ['token', 'isSessionExpired']),
+    inbox: persistSlice(inboxSlice),
     notifications: persistSlice(notificationsSlice),
     preferences: persistSlice(preferencesSlice),
     queue: queueSlice.reducer,

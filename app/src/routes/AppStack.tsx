@@ -21,11 +21,15 @@ import { DocumentScreen } from '../pages/documents/DocumentScreen';
 import { MyDocumentsScreen } from '../pages/documents/MyDocumentsScreen';
 import { HolidaysScreen } from '../pages/holidays/HolidaysScreen';
 import { HomeScreen } from '../pages/home/HomeScreen';
+import { InboxScreen } from '../pages/inbox/InboxScreen';
+import { ReceivedBroadcastScreen } from '../pages/inbox/ReceivedBroadcastScreen';
 import { ApplyForLeaveScreen } from '../pages/leave/form/ApplyForLeaveScreen';
 import { RecordLeaveScreen } from '../pages/leave/form/RecordLeaveScreen';
 import { LeaveScreen } from '../pages/leave/LeaveScreen';
 import { LeaveTypesScreen } from '../pages/leave/quotas/LeaveTypesScreen';
 import { LeaveRequestsScreen } from '../pages/leave/requests/LeaveRequestsScreen';
+import { NewBroadcastScreen } from '../pages/messages/NewBroadcastScreen';
+import { SentBroadcastScreen } from '../pages/messages/SentBroadcastScreen';
 import { AcceptInviteScreen } from '../pages/onboarding/AcceptInviteScreen';
 import { CreateBusinessScreen } from '../pages/onboarding/CreateBusinessScreen';
 import { OutletFormScreen } from '../pages/outlets/OutletFormScreen';
@@ -99,6 +103,12 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="AddDocument" component={AddDocumentScreen} />
       <Stack.Screen name="Document" component={DocumentScreen} />
       <Stack.Screen name="MyDocuments" component={MyDocumentsScreen} />
+
+      {/* Messages and Inbox */}
+      <Stack.Screen name="NewBroadcast" component={NewBroadcastScreen} />
+      <Stack.Screen name="SentBroadcast" component={SentBroadcastScreen} />
+      <Stack.Screen name="ManagerInbox" component={InboxScreen} />
+      <Stack.Screen name="ReceivedBroadcast" component={ReceivedBroadcastScreen} />
 
       {/* Scanning */}
       <Stack.Screen name="ManagerHome" component={HomeScreen} />

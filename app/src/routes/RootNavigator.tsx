@@ -16,6 +16,7 @@ import { AppStack } from './AppStack';
 import { OnboardingStack } from './OnboardingStack';
 import { SignedOutStack } from './SignedOutStack';
 import { useInviteLink } from './useInviteLink';
+import { useNotificationTaps } from './useNotificationTaps';
 
 /** Changes with the user, the business and the role, so that no screen outlives its access. */
 function selectNavigationKey(state: RootState): string {
@@ -58,6 +59,7 @@ export function RootNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<AppParamList>();
 
   useInviteLink(navigationRef);
+  useNotificationTaps(navigationRef);
 
   return (
     <NavigationContainer key={navigationKey} ref={navigationRef} theme={theme}>

@@ -12,7 +12,7 @@ import { sendRequest } from './sendRequest';
 /** These notifications add a row to the Inbox, so they also act as change events. */
 const INBOX_TOPICS: Partial<Record<NotificationEvent['type'], ChangeTopic>> = {
   broadcast_sent: 'broadcasts',
-  payslip_sent: 'payroll',
+  payslip_sent: 'payslips',
   selfie_requested: 'selfies',
 };
 

@@ -9,6 +9,7 @@ export type NotificationEvent =
   | {
       type: 'checkpoint_moved';
       outletId: string;
+      outletName: string;
       checkpointId: string;
       checkpointName: string;
       staffName: string;

@@ -13,3 +13,11 @@ it('speaks in the Indian variant of the language', async () => {
 
   expect(speak).toHaveBeenCalledWith('हाज़िरी लग गई', { language: 'hi-IN' });
 });
+
+it('calls onEnd when the speech engine is unavailable', async () => {
+  stop.mockRejectedValue(new Error('No speech engine'));
+
+  const ended = new Promise((resolve) => nativeSpeech.speak('Hello', 'en', () => resolve(true)));
+
+  await expect(ended).resolves.toBe(true);
+});

@@ -2,7 +2,8 @@ import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GroupedList, Row, Screen } from '../../components';
+import { GroupedList, Row, Screen, type StatusChipProps } from '../../components';
+import { useInbox } from '../../hooks/useInbox';
 import { useMembership } from '../../hooks/useMembership';
 import { useAppNavigation } from '../../navigation';
 import { AccountMenu } from './AccountMenu';
@@ -16,6 +17,11 @@ export function MenuScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { role } = useMembership();
+  const { unreadCount } = useInbox();
+  const unreadChip: StatusChipProps = {
+    label: t('common.newCount', { count: unreadCount }),
+    tone: 'primary',
+  };
 
   return (
     <Screen title={t(role === 'staff' ? 'tabs.Me' : 'tabs.More')}>
@@ -29,6 +35,7 @@ export function MenuScreen(): ReactElement {
                 key={route}
                 icon={icon}
                 title={t(titleKey)}
+                chip={route === 'ManagerInbox' && unreadCount > 0 ? unreadChip : undefined}
                 onPress={() => navigation.dispatch(CommonActions.navigate(route))}
               />
             ))}

@@ -34,6 +34,7 @@ const BUSINESS_ITEMS: MenuItem[] = [
 
 const OWN_WORK_ITEMS: MenuItem[] = [
   { route: 'ManagerHome', icon: 'scan', titleKey: 'home.menuTitle', roles: ['manager'] },
+  { route: 'ManagerInbox', icon: 'inbox', titleKey: 'tabs.Inbox', roles: ['manager'] },
   {
     route: 'MyAttendance',
     icon: 'calendarCheck',

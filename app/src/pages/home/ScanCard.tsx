@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
 import { useDevice } from '../../device/DeviceProvider';
 import { useMembership } from '../../hooks/useMembership';
+import { usePermissionStatus } from '../../hooks/usePermissionStatus';
 import { useAppNavigation } from '../../navigation';
 import type { ScanDay } from '../../services/buildScanDay';
 import { createStyleHook, radii, spacing, useAppTheme } from '../../theme';
 import { describeScanAction } from './describeScanAction';
-import { useCameraPermission } from './useCameraPermission';
 
 export function ScanCard({ day }: { day: ScanDay | null }): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function ScanCard({ day }: { day: ScanDay | null }): ReactElement {
   const navigation = useAppNavigation();
   const { camera, linking } = useDevice();
   const { timeZone } = useMembership();
-  const permission = useCameraPermission();
+  const permission = usePermissionStatus(camera).status;
 
   const isCameraDenied = permission === 'denied' || permission === 'blocked';
   const { title, status } = isCameraDenied

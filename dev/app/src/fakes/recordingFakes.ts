@@ -32,13 +32,24 @@ export function createFakePdfService(): FakePdfService {
 
 export interface FakeSpeech extends Speech {
   utterances: { text: string; languageCode: string }[];
+  /** An utterance lasts until `stop`. */
+  isSpeaking(): boolean;
 }
 
 export function createFakeSpeech(): FakeSpeech {
   const utterances: FakeSpeech['utterances'] = [];
+  let isSpeaking = false;
+
   return {
     utterances,
-    speak: (text, languageCode) => void utterances.push({ text, languageCode }),
+    isSpeaking: () => isSpeaking,
+    speak(text, languageCode) {
+      utterances.push({ text, languageCode });
+      isSpeaking = true;
+    },
+    stop() {
+      isSpeaking = false;
+    },
   };
 }
 

@@ -10,6 +10,7 @@ import {
 import type { DevServer } from '../startDevServer';
 import type { Demo } from './Demo';
 import { DEMO_OWNER, INVITED_PERSON } from './people';
+import { seedBroadcasts } from './seedBroadcasts';
 import { seedBusiness } from './seedBusiness';
 import { seedLeave } from './seedLeave';
 import { seedPayroll } from './seedPayroll';
@@ -21,6 +22,7 @@ const FEATURE_SEEDS: ((demo: Demo) => Promise<unknown>)[] = [
   seedPunches,
   seedLeave,
   seedPayroll,
+  seedBroadcasts,
   (demo) => invitePerson(demo, INVITED_PERSON),
 ];
 

@@ -54,11 +54,24 @@ export async function announceRelocation(
   { checkpoint, distanceM }: Relocation,
 ): Promise<void> {
   const { id: checkpointId, name: checkpointName, outletId } = checkpoint;
+  const { outletName } = await context.db
+    .selectFrom('outlets')
+    .select('name as outletName')
+    .where('id', '=', outletId)
+    .executeTakeFirstOrThrow();
 
   context.realtime.publish({ topic: 'checkpoints', businessId, outletId });
   await notifySupervisors(
     context,
     { businessId, outletId },
-    { type: 'checkpoint_moved', outletId, checkpointId, checkpointName, staffName, distanceM },
+    {
+      type: 'checkpoint_moved',
+      outletId,
+      outletName,
+      checkpointId,
+      checkpointName,
+      staffName,
+      distanceM,
+    },
   );
 }

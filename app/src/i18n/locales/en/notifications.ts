@@ -22,7 +22,7 @@ export const notifications = {
   selfieMissed: { title: 'You missed a selfie request', body: 'Call your employer and tell them.' },
   selfieSubmitted: { title: '{{name}} sent a selfie', body: 'Tap to see the photo and the place.' },
   permission: {
-    message: 'Notifications are off, so you can miss messages and requests.',
-    action: 'Turn on',
+    action: 'Turn on notifications',
+    reason: 'Without them you can miss messages and requests.',
   },
 };

@@ -24,7 +24,7 @@ export const notifications: typeof en.notifications = {
   selfieMissed: { title: 'सेल्फ़ी भेजने का समय निकल गया', body: 'मालिक को फ़ोन करके बता दें।' },
   selfieSubmitted: { title: '{{name}} ने सेल्फ़ी भेजी', body: 'फ़ोटो और जगह देखने के लिए दबाएँ।' },
   permission: {
-    message: 'नोटिफ़िकेशन बंद हैं, इसलिए ज़रूरी मैसेज छूट सकते हैं।',
-    action: 'चालू करें',
+    action: 'नोटिफ़िकेशन चालू करें',
+    reason: 'इनके बिना ज़रूरी मैसेज छूट सकते हैं।',
   },
 };
