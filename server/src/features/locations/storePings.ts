@@ -1,10 +1,10 @@
 import { isInSpan } from '@dinbahi/domain/locations';
-import { padRange, toLocalDate } from '@dinbahi/domain/time';
 
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { ActorMembership } from '../access';
 import { lockStaff } from '../attendance/lockStaff';
+import { getWorkdayRange } from './getWorkdayRange';
 import { loadWorkingTimes } from './loadWorkingTimes';
 
 export type NewPing = Omit<Tables['locationPings'], 'staffId'>;
@@ -24,11 +24,7 @@ export async function storePings(
   }
   await lockStaff(transaction, [staffId]);
 
-  const instantsMs = pings.map(({ at }) => at.getTime());
-  const from = toLocalDate(Math.min(...instantsMs), timeZone);
-  const to = toLocalDate(Math.max(...instantsMs), timeZone);
-  // An instant can belong to the workday of an adjacent date.
-  const filter = { businessId, staffIds: [staffId], range: padRange({ from, to }, 1) };
+  const filter = { businessId, staffIds: [staffId], range: getWorkdayRange(pings, timeZone) };
   const [workingTime] = await loadWorkingTimes(transaction, filter);
   const spans = workingTime?.days.flatMap((day) => day.spans) ?? [];
 
