@@ -14,6 +14,7 @@ import { createHolidaysRouter } from './holidays/routes';
 import { createInboxRouter } from './inbox/routes';
 import { createInvitesRouter } from './invites/routes';
 import { createLeaveRouter } from './leave/routes';
+import { createLocationsRouter } from './locations/routes';
 import { createNotificationsRouter } from './notifications/routes';
 import { createOutletsRouter } from './outlets/routes';
 import { createPayrollRouter } from './payroll/routes';
@@ -32,6 +33,7 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
   return [
     // Express tries the routers in order, so the busiest come first.
     createPunchesRouter(context),
+    createLocationsRouter(context),
     createAttendanceRouter(context),
     createNotificationsRouter(context),
     createInboxRouter(context),

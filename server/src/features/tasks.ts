@@ -1,10 +1,12 @@
 import type { Job } from '../jobs/Job';
 import { deleteExpiredSignInDataJob } from './auth/deleteExpiredSignInDataJob';
+import { deleteExpiredPingsJob } from './locations/deleteExpiredPingsJob';
 import { deleteOldNotificationsJob } from './notifications/deleteOldNotificationsJob';
 import { deleteOldSelfiesJob } from './selfies/deleteOldSelfiesJob';
 
 export const jobs: Job[] = [
   // A job that is not listed here stays in the queue.
+  deleteExpiredPingsJob,
   deleteExpiredSignInDataJob,
   deleteOldNotificationsJob,
   deleteOldSelfiesJob,

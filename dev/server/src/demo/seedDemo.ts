@@ -13,6 +13,7 @@ import { DEMO_OWNER, INVITED_PERSON } from './people';
 import { seedBroadcasts } from './seedBroadcasts';
 import { seedBusiness } from './seedBusiness';
 import { seedLeave } from './seedLeave';
+import { seedLocations } from './seedLocations';
 import { seedPayroll } from './seedPayroll';
 import { seedPunches } from './seedPunches';
 import { invitePerson, seedStaff } from './seedStaff';
@@ -20,6 +21,7 @@ import { invitePerson, seedStaff } from './seedStaff';
 /** Run in order, each with the clock at `demo.nowMs`. */
 const FEATURE_SEEDS: ((demo: Demo) => Promise<unknown>)[] = [
   seedPunches,
+  seedLocations,
   seedLeave,
   seedPayroll,
   seedBroadcasts,

@@ -3,6 +3,7 @@ import { addDays, isDateInRange, type LocalDate, padRange } from '@dinbahi/domai
 
 import type { Database } from '../../db/database';
 import { matchIds } from '../../db/expressions';
+import { deleteOffDutyPings } from '../locations/deleteOffDutyPings';
 import { deriveWorkdays } from './deriveWorkdays';
 import { loadStaffCalendars, type StaffDaysFilter } from './loadStaffCalendars';
 import { lockStaff } from './lockStaff';
@@ -62,4 +63,5 @@ async function rebuildBatch(transaction: Database, filter: StaffDaysFilter): Pro
 
   await deleteSummaryRecords(transaction, filter);
   await saveSummaryRecords(transaction, summaries);
+  await deleteOffDutyPings(transaction, filter);
 }

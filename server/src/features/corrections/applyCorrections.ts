@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { ActorMembership } from '../access';
 import { recordAuditEntries } from '../audit/recordAuditEntries';
+import { deleteOffDutyPings } from '../locations/deleteOffDutyPings';
 import { type ChangeSet, resolveCorrections } from './resolveCorrections';
 
 /** Stores and audits corrections made by `membership`. Each replaces its day's earlier correction. */
@@ -31,6 +32,9 @@ export async function applyCorrections(
       reason = excluded.reason, corrected_by_name = excluded.corrected_by_name,
       corrected_at = excluded.corrected_at
   `.execute(transaction);
+
+  const staffIds = records.map(({ staffId }) => staffId);
+  await deleteOffDutyPings(transaction, { businessId, staffIds, range: changeSet.range });
 
   await recordAuditEntries(
     transaction,

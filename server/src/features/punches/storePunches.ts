@@ -4,6 +4,7 @@ import type { Database } from '../../db/database';
 import { matchIds } from '../../db/expressions';
 import { lockStaff } from '../attendance/lockStaff';
 import { refreshWorkdays } from '../attendance/refreshWorkdays';
+import { applyPunchesToTrail } from '../locations/applyPunchesToTrail';
 import { flagSharedDevices } from './flagSharedDevices';
 import type { Relocation } from './relocation';
 import { type PunchBatch, type PunchRow, validateNewPunches } from './validateNewPunches';
@@ -42,6 +43,9 @@ export async function storePunches(transaction: Database, batch: PunchBatch): Pr
   );
   const validInstantsMs = ownPunches.filter(({ reason }) => !reason).map(({ at }) => at.getTime());
   const kindByPunchId = await refreshWorkdays(transaction, membership, validInstantsMs);
+
+  const newValidPunches = rows.filter(({ reason }) => !reason);
+  await applyPunchesToTrail(transaction, membership, newValidPunches);
 
   return {
     results: ownPunches.map((punch) => toPunchResult(punch, kindByPunchId)),
