@@ -1,6 +1,5 @@
+import { METRES_PER_KILOMETRE } from '@dinbahi/domain/geo';
 import type { TFunction } from 'i18next';
-
-const METRES_PER_KILOMETRE = 1000;
 
 /** Formats as `850 m` or `2.4 km`. */
 export function formatDistance(t: TFunction, distanceM: number): string {

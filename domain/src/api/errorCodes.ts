@@ -8,6 +8,7 @@ import type { DocumentErrorCode } from '../documents/errorCodes';
 import type { LeaveErrorCode } from '../leave/errorCodes';
 import type { OutletErrorCode } from '../outlets/errorCodes';
 import type { SelfieErrorCode } from '../selfies/errorCodes';
+import type { ReportErrorCode } from '../reports/errorCodes';
 import type { StaffErrorCode } from '../staff/errorCodes';
 import type { PayrollErrorCode } from '../payroll/errorCodes';
 import type { FieldErrors } from './fieldErrorCodes';
@@ -35,6 +36,7 @@ export type ErrorCode =
   | DocumentErrorCode
   | LeaveErrorCode
   | OutletErrorCode
+  | ReportErrorCode
   | SelfieErrorCode
   | StaffErrorCode;
 

@@ -1,5 +1,7 @@
 import type { Position } from './schemas';
 
+export const METRES_PER_KILOMETRE = 1000;
+
 const EARTH_RADIUS_M = 6_371_000;
 
 /** Returns the great-circle distance in metres, by the haversine formula. */

@@ -1,9 +1,11 @@
 import type { PdfDocument } from '../pdf';
 import { drawPayslips } from './payslips/pdf/drawPayslips';
+import { drawReport, type ReportDocument } from './reports/files/drawReport';
 
 /** The data of each kind of PDF. It is copied to the PDF worker, so it holds no functions. */
 export interface PdfData {
   payslips: string;
+  report: ReportDocument;
 }
 
 /** These run in the PDF worker, and add their own pages. */
@@ -11,4 +13,5 @@ export const pdfDrawers: {
   [Kind in keyof PdfData]: (document: PdfDocument, data: PdfData[Kind]) => void;
 } = {
   payslips: drawPayslips,
+  report: drawReport,
 };

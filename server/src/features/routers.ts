@@ -19,6 +19,7 @@ import { createNotificationsRouter } from './notifications/routes';
 import { createOutletsRouter } from './outlets/routes';
 import { createPayrollRouter } from './payroll/routes';
 import { createPunchesRouter } from './punches/routes';
+import { createReportsRouter } from './reports/routes';
 import { createReviewsRouter } from './reviews/routes';
 import { createSelfiesRouter } from './selfies/routes';
 import { createStaffRouter } from './staff/routes';
@@ -46,6 +47,7 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     createAdvancesRouter(context),
     createSelfiesRouter(context),
     createBroadcastsRouter(context),
+    createReportsRouter(context),
     createInvitesRouter(context),
     createBusinessesRouter(context),
     createCheckpointsRouter(context),

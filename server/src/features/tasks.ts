@@ -3,6 +3,8 @@ import { deleteExpiredSignInDataJob } from './auth/deleteExpiredSignInDataJob';
 import { deleteExpiredPingsJob } from './locations/deleteExpiredPingsJob';
 import { deleteOldNotificationsJob } from './notifications/deleteOldNotificationsJob';
 import { deleteOldSelfiesJob } from './selfies/deleteOldSelfiesJob';
+import { enqueueWeeklyReportsJob } from './reports/weekly/enqueueWeeklyReportsJob';
+import { sendWeeklyReportJob } from './reports/weekly/sendWeeklyReportJob';
 
 export const jobs: Job[] = [
   // A job that is not listed here stays in the queue.
@@ -10,4 +12,6 @@ export const jobs: Job[] = [
   deleteExpiredSignInDataJob,
   deleteOldNotificationsJob,
   deleteOldSelfiesJob,
+  enqueueWeeklyReportsJob,
+  sendWeeklyReportJob,
 ];

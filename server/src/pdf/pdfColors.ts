@@ -6,4 +6,5 @@ export const PDF_COLORS = {
   surface: '#F3F1EC',
   primary: '#B94A00',
   primaryContainer: '#FDEEDF',
+  error: '#BE123C',
 } as const;

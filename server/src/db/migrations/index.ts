@@ -11,6 +11,7 @@ import { broadcastsSql } from './008-broadcasts';
 import { locationsSql } from './009-locations';
 import { selfiesSql } from './010-selfies';
 import { payslipDeliverySql } from './011-payslip-delivery';
+import { weeklyReportsSql } from './012-weekly-reports';
 import { documentsSql } from './013-documents';
 
 /** Migrations run in key order. A released migration is never edited. */
@@ -26,6 +27,7 @@ export const migrations: Record<string, Migration> = {
   '009-locations': createMigration(locationsSql),
   '010-selfies': createMigration(selfiesSql),
   '011-payslip-delivery': createMigration(payslipDeliverySql),
+  '012-weekly-reports': createMigration(weeklyReportsSql),
   '013-documents': createMigration(documentsSql),
 };
 

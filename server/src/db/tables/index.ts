@@ -7,6 +7,7 @@ import type { EventTables } from './events';
 import type { LeaveTables } from './leave';
 import type { LocationTables } from './locations';
 import type { PayrollTables } from './payroll';
+import type { ReportTables } from './reports';
 import type { SelfieTables } from './selfies';
 import type { SignInTables } from './signIn';
 
@@ -21,5 +22,6 @@ export interface Tables
     LeaveTables,
     LocationTables,
     PayrollTables,
+    ReportTables,
     SelfieTables,
     SignInTables {}

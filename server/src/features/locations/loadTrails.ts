@@ -1,10 +1,10 @@
 import { groupBy } from '@dinbahi/domain/collections';
-import { buildTrail, type DayTrail } from '@dinbahi/domain/locations';
+import { buildTrail, type DayTrail, type Ping } from '@dinbahi/domain/locations';
 
 import type { Database } from '../../db/database';
 import { matchIds, toEpochMs } from '../../db/expressions';
 import type { StaffDaysFilter } from '../attendance/loadStaffCalendars';
-import { getEnclosingSpan, loadWorkingTimes } from './loadWorkingTimes';
+import { getEnclosingSpan, loadWorkingTimes, type WorkingTime } from './loadWorkingTimes';
 
 /**
  * Loads the trail of each workday that has a ping, keyed by staff id and oldest first, in four
@@ -28,12 +28,14 @@ export async function loadTrails(
   return new Map(
     workingTimes.map(({ staffId, days }) => [
       staffId,
-      days
-        .map(({ date, spans }) => ({
-          date,
-          ...buildTrail(pingsByStaffId.get(staffId) ?? [], spans),
-        }))
-        .filter(({ pingCount }) => pingCount > 0),
+      buildDayTrails(days, pingsByStaffId.get(staffId) ?? []),
     ]),
   );
+}
+
+/** Builds one person's trail for each of `days` that has a ping. */
+export function buildDayTrails(days: WorkingTime['days'], pings: readonly Ping[]): DayTrail[] {
+  return days
+    .map(({ date, spans }) => ({ date, ...buildTrail(pings, spans) }))
+    .filter(({ pingCount }) => pingCount > 0);
 }

@@ -1,0 +1,1 @@
+export type ReportErrorCode = 'report_email_missing';

@@ -1,0 +1,82 @@
+import type { Ping } from '@dinbahi/domain/locations';
+import { buildMovementCells, type ReportRow, type RowCells } from '@dinbahi/domain/reports';
+import { type DateRange, listDates } from '@dinbahi/domain/time';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/database';
+import { toEpochMs } from '../../db/expressions';
+import { streamRows } from '../../db/streamRows';
+import { buildDayTrails } from '../locations/loadTrails';
+import { getEnclosingSpan, loadWorkingTimes } from '../locations/loadWorkingTimes';
+import { listReportStaff } from './listReportStaff';
+import type { ReportScope } from './reportScope';
+
+/** A month has about 1,400 pings a person, so they are streamed and summarised person by person. */
+export async function loadMovementRows(
+  { db, pool }: Pick<ServerContext, 'db' | 'pool'>,
+  scope: ReportScope,
+): Promise<ReportRow[]> {
+  const { business, range } = scope;
+  const staff = await listReportStaff(db, scope);
+  const staffIds = await filterTrackedIds(
+    db,
+    staff.map(({ staffId }) => staffId),
+    range,
+  );
+  const workingTimes = await loadWorkingTimes(db, {
+    businessId: business.businessId,
+    staffIds,
+    range,
+  });
+
+  const dates = listDates(range);
+  const daysByStaffId = new Map(workingTimes.map(({ staffId, days }) => [staffId, days]));
+  const cellsByStaffId = new Map<string, RowCells | null>();
+
+  for await (const { id, pings } of streamRows(pool, selectPings(staffIds, range).compile(db))) {
+    const trails = buildDayTrails(daysByStaffId.get(id) ?? [], pings);
+    cellsByStaffId.set(id, buildMovementCells(trails, dates));
+  }
+
+  return staff.flatMap((person) => {
+    const cells = cellsByStaffId.get(person.staffId);
+
+    return cells ? { ...person, ...cells } : [];
+  });
+}
+
+/** Goes by pings and not by `isField`, which may have changed since. */
+async function filterTrackedIds(
+  db: Database,
+  staffIds: string[],
+  range: DateRange,
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${staffIds}::uuid[]) as person (id)
+    cross join lateral (select from location_pings where ${matchPersonPings(range)} limit 1) as ping
+  `.execute(db);
+
+  return rows.map(({ id }) => id);
+}
+
+function selectPings(
+  staffIds: string[],
+  range: DateRange,
+): RawBuilder<{ id: string; pings: Ping[] }> {
+  return sql`
+    select id, to_json(array(
+      select json_build_object(
+        'atMs', ${toEpochMs('at')}, 'lat', lat, 'lng', lng, 'accuracyM', accuracy_m, 'source', source
+      )
+      from location_pings where ${matchPersonPings(range)}
+    )) as pings
+    from unnest(${staffIds}::uuid[]) as person (id)
+  `;
+}
+
+function matchPersonPings(range: DateRange): RawBuilder<boolean> {
+  const { startMs, endMs } = getEnclosingSpan(range);
+
+  return sql`staff_id = person.id and at between ${new Date(startMs)} and ${new Date(endMs)}`;
+}
