@@ -1,4 +1,9 @@
-import type { Checkpoint, CheckpointInput, CheckpointList } from '@dinbahi/domain/outlets';
+import type {
+  Checkpoint,
+  CheckpointInput,
+  CheckpointList,
+  CreateCheckpointInput,
+} from '@dinbahi/domain/outlets';
 
 import type { AppDispatch } from '../redux/store';
 import { api, invalidateOnSuccess } from './api';
@@ -12,7 +17,7 @@ const checkpointsApi = api.injectEndpoints({
       query: (outletId) => ({ url: `/outlets/${outletId}/checkpoints` }),
       providesTags: ['checkpoints'],
     }),
-    createCheckpoint: build.mutation<Checkpoint, CheckpointInput & { outletId: string }>({
+    createCheckpoint: build.mutation<Checkpoint, CreateCheckpointInput & { outletId: string }>({
       query: ({ outletId, ...data }) => ({
         method: 'POST',
         url: `/outlets/${outletId}/checkpoints`,

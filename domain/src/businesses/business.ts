@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { nameSchema } from '../api';
+import { idSchema, nameSchema } from '../api';
 import { DEFAULT_TIME_ZONE, isTimeZone } from '../time';
 
 export const MAX_PAY_CYCLE_DAY = 28;
@@ -11,6 +11,7 @@ const payCycleDaySchema = z
   .max(MAX_PAY_CYCLE_DAY, 'pay_cycle_day_out_of_range');
 
 export const createBusinessSchema = z.object({
+  id: idSchema.optional(),
   name: nameSchema,
   ownerName: nameSchema,
   payCycleDay: payCycleDaySchema.default(1),

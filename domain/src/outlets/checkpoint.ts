@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
-import { nameSchema } from '../api';
+import { idSchema, nameSchema } from '../api';
 
 export const checkpointSchema = z.object({ name: nameSchema });
+export const createCheckpointSchema = checkpointSchema.extend({ id: idSchema.optional() });
 
 export type CheckpointInput = z.infer<typeof checkpointSchema>;
+export type CreateCheckpointInput = z.infer<typeof createCheckpointSchema>;
 
 export interface Checkpoint {
   id: string;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema, localDateSchema, nameSchema } from '../api';
+import { createTextSchema, idSchema, localDateSchema, nameSchema } from '../api';
 import type { Geofence } from '../attendance';
 import { positionSchema } from '../geo';
 import { type DatedSchedule, type Schedule, scheduleSchema } from '../schedule';
@@ -10,7 +10,7 @@ export const MAX_RADIUS_M = 1000;
 export const DEFAULT_RADIUS_M = 150;
 export const MAX_ADDRESS_LENGTH = 300;
 
-export const createOutletSchema = scheduleSchema.safeExtend({
+const outletSchema = scheduleSchema.safeExtend({
   name: nameSchema,
   address: createTextSchema(MAX_ADDRESS_LENGTH).default(''),
   ...positionSchema.shape,
@@ -21,8 +21,10 @@ export const createOutletSchema = scheduleSchema.safeExtend({
     .default(DEFAULT_RADIUS_M),
 });
 
+export const createOutletSchema = outletSchema.safeExtend({ id: idSchema.optional() });
+
 /** The schedule applies from `effectiveFrom`, which defaults to the business's current date. */
-export const updateOutletSchema = createOutletSchema.safeExtend({
+export const updateOutletSchema = outletSchema.safeExtend({
   effectiveFrom: localDateSchema.optional(),
 });
 

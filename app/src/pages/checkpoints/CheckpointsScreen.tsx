@@ -6,13 +6,10 @@ import { Button, EmptyState, Row } from '../../components';
 import { QueryListScreen } from '../../components/query';
 import { useSelectedOutlet } from '../../hooks/useSelectedOutlet';
 import { useAppNavigation } from '../../navigation';
-import {
-  useCreateCheckpointMutation,
-  useListCheckpointsQuery,
-} from '../../services/checkpointsApi';
+import { useListCheckpointsQuery } from '../../services/checkpointsApi';
 import { NoOutletScreen } from '../outlets/NoOutletScreen';
 import { OutletPicker } from '../outlets/OutletPicker';
-import { CheckpointNameSheet } from './CheckpointNameSheet';
+import { AddCheckpointSheet } from './AddCheckpointSheet';
 import { useRelocationStatus } from './useRelocationStatus';
 
 export function CheckpointsScreen(): ReactElement {
@@ -30,7 +27,6 @@ function OutletCheckpoints({ outlet }: { outlet: Outlet }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useListCheckpointsQuery(outlet.id);
-  const [createCheckpoint] = useCreateCheckpointMutation();
   const [isAdding, setIsAdding] = useState(false);
 
   function openCheckpoint({ id }: Checkpoint): void {
@@ -39,10 +35,6 @@ function OutletCheckpoints({ outlet }: { outlet: Outlet }): ReactElement {
       outletId: outlet.id,
       outletName: outlet.name,
     });
-  }
-
-  async function addCheckpoint(name: string): Promise<void> {
-    openCheckpoint(await createCheckpoint({ outletId: outlet.id, name }).unwrap());
   }
 
   return (
@@ -69,11 +61,9 @@ function OutletCheckpoints({ outlet }: { outlet: Outlet }): ReactElement {
         }
       />
       {isAdding && (
-        <CheckpointNameSheet
-          title={t('checkpoints.add')}
-          submitLabel={t('checkpoints.create')}
-          initialName=""
-          onSubmit={addCheckpoint}
+        <AddCheckpointSheet
+          outletId={outlet.id}
+          onAdded={openCheckpoint}
           onClose={() => setIsAdding(false)}
         />
       )}

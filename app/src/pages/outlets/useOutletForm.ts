@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components';
 import { type ApiForm, useApiForm } from '../../hooks/useApiForm';
 import { useMembership } from '../../hooks/useMembership';
+import { useNewId } from '../../hooks/useNewId';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation';
 import { useAppDispatch } from '../../redux/hooks';
@@ -37,13 +38,14 @@ export function useOutletForm(outlet: Outlet | undefined): ApiForm<OutletFormVal
   const navigation = useAppNavigation();
   const { businessId } = useMembership();
   const today = useToday();
+  const newOutletId = useNewId();
   const [createOutlet] = useCreateOutletMutation();
   const [updateOutlet] = useUpdateOutletMutation();
 
   async function submitNewOutlet({ effectiveFrom, ...fields }: UpdateOutletInput): Promise<void> {
-    const { id } = await createOutlet({ businessId, ...fields }).unwrap();
+    await createOutlet({ id: newOutletId, businessId, ...fields }).unwrap();
 
-    dispatch(outletSelected(id));
+    dispatch(outletSelected(newOutletId));
     navigation.replace('Checkpoints');
   }
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Business, CreateBusinessInput } from '@dinbahi/domain/businesses';
 import { toLocalDate } from '@dinbahi/domain/time';
 import type { Selectable } from 'kysely';
@@ -5,6 +7,7 @@ import type { Selectable } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
+import { createInvalidInputError } from '../../http/parseInput';
 import type { Actor } from '../access';
 
 const DEFAULT_LEAVE_TYPES = [
@@ -16,27 +19,39 @@ const DEFAULT_LEAVE_TYPES = [
   { name: 'casual', paid: false, yearlyQuota: null },
 ] as const;
 
-/** Creates a business with its owner's staff record and the default leave types. */
+/**
+ * Creates a business with its owner's staff record and the default leave types. A repeat with the
+ * same `id` returns the stored business.
+ */
 export async function createBusiness(
   { db, clock, realtime }: ServerContext,
   actor: Actor,
-  { ownerName, ...settings }: CreateBusinessInput,
+  { id = randomUUID(), ownerName, ...settings }: CreateBusinessInput,
 ): Promise<Business> {
-  const business = await db.transaction().execute(async (transaction) => {
+  await db.transaction().execute(async (transaction) => {
     const row = await transaction
       .insertInto('businesses')
-      .values({ ...settings, ownerId: actor.userId, createdAt: clock.now() })
+      .values({ ...settings, id, ownerId: actor.userId, createdAt: clock.now() })
+      .onConflict((conflict) => conflict.column('id').doNothing())
       .returningAll()
-      .executeTakeFirstOrThrow();
+      .executeTakeFirst();
+    if (!row) {
+      return;
+    }
 
     await insertOwnerStaff(transaction, row, ownerName);
     await transaction
       .insertInto('leaveTypes')
       .values(DEFAULT_LEAVE_TYPES.map((leaveType) => ({ ...leaveType, businessId: row.id })))
       .execute();
-
-    return row;
   });
+
+  const business = await db
+    .selectFrom('businesses')
+    .selectAll()
+    .where('id', '=', id)
+    .where('ownerId', '=', actor.userId)
+    .executeTakeFirstOrThrow(() => createInvalidInputError({ id: 'already_used' }));
 
   // The client joins the new business's room when it reconnects.
   realtime.disconnectSession(actor.sessionId);

@@ -1,7 +1,7 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { RELOCATION_WINDOW_MS } from '@dinbahi/domain/attendance';
-import type { Checkpoint, Outlet } from '@dinbahi/domain/outlets';
+import type { Checkpoint, CreateCheckpointInput, Outlet } from '@dinbahi/domain/outlets';
 
 import type { ServerContext } from '../../context';
 import { insertCheckpoint, insertRevokedSecret, updateCheckpoint } from './queries';
@@ -12,10 +12,16 @@ const SECRET_BYTE_COUNT = 16;
 export async function createCheckpoint(
   { db, clock, realtime }: ServerContext,
   { id: outletId, businessId }: Pick<Outlet, 'id' | 'businessId'>,
-  name: string,
+  { id = randomUUID(), name }: CreateCheckpointInput,
 ): Promise<Checkpoint> {
   const secret = generateSecret();
-  const checkpoint = await insertCheckpoint(db, { outletId, name, secret, createdAt: clock.now() });
+  const checkpoint = await insertCheckpoint(db, {
+    id,
+    outletId,
+    name,
+    secret,
+    createdAt: clock.now(),
+  });
   realtime.publish({ topic: 'checkpoints', businessId, outletId });
 
   return checkpoint;

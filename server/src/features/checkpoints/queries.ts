@@ -3,6 +3,7 @@ import type { Insertable, Selectable, Updateable } from 'kysely';
 
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
+import { createInvalidInputError } from '../../http/parseInput';
 
 type CheckpointTable = Tables['checkpoints'];
 
@@ -19,15 +20,23 @@ export async function listActiveCheckpoints(db: Database, outletId: string): Pro
   return rows.map(toCheckpoint);
 }
 
+/** A repeat with the same `id` returns the stored checkpoint. */
 export async function insertCheckpoint(
   db: Database,
-  values: Insertable<CheckpointTable>,
+  values: Insertable<CheckpointTable> & { id: string },
 ): Promise<Checkpoint> {
-  const row = await db
+  await db
     .insertInto('checkpoints')
     .values(values)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+
+  const row = await db
+    .selectFrom('checkpoints')
+    .selectAll()
+    .where('id', '=', values.id)
+    .where('outletId', '=', values.outletId)
+    .executeTakeFirstOrThrow(() => createInvalidInputError({ id: 'already_used' }));
 
   return toCheckpoint(row);
 }

@@ -1,4 +1,4 @@
-import { checkpointSchema } from '@dinbahi/domain/outlets';
+import { checkpointSchema, createCheckpointSchema } from '@dinbahi/domain/outlets';
 import { type Request, Router } from 'express';
 
 import type { ServerContext } from '../../context';
@@ -32,9 +32,9 @@ export function createCheckpointsRouter(context: ServerContext): Router {
   router.post('/outlets/:outletId/checkpoints', async (request, response) => {
     const outletId = getPathId(request, 'outletId');
     const { outlet } = await requireOutletSupervisor(context, request.actor, outletId);
-    const { name } = parseInput(checkpointSchema, request.body);
+    const input = parseInput(createCheckpointSchema, request.body);
 
-    response.status(201).json(await createCheckpoint(context, outlet, name));
+    response.status(201).json(await createCheckpoint(context, outlet, input));
   });
 
   router.patch('/checkpoints/:checkpointId', async (request, response) => {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { CreateOutletInput, Outlet } from '@dinbahi/domain/outlets';
 
 import type { ServerContext } from '../../context';
@@ -5,25 +7,28 @@ import type { ActorMembership } from '../access';
 import { loadOutlet } from './queries';
 import { HISTORY_START_DATE, setOutletSchedule } from './setOutletSchedule';
 
+/** A repeat with the same `id` returns the stored outlet. */
 export async function createOutlet(
   context: ServerContext,
   owner: ActorMembership,
-  { name, address, lat, lng, radiusM, ...schedule }: CreateOutletInput,
+  { id = randomUUID(), name, address, lat, lng, radiusM, ...schedule }: CreateOutletInput,
 ): Promise<Outlet> {
   const { businessId } = owner;
 
-  const outletId = await context.db.transaction().execute(async (transaction) => {
-    const { id } = await transaction
+  await context.db.transaction().execute(async (transaction) => {
+    const inserted = await transaction
       .insertInto('outlets')
-      .values({ businessId, name, address, lat, lng, radiusM, createdAt: context.clock.now() })
+      .values({ id, businessId, name, address, lat, lng, radiusM, createdAt: context.clock.now() })
+      .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
-      .executeTakeFirstOrThrow();
-    await setOutletSchedule(transaction, id, { effectiveFrom: HISTORY_START_DATE, schedule });
+      .executeTakeFirst();
 
-    return id;
+    if (inserted) {
+      await setOutletSchedule(transaction, id, { effectiveFrom: HISTORY_START_DATE, schedule });
+    }
   });
 
   context.realtime.publish({ topic: 'outlets', businessId });
 
-  return loadOutlet(context, owner, outletId);
+  return loadOutlet(context, owner, id);
 }
