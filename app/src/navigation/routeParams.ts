@@ -53,6 +53,7 @@ export type AppParamList = {
   StaffDetail: { staffId: string; date?: LocalDate };
   ManageStaff: { staffId: string };
   AddStaff: { outletId?: string } | undefined;
+  ImportStaff: { outletId?: string } | undefined;
   EditStaff: { staffId: string };
   StaffPay: { staffId: string };
   StaffSchedule: { staffId: string };

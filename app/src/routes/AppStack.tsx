@@ -56,6 +56,7 @@ import { StaffScheduleScreen } from '../pages/staff/forms/StaffScheduleScreen';
 import { TransferStaffScreen } from '../pages/staff/forms/TransferStaffScreen';
 import { SignInRequestsScreen } from '../pages/staff/invites/SignInRequestsScreen';
 import { StaffInviteScreen } from '../pages/staff/invites/StaffInviteScreen';
+import { ImportStaffScreen } from '../pages/staffImport/ImportStaffScreen';
 import { RoleTabs } from './RoleTabs';
 
 const Stack = createNativeStackNavigator<AppParamList>();
@@ -83,6 +84,7 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="StaffDetail" component={StaffDetailScreen} />
       <Stack.Screen name="ManageStaff" component={ManageStaffScreen} />
       <Stack.Screen name="AddStaff" component={AddStaffScreen} />
+      <Stack.Screen name="ImportStaff" component={ImportStaffScreen} />
       <Stack.Screen name="EditStaff" component={EditStaffScreen} />
       <Stack.Screen name="StaffPay" component={StaffPayScreen} />
       <Stack.Screen name="StaffSchedule" component={StaffScheduleScreen} />

@@ -11,6 +11,7 @@ import type { SelfieErrorCode } from '../selfies/errorCodes';
 import type { ReportErrorCode } from '../reports/errorCodes';
 import type { StaffErrorCode } from '../staff/errorCodes';
 import type { PayrollErrorCode } from '../payroll/errorCodes';
+import type { StaffImportErrorCode } from '../staffImport/errorCodes';
 import type { FieldErrors } from './fieldErrorCodes';
 
 export type CommonErrorCode =
@@ -38,7 +39,8 @@ export type ErrorCode =
   | OutletErrorCode
   | ReportErrorCode
   | SelfieErrorCode
-  | StaffErrorCode;
+  | StaffErrorCode
+  | StaffImportErrorCode;
 
 export interface ApiErrorBody {
   error: { code: ErrorCode; message: string; fieldErrors?: FieldErrors };

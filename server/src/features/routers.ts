@@ -23,6 +23,7 @@ import { createReportsRouter } from './reports/routes';
 import { createReviewsRouter } from './reviews/routes';
 import { createSelfiesRouter } from './selfies/routes';
 import { createStaffRouter } from './staff/routes';
+import { createStaffImportRouter } from './staffImport/routes';
 
 /** Routes that need no session. */
 export function createPublicRouters(context: ServerContext): Router[] {
@@ -55,5 +56,6 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     createHolidaysRouter(context),
     createOutletsRouter(context),
     createAuditRouter(context),
+    createStaffImportRouter(context),
   ];
 }

@@ -12,9 +12,17 @@ interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: ButtonProps;
+  secondaryAction?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size={64} />
@@ -27,6 +35,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
         </AppText>
       ) : null}
       {action && <Button {...action} style={styles.button} />}
+      {secondaryAction && <Button variant="text" isCompact {...secondaryAction} />}
     </View>
   );
 }

@@ -19,6 +19,11 @@ export function NoStaffState({ outletId }: { outletId?: string }): ReactElement 
         icon: 'userAdd',
         onPress: () => navigation.navigate('AddStaff', { outletId }),
       }}
+      secondaryAction={{
+        label: t('staffImport.open'),
+        icon: 'upload',
+        onPress: () => navigation.navigate('ImportStaff', { outletId }),
+      }}
     />
   );
 }

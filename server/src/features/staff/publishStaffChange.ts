@@ -13,6 +13,7 @@ const DEPENDENT_TOPICS: ChangeTopic[] = [
   'signInRequests',
 ];
 
+/** Without `id`, only the outlet's supervisors are told. */
 export function publishStaffChange(
   realtime: Realtime,
   { id: staffId, businessId, outletId }: Pick<Staff, 'id' | 'businessId' | 'outletId'>,

@@ -27,6 +27,7 @@ export { reviews } from './reviews';
 export { scan } from './scan';
 export { selfies } from './selfies';
 export { staff } from './staff';
+export { staffImport } from './staffImport';
 export { tabs } from './tabs';
 export { today } from './today';
 export { web } from './web';

@@ -56,6 +56,11 @@ export function StaffListScreen(): ReactElement {
               <SearchField label={t('staff.list.search')} onSearch={setSearch} />
             </View>
             <IconButton
+              icon="upload"
+              label={t('staffImport.title')}
+              onPress={() => navigation.navigate('ImportStaff', { outletId })}
+            />
+            <IconButton
               icon="add"
               variant="primary"
               label={t('staff.form.add')}

@@ -1,0 +1,142 @@
+import type {
+  ImportField,
+  ImportIssueCode,
+  SkipReason,
+  StaffImportErrorCode,
+} from '@dinbahi/domain/staffImport';
+
+export const staffImport = {
+  title: 'Import staff',
+  subtitle: 'From an Excel or CSV file',
+  open: 'Import from Excel',
+  chooseFile: 'Choose a file',
+  chooseAnotherFile: 'Choose the file again',
+  reading: 'Reading your file',
+  cannotOpenFile: 'This file did not open. Download it to this phone and choose it again.',
+  fileTooLarge: 'This file is over 5 MB. Copy only the staff list into a new file.',
+  nobodyNew: 'Everyone in this file is already added',
+  noPhone: 'No phone',
+  row: 'Row {{rowNumber}}',
+  column: 'Column {{letter}}',
+  guide: {
+    title: 'Use the staff list you already have',
+    example: [
+      ['Name', 'Phone', 'Salary'],
+      ['Asha Devi', '9876543210', '15,000'],
+      ['Mohan', '', '500/day'],
+    ],
+    columns:
+      'Name and Salary are needed. Phone, Pay type, Overtime per hour, Joining date, Outlet, Field staff and E-mail are read too.',
+    preview: 'You check every row before anyone is added. Up to 5,000 people at a time.',
+  },
+  template: {
+    title: 'No list yet?',
+    share: 'Share a blank template',
+    save: 'Save a blank template',
+    fileName: 'Staff list',
+  },
+  preview: {
+    title: 'Check the list',
+    ready_one: '{{count}} person is ready to add',
+    ready_other: '{{count}} people are ready to add',
+    invalid_one: '{{count}} row needs fixing',
+    invalid_other: '{{count}} rows need fixing',
+    invalidHint: 'Nobody is added yet. Fix the file, save it and choose it again.',
+    existingHint: 'Their record and pay stay as they are.',
+    existingNameHint: 'If this is someone else, add a surname or phone in the file.',
+    namesakeHint:
+      'Someone with this name is already added. This row adds a second person. If it is the same one, remove the row.',
+    submit_one: 'Add {{count}} person',
+    submit_other: 'Add {{count}} people',
+  },
+  groups: {
+    invalid: 'To fix',
+    namesake: 'Same name',
+    new: 'New',
+    existing: 'Already added',
+    skipped: 'Left out',
+  },
+  settings: {
+    sheet: 'Reading 1 of {{sheetCount}} sheets',
+    payType_one: 'Pay type for {{count}} row without one',
+    payType_other: 'Pay type for {{count}} rows without one',
+    outlet_one: 'Outlet for {{count}} row without one',
+    outlet_other: 'Outlet for {{count}} rows without one',
+    joinDate_one: '{{count}} row has no joining date',
+    joinDate_other: '{{count}} rows have no joining date',
+    joinDateHint: 'Their attendance and pay count from today',
+  },
+  columns: {
+    title: '{{readCount}} of {{columnCount}} columns read',
+    ignoredNames: 'Not used: {{names}}',
+  },
+  fields: {
+    name: 'Name',
+    lastName: 'Surname',
+    phone: 'Phone',
+    email: 'E-mail',
+    payType: 'Pay type',
+    ratePaise: 'Pay',
+    otRatePerHourPaise: 'Overtime per hour',
+    joinDate: 'Joining date',
+    outletId: 'Outlet',
+    isField: 'Field staff',
+    ignored: 'Not used',
+  } satisfies Record<ImportField | 'ignored', string>,
+  skipReasons: {
+    title: 'Above the headings',
+    repeated_header: 'The headings again',
+    total: 'A total',
+    no_staff_data: 'No name or pay',
+  } satisfies Record<SkipReason, string>,
+  result: {
+    added_one: '{{count}} person added',
+    added_other: '{{count}} people added',
+    inviteHint: 'Tap a person to send their invite. You can also do it later from Staff.',
+    invite: 'Invite',
+    opened: 'Opened',
+  },
+  issues: {
+    unbalanced_quotes: 'A quote mark (") in this row is not closed properly. Remove it',
+    extra_cells: 'This row has more cells than the headings. Look for an extra comma',
+    split_amount: 'The comma split this amount into two cells. Write it without the comma',
+    conflicting_columns: 'Another column of this kind says something else. Keep only one',
+    formula_error: 'The spreadsheet shows an error here. Type the value itself',
+    corrupted_text: 'The letters were lost in saving. Save the original as Excel (.xlsx)',
+    invalid_name: 'A name needs letters. Check that it is in the right column',
+    scientific_notation: 'Excel shortened this number. Set the column to Text and type it again',
+    multiple_phones: 'There is more than one number here. Keep one',
+    ambiguous_amount: 'This dot or comma could mean thousands or paise. Write 15000 or 150.50',
+    invalid_pay_type: 'Write monthly, daily or hourly',
+    conflicting_pay_type: 'This row gives two different pay types. Keep one',
+    invalid_date: 'Write a real date as day/month/year, like 25/04/2024',
+    serial_date: 'This date was saved as a plain number. Write it like 25/04/2024',
+    month_first_date: 'This date has the month first. Put the day first, like 25/04/2024',
+    ambiguous_date:
+      'This column has month-first dates, so this is unclear. Write it like 3 Apr 2024',
+    invalid_boolean: 'Write yes or no',
+    unknown_outlet: 'You have no outlet with this name. Fix the spelling or leave it empty',
+    ambiguous_outlet: 'Two outlets have this name. Rename one under Outlets',
+    duplicate_phone: 'Row {{otherRowNumber}} has this number too. Only one person can have it',
+    duplicate_name:
+      'Row {{otherRowNumber}} has this name too. Remove one row, or add a surname or phone',
+    phone_in_use:
+      'Someone with another name already has this number. Fix the name, or remove the number',
+  } satisfies Record<ImportIssueCode, string>,
+  errors: {
+    import_not_utf8:
+      'This file is not Excel or UTF-8 text. Save it as Excel (.xlsx) or “CSV UTF-8”.',
+    import_legacy_workbook:
+      'This is an old Excel file (.xls) or has a password. Save it as .xlsx with no password.',
+    import_invalid_workbook: 'This file is damaged or is not Excel. Save it again as .xlsx or CSV.',
+    import_sheet_too_large:
+      'This file has too many cells. Copy only the staff list into a new file.',
+    import_too_many_rows: 'This file has over 5,000 rows. Split it into smaller files.',
+    import_no_rows: 'This file has no people in it. Write one person in each row.',
+    import_header_missing:
+      'No “Name” heading found. Put the headings Name and Salary above the list.',
+    import_rate_column_missing: 'No pay column found. Give it the heading Salary or Daily wage.',
+    import_has_invalid_rows:
+      'Your staff or outlets just changed. Choose the file again to check it.',
+  } satisfies Record<StaffImportErrorCode, string>,
+};

@@ -1,0 +1,31 @@
+import type { StaffImportPreview, StaffImportResult } from '@dinbahi/domain/staffImport';
+
+import { api, invalidateOnSuccess } from './api';
+
+export interface ImportUpload {
+  outletId: string;
+  data: FormData;
+}
+
+const staffImportApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    // A mutation, so that the file is neither cached nor uploaded again on focus.
+    previewStaffImport: build.mutation<StaffImportPreview, ImportUpload>({
+      query: ({ outletId, data }) => ({
+        method: 'POST',
+        url: `/outlets/${outletId}/staff-imports/preview`,
+        data,
+      }),
+    }),
+    importStaff: build.mutation<StaffImportResult, ImportUpload>({
+      query: ({ outletId, data }) => ({
+        method: 'POST',
+        url: `/outlets/${outletId}/staff-imports`,
+        data,
+      }),
+      invalidatesTags: invalidateOnSuccess('staff', 'attendance', 'payroll', 'outlets'),
+    }),
+  }),
+});
+
+export const { useImportStaffMutation, usePreviewStaffImportMutation } = staffImportApi;
