@@ -10,6 +10,7 @@ import { useAppDispatch } from '../../redux/hooks';
 import { syncQueue } from '../../redux/queue/syncQueue';
 import { useGetScanContextQuery } from '../../services/scanApi';
 import { EarningsCard } from '../payroll/EarningsCard';
+import { SelfieRequestBanner } from '../selfies/SelfieRequestBanner';
 import { QueueBanners } from './QueueBanners';
 import { ScanCard } from './ScanCard';
 import { TodaysScans } from './TodaysScans';
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactElement {
       leading={<Avatar name={staffName} size={52} isOnBackdrop />}
       onRefresh={() => Promise.all([dispatch(syncQueue()), refreshQuery(query)])}
     >
+      <SelfieRequestBanner nowMs={nowMs} />
       <ScanCard day={day} />
       <QueueBanners nowMs={nowMs} />
       {day ? (

@@ -13,10 +13,14 @@ export interface DemoClient {
 
 function createDemoClient(server: DevServer, token = ''): DemoClient {
   async function sendRequest<Result>(method: string, path: string, body?: object): Promise<Result> {
+    const isMultipart = body instanceof FormData;
     const response = await fetch(server.url + path, {
       method,
-      headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
-      body: JSON.stringify(body),
+      headers: {
+        Authorization: `Bearer ${token}`,
+        ...(!isMultipart && { 'Content-Type': 'application/json' }),
+      },
+      body: isMultipart ? body : JSON.stringify(body),
     });
 
     const text = await response.text();

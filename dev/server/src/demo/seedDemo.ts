@@ -16,12 +16,14 @@ import { seedLeave } from './seedLeave';
 import { seedLocations } from './seedLocations';
 import { seedPayroll } from './seedPayroll';
 import { seedPunches } from './seedPunches';
+import { seedSelfies } from './seedSelfies';
 import { invitePerson, seedStaff } from './seedStaff';
 
 /** Run in order, each with the clock at `demo.nowMs`. */
 const FEATURE_SEEDS: ((demo: Demo) => Promise<unknown>)[] = [
   seedPunches,
   seedLocations,
+  seedSelfies,
   seedLeave,
   seedPayroll,
   seedBroadcasts,

@@ -44,6 +44,7 @@ export const selfies = {
   },
   take: {
     title: 'Send a selfie',
+    deadline: '{{name}} needs it by {{time}}',
     timeLeft: '{{time}} left',
     hint: 'Your location and the time go on the photo',
     reviewHint: 'Check that your face is clear',

@@ -44,6 +44,7 @@ export const selfies: typeof en.selfies = {
   },
   take: {
     title: 'सेल्फ़ी भेजें',
+    deadline: '{{name}} को {{time}} बजे तक चाहिए',
     timeLeft: '{{time}} बाकी',
     hint: 'फ़ोटो पर आपकी लोकेशन और समय छपेगा',
     reviewHint: 'देख लें कि चेहरा साफ़ दिख रहा है',

@@ -5,13 +5,12 @@ import { Screen } from '../../../components';
 import { getQueryData, QueryFallback } from '../../../components/query';
 import { useMembership } from '../../../hooks/useMembership';
 import type { AppScreenProps } from '../../../navigation';
-import { useAppSelector } from '../../../redux/hooks';
-import { selectQueueItems } from '../../../redux/queue/queueSelectors';
 import { isRefusal } from '../../../services/requestError';
 import {
   useGetSelfieRequestQuery,
   useMarkSelfieRequestOpenedMutation,
 } from '../../../services/selfiesApi';
+import { useSelfieItem } from '../useSelfieItem';
 import { SelfieSteps } from './SelfieSteps';
 import { SentStep } from './SentStep';
 
@@ -22,9 +21,7 @@ export function TakeSelfieScreen({ route }: AppScreenProps<'TakeSelfie'>): React
   const membership = useMembership();
   const query = useGetSelfieRequestQuery(selfieRequestId);
   const [markOpened] = useMarkSelfieRequestOpenedMutation();
-  const queueItem = useAppSelector((state) =>
-    selectQueueItems(state).find(({ id }) => id === selfieRequestId),
-  );
+  const queueItem = useSelfieItem(selfieRequestId);
 
   useEffect(() => {
     void markOpened(selfieRequestId);
