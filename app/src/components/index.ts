@@ -14,6 +14,7 @@ export { Avatar } from './display/Avatar';
 export { Badge } from './display/Badge';
 export { Icon } from './display/Icon';
 export { IconTile } from './display/IconTile';
+export { ProgressLine } from './display/ProgressLine';
 export { StatusChip, type StatusChipProps } from './display/StatusChip';
 export { TickRing } from './display/TickRing';
 export { ValueLine } from './display/ValueLine';

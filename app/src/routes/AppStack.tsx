@@ -38,6 +38,9 @@ import { OutletsScreen } from '../pages/outlets/OutletsScreen';
 import { AdjustPayslipScreen } from '../pages/payroll/AdjustPayslipScreen';
 import { EarningsScreen } from '../pages/payroll/EarningsScreen';
 import { PayslipDaysScreen } from '../pages/payroll/PayslipDaysScreen';
+import { MyPayslipsScreen } from '../pages/payslips/MyPayslipsScreen';
+import { PayslipScreen } from '../pages/payslips/PayslipScreen';
+import { RunPayslipsScreen } from '../pages/payslips/RunPayslipsScreen';
 import { QueueScreen } from '../pages/queue/QueueScreen';
 import { ReviewsScreen } from '../pages/reviews/ReviewsScreen';
 import { ScannerScreen } from '../pages/scan/ScannerScreen';
@@ -98,6 +101,9 @@ export function AppStack(): ReactElement {
       {/* Payroll and advances */}
       <Stack.Screen name="PayslipDays" component={PayslipDaysScreen} />
       <Stack.Screen name="AdjustPayslip" component={AdjustPayslipScreen} />
+      <Stack.Screen name="Payslip" component={PayslipScreen} />
+      <Stack.Screen name="MyPayslips" component={MyPayslipsScreen} />
+      <Stack.Screen name="RunPayslips" component={RunPayslipsScreen} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="MyAdvances" component={MyAdvancesScreen} />
 

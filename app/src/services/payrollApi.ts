@@ -16,7 +16,7 @@ const DRAFT_TOPICS: ChangeTopic[] = ['payroll', 'advances', 'leave', 'outlets', 
 
 const FINALISE_TIMEOUT_MS = 2 * MINUTE_MS;
 
-interface RunKey {
+export interface RunKey {
   outletId: string;
   month: Month;
 }
@@ -28,7 +28,7 @@ export interface PayslipKey {
 
 type PayslipOverride = PayslipKey & { amountPaise: number | null };
 
-function getRunUrl({ outletId, month }: RunKey): string {
+export function getRunUrl({ outletId, month }: RunKey): string {
   return `/outlets/${outletId}/payroll-runs/${month}`;
 }
 
@@ -40,7 +40,7 @@ export const payrollApi = api.injectEndpoints({
   endpoints: (build) => ({
     getPayrollMonths: build.query<PayrollMonths, string>({
       query: (outletId) => ({ url: `/outlets/${outletId}/payroll-months` }),
-      providesTags: ['payroll'],
+      providesTags: ['payroll', 'payslips'],
     }),
     getPayrollRun: build.query<PayrollRunSummary, RunKey & { includeRemainingDays: boolean }>({
       query: ({ includeRemainingDays, ...key }) => ({

@@ -1,6 +1,7 @@
 import type { DayClass } from '../attendance';
 import type { DayChange } from '../corrections';
 import type { DecidedLeaveStatus, LeaveName } from '../leave';
+import type { PaymentMethod } from '../payslips';
 import type { Schedule } from '../schedule';
 import type { PayTerms, Role } from '../staff';
 import type { LocalDate, Month } from '../time';
@@ -53,6 +54,8 @@ export type AuditEvent =
   | { action: 'advance_recovery_changed'; month: Month; amountPaise: number | null }
   | { action: 'period_difference_dismissed'; month: Month; amountPaise: number }
   | { action: 'period_difference_restored'; month: Month }
+  | { action: 'payslip_marked_paid'; month: Month; amountPaise: number; method: PaymentMethod }
+  | { action: 'payslip_marked_unpaid'; month: Month; amountPaise: number }
   | { action: 'payroll_finalised'; outletName: string; month: Month; totalNetPaise: number };
 
 export type AuditAction = AuditEvent['action'];

@@ -1,3 +1,4 @@
 export * from './formatRupees';
+export * from './formatRupeesInWords';
 export * from './paise';
 export * from './parseRupees';

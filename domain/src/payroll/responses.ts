@@ -65,6 +65,8 @@ export interface PayrollMonths {
   latestFinalMonth: Month | null;
   /** The month that the owner is due to finalise next. */
   dueMonth: Month;
+  /** The latest final month that has an unsent or unpaid payslip. */
+  unsettledMonth: Month | null;
 }
 
 /** Response of `GET /staff/:staffId/payroll/:month`. */

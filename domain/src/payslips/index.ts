@@ -1,2 +1,5 @@
 export * from './delivery';
+export * from './getPayslipFileName';
 export * from './payment';
+export * from './responses';
+export * from './schemas';

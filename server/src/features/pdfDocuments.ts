@@ -1,10 +1,11 @@
 import type { PdfDocument } from '../pdf';
 import { drawPayslips } from './payslips/pdf/drawPayslips';
+import type { PrintablePayslip } from './payslips/pdf/PrintablePayslip';
 import { drawReport, type ReportDocument } from './reports/files/drawReport';
 
 /** The data of each kind of PDF. It is copied to the PDF worker, so it holds no functions. */
 export interface PdfData {
-  payslips: string;
+  payslips: PrintablePayslip[];
   report: ReportDocument;
 }
 

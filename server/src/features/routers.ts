@@ -18,6 +18,8 @@ import { createLocationsRouter } from './locations/routes';
 import { createNotificationsRouter } from './notifications/routes';
 import { createOutletsRouter } from './outlets/routes';
 import { createPayrollRouter } from './payroll/routes';
+import { createPayslipsRouter } from './payslips/routes';
+import { createRunPayslipsRouter } from './payslips/runRoutes';
 import { createPunchesRouter } from './punches/routes';
 import { createReportsRouter } from './reports/routes';
 import { createReviewsRouter } from './reviews/routes';
@@ -45,6 +47,8 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     createStaffRouter(context),
     createLeaveRouter(context),
     createPayrollRouter(context),
+    createPayslipsRouter(context),
+    createRunPayslipsRouter(context),
     createAdvancesRouter(context),
     createSelfiesRouter(context),
     createBroadcastsRouter(context),

@@ -2,6 +2,7 @@ import type { Job } from '../jobs/Job';
 import { deleteExpiredSignInDataJob } from './auth/deleteExpiredSignInDataJob';
 import { deleteExpiredPingsJob } from './locations/deleteExpiredPingsJob';
 import { deleteOldNotificationsJob } from './notifications/deleteOldNotificationsJob';
+import { emailPayslipJob } from './payslips/emailPayslipJob';
 import { deleteOldSelfiesJob } from './selfies/deleteOldSelfiesJob';
 import { enqueueWeeklyReportsJob } from './reports/weekly/enqueueWeeklyReportsJob';
 import { sendWeeklyReportJob } from './reports/weekly/sendWeeklyReportJob';
@@ -14,4 +15,5 @@ export const jobs: Job[] = [
   deleteOldSelfiesJob,
   enqueueWeeklyReportsJob,
   sendWeeklyReportJob,
+  emailPayslipJob,
 ];

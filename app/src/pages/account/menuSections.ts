@@ -43,6 +43,12 @@ const OWN_WORK_ITEMS: MenuItem[] = [
   },
   { route: 'MyLeave', icon: 'calendar', titleKey: 'leave.myTitle', roles: ['manager'] },
   {
+    route: 'MyPayslips',
+    icon: 'payslip',
+    titleKey: 'payslips.myTitle',
+    roles: ['manager', 'staff'],
+  },
+  {
     route: 'MyAdvances',
     icon: 'advance',
     titleKey: 'advances.myTitle',

@@ -36,5 +36,7 @@ export const AUDIT_ICONS: Record<AuditAction, { icon: IconName; tone: Tone }> = 
   adjustment_removed: { icon: 'calculator', tone: 'error' },
   period_difference_dismissed: { icon: 'recurring', tone: 'error' },
   period_difference_restored: { icon: 'recurring', tone: 'success' },
+  payslip_marked_paid: { icon: 'cash', tone: 'success' },
+  payslip_marked_unpaid: { icon: 'cash', tone: 'warning' },
   payroll_finalised: { icon: 'payslip', tone: 'success' },
 };

@@ -79,6 +79,11 @@ export function listEventDetails(t: TFunction, event: AuditEvent): string[] {
         event.isRecurring ? t('audit.everyMonthFrom', { month }) : month,
       ];
     }
+    case 'payslip_marked_paid': {
+      const method = t(`payslips.payment.methods.${event.method}`);
+      return [`${formatRupees(event.amountPaise)} · ${formatMonth(t, event.month)} · ${method}`];
+    }
+    case 'payslip_marked_unpaid':
     case 'period_difference_dismissed':
       return [`${formatRupees(event.amountPaise)} · ${formatMonth(t, event.month)}`];
     case 'period_difference_restored':

@@ -7,6 +7,7 @@ import { EmptyState, MonthBar, SearchField } from '../../components';
 import { getQueryData, QueryListScreen } from '../../components/query';
 import { useAppNavigation } from '../../navigation';
 import { OutletPicker } from '../outlets/OutletPicker';
+import { UnsettledRunBanner } from '../payslips/UnsettledRunBanner';
 import { describeRun } from './describePayroll';
 import { PayrollRow } from './PayrollRow';
 import { RunTotalCard } from './RunTotalCard';
@@ -26,6 +27,13 @@ export function OutletPayrollScreen({ outletId }: { outletId: string }): ReactEl
     <>
       <MonthBar month={month} onChange={selectMonth} maxMonth={getLastSelectableMonth(months)} />
       {run && <RunTotalCard run={run} months={months} onSelectMonth={selectMonth} />}
+      {months.unsettledMonth !== null && months.unsettledMonth !== month && (
+        <UnsettledRunBanner
+          outletId={outletId}
+          month={months.unsettledMonth}
+          onSelectMonth={selectMonth}
+        />
+      )}
       {isSearchable && <SearchField label={t('payroll.search')} onSearch={setSearch} />}
     </>
   );

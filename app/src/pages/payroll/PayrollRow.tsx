@@ -1,5 +1,5 @@
 import { formatRupees } from '@dinbahi/domain/money';
-import type { PayslipSummary } from '@dinbahi/domain/payroll';
+import type { PayslipDetail, PayslipSummary } from '@dinbahi/domain/payroll';
 import type { Month } from '@dinbahi/domain/time';
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement, useState } from 'react';
@@ -43,8 +43,6 @@ export const PayrollRow = memo(function PayrollRow({
 });
 
 function RowBreakdown({ staffId, month }: PayslipKey): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const query = useGetPayslipDetailQuery({ staffId, month });
 
   return (
@@ -54,26 +52,45 @@ function RowBreakdown({ staffId, month }: PayslipKey): ReactElement {
           <>
             <PayslipLines payslip={payslip} />
             <DeductionCapNotice payslip={payslip} />
-            <Columns>
-              <Button
-                label={t('payroll.dayByDay')}
-                variant="neutral"
-                isCompact
-                onPress={() => navigation.navigate('PayslipDays', { staffId, month })}
-              />
-              {payslip.status === 'draft' && (
-                <Button
-                  label={t('payroll.adjust')}
-                  variant="tonal"
-                  isCompact
-                  onPress={() => navigation.navigate('AdjustPayslip', { staffId, month })}
-                />
-              )}
-            </Columns>
+            <RowActions payslip={payslip} />
           </>
         )}
       </QueryContent>
     </View>
+  );
+}
+
+function RowActions({ payslip }: { payslip: PayslipDetail }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id: payslipId, staffId, month } = payslip;
+
+  if (payslipId !== null) {
+    return (
+      <Button
+        label={t('payslips.open')}
+        variant="tonal"
+        isCompact
+        onPress={() => navigation.navigate('Payslip', { payslipId })}
+      />
+    );
+  }
+
+  return (
+    <Columns>
+      <Button
+        label={t('payroll.dayByDay')}
+        variant="neutral"
+        isCompact
+        onPress={() => navigation.navigate('PayslipDays', { staffId, month })}
+      />
+      <Button
+        label={t('payroll.adjust')}
+        variant="tonal"
+        isCompact
+        onPress={() => navigation.navigate('AdjustPayslip', { staffId, month })}
+      />
+    </Columns>
   );
 }
 

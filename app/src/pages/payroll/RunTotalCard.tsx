@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button } from '../../components';
 import { formatMonth, translateErrorCode } from '../../i18n';
+import { FinalRunSummary } from '../payslips/FinalRunSummary';
 import { AmountCard } from './AmountCard';
 import { describeRunTotal } from './describePayroll';
 import { FinaliseSheet } from './FinaliseSheet';
@@ -30,15 +31,13 @@ export function RunTotalCard(props: RunTotalCardProps): ReactElement | null {
   }
 
   // After Finalise, `months` is read again sooner than `run`.
-  const isFinal = run.status === 'final' || run.month === months.latestFinalMonth;
+  if (run.status === 'final' || run.month === months.latestFinalMonth) {
+    return <FinalRunSummary run={run} />;
+  }
 
   return (
     <AmountCard label={describeRunTotal(t, run)} amountPaise={run.totalNetPaise}>
-      {isFinal ? (
-        <Banner tone="success" icon="lock" message={t('payroll.finalNote')} />
-      ) : (
-        <FinaliseAction {...props} />
-      )}
+      <FinaliseAction {...props} />
     </AmountCard>
   );
 }

@@ -20,9 +20,10 @@ export function describeRun(t: TFunction, { period, status }: PayrollRunHeader):
 /** Formats as `To pay · 24 staff`. */
 export function describeRunTotal(t: TFunction, run: PayrollRunSummary): string {
   const isPartial = run.hasRemainingDays && !run.includeRemainingDays;
+  const draftLabel = t(isPartial ? 'payroll.toPaySoFar' : 'payroll.toPay');
 
   return joinParts([
-    t(isPartial ? 'payroll.toPaySoFar' : 'payroll.toPay'),
+    run.status === 'final' ? t('payroll.totalPay') : draftLabel,
     t('payroll.staffCount', { count: run.payslips.length }),
   ]);
 }

@@ -37,6 +37,8 @@ export interface PayrollTables {
     emailStatus: EmailStatus | null;
     paidAt: Date | null;
     paymentMethod: PaymentMethod | null;
+    /** Shared by the payslips that were marked paid together, so that they can be undone together. */
+    paymentBatchId: string | null;
   };
   payrollAdjustments: {
     id: string;

@@ -1,7 +1,8 @@
 import type { NotificationEvent } from '@dinbahi/domain/notifications';
-import { sql, type Expression, type NotNull } from 'kysely';
+import { sql, type Expression, type NotNull, type SqlBool } from 'kysely';
 
 import type { ServerContext } from '../../context';
+import { matchIds } from '../../db/expressions';
 import { selectCurrentOutletId } from '../access';
 import { describeNotification } from './describeNotification';
 
@@ -16,8 +17,8 @@ export interface SupervisorScope {
 /** The change has already committed, so a failure is logged and does not fail the request. */
 async function notifyMatchingStaff(
   { db, logger, pushGateway }: ServerContext,
-  staffFilter: Expression<boolean>,
-  getEvent: (staffId: string) => NotificationEvent,
+  staffFilter: Expression<SqlBool>,
+  getEvent: (staffId: string) => NotificationEvent | undefined,
 ): Promise<void> {
   try {
     const recipients = await db
@@ -30,10 +31,12 @@ async function notifyMatchingStaff(
       .execute();
 
     await Promise.all(
-      recipients.map(({ staffId, userId }) => {
+      recipients.map(async ({ staffId, userId }) => {
         const event = getEvent(staffId);
-        const { title, body } = describeNotification(event);
-        return pushGateway.send(userId, title, body, { ...event, staffId });
+        if (event) {
+          const { title, body } = describeNotification(event);
+          await pushGateway.send(userId, title, body, { ...event, staffId });
+        }
       }),
     );
   } catch (err) {
@@ -45,10 +48,18 @@ async function notifyMatchingStaff(
 export function notifyStaff(
   context: ServerContext,
   staffIds: string[],
-  event: NotificationEvent | ((staffId: string) => NotificationEvent),
+  event: NotificationEvent,
 ): Promise<void> {
-  const getEvent = typeof event === 'function' ? event : (): NotificationEvent => event;
-  return notifyMatchingStaff(context, sql`staff.id = any(${staffIds})`, getEvent);
+  return notifyMatchingStaff(context, matchIds('staff.id', staffIds), () => event);
+}
+
+/** Like `notifyStaff`, with a different event for each person. */
+export function notifyEachStaff(
+  context: ServerContext,
+  eventsByStaffId: Map<string, NotificationEvent>,
+): Promise<void> {
+  const staffFilter = matchIds('staff.id', [...eventsByStaffId.keys()]);
+  return notifyMatchingStaff(context, staffFilter, (staffId) => eventsByStaffId.get(staffId));
 }
 
 /** Notifies the owner and the outlet's managers. Call it after the transaction has committed. */

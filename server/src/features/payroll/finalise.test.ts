@@ -119,6 +119,7 @@ describe('the order of months', () => {
       currentMonth: '2026-12',
       latestFinalMonth: '2026-09',
       dueMonth: '2026-10',
+      unsettledMonth: '2026-09',
     });
   });
 

@@ -47,6 +47,8 @@ export const audit = {
     adjustment_removed: 'Adjustment removed from {{name}}’s pay',
     period_difference_dismissed: 'Past change left out of {{name}}’s pay',
     period_difference_restored: 'Past change put back in {{name}}’s pay',
+    payslip_marked_paid: 'Salary marked paid',
+    payslip_marked_unpaid: 'Salary marked unpaid',
     payroll_finalised: 'Payroll finalised',
   } satisfies Record<AuditAction, string>,
 };

@@ -5,6 +5,7 @@ export const payroll = {
   statuses: { draft: 'Draft', final: 'Final' },
   toPay: 'To pay',
   toPaySoFar: 'To pay so far',
+  totalPay: 'Total pay',
   staffCount: '{{count}} staff',
   staffListTitle: 'Staff',
   search: 'Search by name',
@@ -97,6 +98,7 @@ export const payroll = {
   errors: {
     payroll_period_closed: 'Pay for that month is closed. Use Adjust in this month’s payroll.',
     payroll_run_final: 'This month is already final. Adjust the next month.',
+    payroll_run_not_final: 'This month is not final yet. Finalise it first.',
     payroll_total_changed: 'The total has just changed. Check the new total and finalise again.',
     payroll_month_out_of_order: 'Months are finalised in order. Choose the next month that is due.',
     payroll_period_not_started: 'This month has not started yet. Finalise it later.',

@@ -47,6 +47,8 @@ export const audit: typeof en.audit = {
     adjustment_removed: '{{name}} की सैलरी की घट-बढ़ हटाई',
     period_difference_dismissed: '{{name}} की सैलरी में पिछला फ़र्क नहीं जोड़ा',
     period_difference_restored: '{{name}} की सैलरी में पिछला फ़र्क फिर जोड़ा',
+    payslip_marked_paid: 'सैलरी का भुगतान लिखा',
+    payslip_marked_unpaid: 'सैलरी का भुगतान हटाया',
     payroll_finalised: 'सैलरी फ़ाइनल की',
   },
 };

@@ -21,6 +21,7 @@ export { notifications } from './notifications';
 export { onboarding } from './onboarding';
 export { outlets } from './outlets';
 export { payroll } from './payroll';
+export { payslips } from './payslips';
 export { queue } from './queue';
 export { recordsExport } from './recordsExport';
 export { reviews } from './reviews';

@@ -5,6 +5,7 @@ export const payroll: typeof en.payroll = {
   statuses: { draft: 'कच्चा हिसाब', final: 'फ़ाइनल' },
   toPay: 'देना है',
   toPaySoFar: 'अब तक देना है',
+  totalPay: 'कुल सैलरी',
   staffCount: '{{count}} स्टाफ़',
   staffListTitle: 'स्टाफ़',
   search: 'नाम से खोजें',
@@ -96,6 +97,7 @@ export const payroll: typeof en.payroll = {
   errors: {
     payroll_period_closed: 'उस महीने की सैलरी बंद हो चुकी है। इस महीने की सैलरी में जोड़ें या काटें।',
     payroll_run_final: 'यह महीना फ़ाइनल हो चुका है। अगले महीने में बदलाव करें।',
+    payroll_run_not_final: 'यह महीना अभी फ़ाइनल नहीं है। पहले फ़ाइनल करें।',
     payroll_total_changed: 'कुल रक़म अभी बदली है। नई रक़म देखकर फिर से फ़ाइनल करें।',
     payroll_month_out_of_order: 'महीने बारी-बारी से फ़ाइनल होते हैं। जिसकी बारी है, वह महीना चुनें।',
     payroll_period_not_started: 'यह महीना अभी शुरू नहीं हुआ। बाद में फ़ाइनल करें।',

@@ -1,5 +1,23 @@
-import { drawText, type PdfDocument } from '../../../pdf';
+import type { PdfDocument } from '../../../pdf';
+import { drawAttendance } from './drawAttendance';
+import { drawEmployee, drawLetterhead } from './drawHeader';
+import { drawLineTable } from './drawLineTable';
+import { drawRates } from './drawRates';
+import { drawSummary } from './drawSummary';
+import { listPayslipLines } from './listPayslipLines';
+import type { PrintablePayslip } from './PrintablePayslip';
+import { startPayslipPages } from './startPayslipPages';
 
-export function drawPayslips(document: PdfDocument, text: string): void {
-  drawText(document.addPage(), text, { x: 40, y: 40, width: 500, size: 18 });
+/** Each payslip starts on a new page. */
+export function drawPayslips(document: PdfDocument, payslips: PrintablePayslip[]): void {
+  for (const payslip of payslips) {
+    const pages = startPayslipPages(document, payslip);
+
+    drawLetterhead(pages, payslip);
+    drawEmployee(pages, payslip);
+    drawAttendance(pages, payslip);
+    drawRates(pages, payslip.breakdown.rates);
+    drawLineTable(pages, listPayslipLines(payslip));
+    drawSummary(pages, payslip);
+  }
 }
