@@ -1,5 +1,6 @@
 export { Button, type ButtonProps } from './controls/Button';
 export { ChoiceChips } from './controls/ChoiceChips';
+export { DayBar } from './controls/DayBar';
 export { IconButton } from './controls/IconButton';
 export { LabeledSwitch } from './controls/LabeledSwitch';
 export { MonthBar } from './controls/MonthBar';

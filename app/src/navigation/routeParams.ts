@@ -97,6 +97,11 @@ export type AppParamList = {
   /** Without parameters, it lists the user's own. */
   Selfies: { staffId: string; staffName: string } | undefined;
 
+  // Field staff
+  FieldMap: undefined;
+  FieldTrail: { staffId: string; staffName: string; date: LocalDate };
+  LocationSharing: undefined;
+
   // Account
   Businesses: undefined;
   Profile: undefined;

@@ -6,6 +6,7 @@ import { startRefetchTriggers } from '../services/startRefetchTriggers';
 import { startSignOutCleanup } from '../services/startSignOutCleanup';
 import { createCoreRuntime, type CoreRuntime } from './createCoreRuntime';
 import { startQueueSync } from './queue/startQueueSync';
+import { startTrackerUpdates } from './tracking/startTrackerUpdates';
 
 export type AppRuntime = CoreRuntime<DeviceServices>;
 
@@ -19,6 +20,7 @@ const SERVICES: StartService[] = [
   startQueueSync,
   startRefetchTriggers,
   startSignOutCleanup,
+  startTrackerUpdates,
 ];
 
 /** Builds everything that the phone's screens and background tasks share. */

@@ -10,6 +10,7 @@ import { preferencesSlice, type PreferencesState } from './preferencesSlice';
 import { queueSlice, type QueueState } from './queue/queueSlice';
 import { readCacheSlice, type ReadCacheState } from './readCacheSlice';
 import { scanContextSlice, type ScanContextState } from './scanContextSlice';
+import { trackingSlice, type TrackingState } from './tracking/trackingSlice';
 
 export type RootState = {
   api: ReturnType<typeof api.reducer>;
@@ -20,6 +21,7 @@ export type RootState = {
   queue: QueueState;
   readCache: ReadCacheState;
   scanContext: ScanContextState;
+  tracking: TrackingState;
 };
 
 export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> {
@@ -43,5 +45,6 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
     queue: queueSlice.reducer,
     readCache: persistSlice(readCacheSlice),
     scanContext: persistSlice(scanContextSlice),
+    tracking: persistSlice(trackingSlice, ['status', 'reportKey', 'isStarted']),
   });
 }

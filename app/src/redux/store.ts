@@ -25,6 +25,7 @@ interface ThunkExtra<Device> {
   httpClient: HttpClient;
   queueStorage: QueueStorage;
   syncMutex: Mutex;
+  trackerMutex: Mutex;
 }
 
 export type AppDispatch<Device = DeviceServices> = ThunkDispatch<
@@ -65,6 +66,7 @@ export function createStore<Device extends CoreDeviceServices>(
     httpClient: createHttpClient(apiUrl),
     queueStorage: createQueueStorage(device.storage),
     syncMutex: createMutex(),
+    trackerMutex: createMutex(),
   };
 
   const listeners = createListenerMiddleware<

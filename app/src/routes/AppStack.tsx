@@ -19,6 +19,8 @@ import { MarkRangeScreen } from '../pages/corrections/marks/MarkRangeScreen';
 import { AddDocumentScreen } from '../pages/documents/AddDocumentScreen';
 import { DocumentScreen } from '../pages/documents/DocumentScreen';
 import { MyDocumentsScreen } from '../pages/documents/MyDocumentsScreen';
+import { FieldMapScreen } from '../pages/fieldMap/FieldMapScreen';
+import { FieldTrailScreen } from '../pages/fieldMap/FieldTrailScreen';
 import { HolidaysScreen } from '../pages/holidays/HolidaysScreen';
 import { HomeScreen } from '../pages/home/HomeScreen';
 import { InboxScreen } from '../pages/inbox/InboxScreen';
@@ -60,6 +62,7 @@ import { TransferStaffScreen } from '../pages/staff/forms/TransferStaffScreen';
 import { SignInRequestsScreen } from '../pages/staff/invites/SignInRequestsScreen';
 import { StaffInviteScreen } from '../pages/staff/invites/StaffInviteScreen';
 import { ImportStaffScreen } from '../pages/staffImport/ImportStaffScreen';
+import { LocationSharingScreen } from '../pages/tracking/LocationSharingScreen';
 import { RoleTabs } from './RoleTabs';
 
 const Stack = createNativeStackNavigator<AppParamList>();
@@ -128,6 +131,11 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="TakeSelfie" component={TakeSelfieScreen} />
       <Stack.Screen name="SelfieRequest" component={SelfieRequestScreen} />
       <Stack.Screen name="Selfies" component={SelfiesScreen} />
+
+      {/* Field staff */}
+      <Stack.Screen name="FieldMap" component={FieldMapScreen} />
+      <Stack.Screen name="FieldTrail" component={FieldTrailScreen} />
+      <Stack.Screen name="LocationSharing" component={LocationSharingScreen} />
 
       {/* Account */}
       <Stack.Screen name="Businesses" component={BusinessesScreen} />

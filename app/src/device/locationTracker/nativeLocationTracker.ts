@@ -1,3 +1,5 @@
+import { PING_INTERVAL_MS } from '@dinbahi/domain/locations';
+import { MINUTE_MS } from '@dinbahi/domain/time';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
@@ -9,7 +11,7 @@ const TASK_NAME = 'field-tracking';
 
 const ANDROID_OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.High,
-  timeInterval: 10 * 60_000,
+  timeInterval: PING_INTERVAL_MS,
   // The default distance filter would report nothing while the person stays in one place.
   distanceInterval: 0,
 };
@@ -17,6 +19,8 @@ const ANDROID_OPTIONS: Location.LocationTaskOptions = {
 // iOS has no update interval and measures continuously, so it uses the accuracy that needs no GPS.
 const IOS_OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.Balanced,
+  // In the background, this runs the task once a minute instead of once a fix.
+  deferredUpdatesInterval: MINUTE_MS,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
 };

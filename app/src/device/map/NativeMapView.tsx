@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import MapView, { Marker, Polyline, type LatLng } from 'react-native-maps';
 
 import { calculateMapRegion } from './calculateMapRegion';
@@ -12,20 +12,16 @@ function toLatLng({ lat, lng }: MapPoint): LatLng {
 
 export function NativeMapView(props: MapViewProps): ReactElement {
   const { markers, segments, isDark, onMarkerPress, style } = props;
-  const mapRef = useRef<MapView>(null);
+  const colorScheme = isDark ? 'dark' : 'light';
   const region = calculateMapRegion([...markers, ...segments.flatMap(({ points }) => points)]);
-  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
 
-  // Depends on the numbers, so that a render with the same points keeps the user's pan and zoom.
-  useEffect(() => {
-    mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
-  }, [latitude, longitude, latitudeDelta, longitudeDelta]);
-
+  // On Android, `region` waits for the map's first layout, which `animateToRegion` does not, and
+  // `userInterfaceStyle` is read only at mount. An unchanged `region` keeps the user's pan and zoom.
   return (
     <MapView
-      ref={mapRef}
-      initialRegion={region}
-      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      key={colorScheme}
+      region={region}
+      userInterfaceStyle={colorScheme}
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}

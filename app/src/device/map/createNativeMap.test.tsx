@@ -12,10 +12,10 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'Polyline',
 }));
 
-function renderInitialRegion(props) {
+function renderRegion(props) {
   const { MapView } = createNativeMap();
   render(<MapView markers={[]} segments={[]} {...props} />);
-  return screen.UNSAFE_getByType('MapView').props.initialRegion;
+  return screen.UNSAFE_getByType('MapView').props.region;
 }
 
 it('is available without a Google Maps key only on iOS', () => {
@@ -31,7 +31,7 @@ it('is available with a Google Maps key', () => {
 });
 
 it('fits markers and segments with padding', () => {
-  const region = renderInitialRegion({
+  const region = renderRegion({
     markers: [{ id: 'arif', lat: 24, lng: 76 }],
     segments: [{ points: [{ lat: 22, lng: 75 }] }],
   });
@@ -40,11 +40,11 @@ it('fits markers and segments with padding', () => {
 });
 
 it('limits the zoom for a single marker', () => {
-  const region = renderInitialRegion({ markers: [{ id: 'arif', lat: 22, lng: 75 }] });
+  const region = renderRegion({ markers: [{ id: 'arif', lat: 22, lng: 75 }] });
 
   expect(region.latitudeDelta).toBe(0.005);
 });
 
 it('shows India when there are no points', () => {
-  expect(renderInitialRegion({})).toMatchObject({ latitude: 22, longitude: 80 });
+  expect(renderRegion({})).toMatchObject({ latitude: 22, longitude: 80 });
 });

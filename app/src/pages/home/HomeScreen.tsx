@@ -11,6 +11,7 @@ import { syncQueue } from '../../redux/queue/syncQueue';
 import { useGetScanContextQuery } from '../../services/scanApi';
 import { EarningsCard } from '../payroll/EarningsCard';
 import { SelfieRequestBanner } from '../selfies/SelfieRequestBanner';
+import { TrackingBanner } from '../tracking/TrackingBanner';
 import { QueueBanners } from './QueueBanners';
 import { ScanCard } from './ScanCard';
 import { TodaysScans } from './TodaysScans';
@@ -38,6 +39,7 @@ export function HomeScreen(): ReactElement {
     >
       <SelfieRequestBanner nowMs={nowMs} />
       <ScanCard day={day} />
+      <TrackingBanner nowMs={nowMs} />
       <QueueBanners nowMs={nowMs} />
       {day ? (
         <>

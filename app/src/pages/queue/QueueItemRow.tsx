@@ -5,6 +5,7 @@ import { IconButton, Row } from '../../components';
 import { useMembership } from '../../hooks/useMembership';
 import { formatDateTime, translateErrorCode } from '../../i18n';
 import type { QueueItem } from '../../redux/queue/queueItem';
+import { UnsentPingsRow } from './UnsentPingsRow';
 import { useQueueActions } from './useQueueActions';
 
 export const QueueItemRow = memo(function QueueItemRow({
@@ -15,6 +16,11 @@ export const QueueItemRow = memo(function QueueItemRow({
   const { t } = useTranslation();
   const { timeZone } = useMembership();
   const { dismissItems } = useQueueActions();
+
+  if (item.kind === 'ping') {
+    return <UnsentPingsRow firstAtMs={item.atMs} />;
+  }
+
   const kind = t(`queue.kinds.${item.kind}`);
   const dateTime = formatDateTime(t, item.atMs, timeZone);
 

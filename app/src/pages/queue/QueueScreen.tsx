@@ -3,13 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, EmptyState, SectionListScreen } from '../../components';
 import { useAppSelector } from '../../redux/hooks';
-import { selectPendingItems, selectRejectedItems } from '../../redux/queue/queueSelectors';
+import {
+  selectPendingItems,
+  selectRejectedItems,
+  selectUnsentPings,
+} from '../../redux/queue/queueSelectors';
 import { QueueItemRow } from './QueueItemRow';
 import { useQueueActions } from './useQueueActions';
 
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation();
-  const pendingItems = useAppSelector(selectPendingItems);
+  const userItems = useAppSelector(selectPendingItems);
+  const unsentPings = useAppSelector(selectUnsentPings);
+  // The oldest ping's row counts all of them.
+  const pendingItems = [...userItems, ...unsentPings.slice(0, 1)];
   const rejectedItems = useAppSelector(selectRejectedItems);
   const { sendItems, dismissItems } = useQueueActions();
   const hasPendingItems = pendingItems.length > 0;

@@ -51,11 +51,17 @@ interface SelfieContent {
   payload: MeasuredPosition & { isMocked: boolean };
 }
 
+interface PingContent {
+  kind: 'ping';
+  payload: MeasuredPosition & { isMocked: boolean };
+}
+
 /** Each kind has a sender in `queueSenders.ts`. */
-type QueueContent = PunchContent | LeaveRequestContent | SelfieContent;
+type QueueContent = PunchContent | LeaveRequestContent | SelfieContent | PingContent;
 
 export type PunchItem = QueueEnvelope & PunchContent;
 export type LeaveRequestItem = QueueEnvelope & LeaveRequestContent;
 export type SelfieItem = QueueEnvelope & SelfieContent;
+export type PingItem = QueueEnvelope & PingContent;
 export type QueueItem = QueueEnvelope & QueueContent;
 export type NewQueueItem = Pick<QueueEnvelope, 'id' | 'staffId' | 'atMs'> & QueueContent;

@@ -18,8 +18,17 @@ export const selectQueueItems = createSelector([selectAll, selectAccount], (item
   ),
 );
 
-export const selectPendingItems = createSelector([selectQueueItems], (items) =>
+export const selectUnsentItems = createSelector([selectQueueItems], (items) =>
   items.filter((item) => item.status === 'pending'),
+);
+
+/** Selects the unsent items that the user made. Counting pings would hide an unsent scan. */
+export const selectPendingItems = createSelector([selectUnsentItems], (items) =>
+  items.filter((item) => item.kind !== 'ping'),
+);
+
+export const selectUnsentPings = createSelector([selectUnsentItems], (items) =>
+  items.filter((item) => item.kind === 'ping'),
 );
 
 export const selectRejectedItems = createSelector([selectQueueItems], (items) =>

@@ -1,4 +1,5 @@
 import { leaveRequestSender } from './leaveRequestSender';
+import { pingSender } from './pingSender';
 import { punchSender } from './punchSender';
 import type { QueueSender } from './QueueSender';
 import { selfieSender } from './selfieSender';
@@ -8,4 +9,5 @@ export const QUEUE_SENDERS: readonly QueueSender[] = [
   punchSender,
   leaveRequestSender,
   selfieSender,
+  pingSender,
 ];

@@ -5,7 +5,7 @@ import { selectUserId } from '../authSlice';
 import type { AppRuntime } from '../createAppRuntime';
 import { observeStore } from '../observeStore';
 import type { RootState } from '../rootReducer';
-import { selectPendingCount } from './queueSelectors';
+import { selectUnsentItems } from './queueSelectors';
 import { loadQueue } from './queueThunks';
 import { syncQueue } from './syncQueue';
 
@@ -13,7 +13,7 @@ const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
 function selectNeedsSync(state: RootState): boolean {
-  return !state.queue.isLoaded || selectPendingCount(state) > 0;
+  return !state.queue.isLoaded || selectUnsentItems(state).length > 0;
 }
 
 /** Repeats `attempt` until stopped, doubling the delay between attempts up to its maximum. */

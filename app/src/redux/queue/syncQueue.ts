@@ -3,7 +3,7 @@ import { isApiError, isRefusal, type RequestError } from '../../services/request
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../store';
 import type { QueueItem } from './queueItem';
-import { selectPendingItems } from './queueSelectors';
+import { selectUnsentItems } from './queueSelectors';
 import type { QueueSender } from './QueueSender';
 import { QUEUE_SENDERS } from './queueSenders';
 import { itemsSet } from './queueSlice';
@@ -15,7 +15,7 @@ interface Batch {
 }
 
 function selectNextBatch(state: RootState): Batch | undefined {
-  const pendingItems = selectPendingItems(state);
+  const pendingItems = selectUnsentItems(state);
 
   return QUEUE_SENDERS.map((sender) => ({
     sender,
