@@ -28,7 +28,7 @@ export function FieldTrailScreen({ route }: AppScreenProps<'FieldTrail'>): React
       query={query}
       listHeader={
         <>
-          <DayBar date={date} today={today} maxDate={maxDate} onChange={setDate} />
+          <DayBar date={date} maxDate={maxDate} onChange={setDate} />
           {trail && trail.points.length > 0 && <TrailSummary trail={trail} />}
         </>
       }
