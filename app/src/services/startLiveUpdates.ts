@@ -11,8 +11,8 @@ import type { Unsubscribe } from '../device/Unsubscribe';
 import { selectToken } from '../redux/authSlice';
 import type { AppRuntime } from '../redux/createAppRuntime';
 import { observeStore } from '../redux/observeStore';
-import { api } from './api';
 import { receiveNotifications } from './receiveNotifications';
+import { refetchTopics } from './refetchTopics';
 
 const INVALIDATION_INTERVAL_MS = 2 * SECOND_MS;
 const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
@@ -21,7 +21,7 @@ function openConnection({ apiUrl, device, store }: AppRuntime, token: string): U
   const changedTopics = new Set<ChangeTopic>();
   const flushChanges = debounce(
     () => {
-      store.dispatch(api.util.invalidateTags([...changedTopics]));
+      store.dispatch(refetchTopics([...changedTopics]));
       changedTopics.clear();
     },
     INVALIDATION_INTERVAL_MS,
