@@ -10,6 +10,7 @@ export type NetworkCondition =
   | 'offline'
   | 'hanging'
   | 'losingResponses'
+  | 'blockingWebSockets'
   | 'wifiLoginPage'
   | { status: number; code: string };
 
@@ -71,6 +72,9 @@ export async function startNetworkProxy(serverUrl: string): Promise<NetworkProxy
     client.on('error', () => client.destroy());
 
     if (condition === 'online' || condition === 'losingResponses') {
+      forwardConnection(client);
+    } else if (condition === 'blockingWebSockets') {
+      client.on('data', (chunk) => chunk.includes('/socket.io/') && client.destroy());
       forwardConnection(client);
     } else if (condition === 'offline') {
       client.destroy();

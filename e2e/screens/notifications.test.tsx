@@ -1,0 +1,239 @@
+import { randomUUID } from 'node:crypto';
+
+import { registerBackgroundTasks } from '@dinbahi/app/src/tasks/registerBackgroundTasks';
+import { act, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import {
+  createApiClient,
+  createCheckpoint,
+  createOwner,
+  inviteStaff,
+  setTime,
+  startPhone,
+} from './test';
+import { BODY, sendBroadcast, waitForNotification } from './test/broadcasts';
+import { createEmployment, sendCasualLeave } from './test/leave';
+import { syncFullDays } from './test/syncFullDays';
+import { syncScan } from './test/syncScan';
+
+async function listUndelivered({ api }) {
+  return (await api.get('/notifications/undelivered')).notifications;
+}
+
+async function tapNotification(phone, type) {
+  const notification = await waitForNotification(phone, type);
+  await act(async () => phone.device.notifications.tap(notification));
+}
+
+function findHeading(phone, name) {
+  return phone.findByRole('heading', { name });
+}
+
+describe('delivery', () => {
+  it("shows a notification in the app's language", async () => {
+    const { owner, staff } = await createEmployment();
+    const phone = await startPhone(owner, (device) => device.locale.setLanguageCodes(['hi']));
+
+    await sendCasualLeave(staff, staff, '2026-09-28');
+
+    expect(await waitForNotification(phone, 'leave_requested')).toMatchObject({
+      title: 'Ravi Kumar ने छुट्टी माँगी है',
+      body: '28 सितंबर',
+    });
+  });
+
+  it('shows a notification once when both the launch and the connection bring it', async () => {
+    const { owner, staff } = await createEmployment();
+    await sendBroadcast(owner);
+
+    const phone = await startPhone(staff);
+
+    await waitFor(async () => expect(await listUndelivered(staff)).toEqual([]));
+    expect(phone.device.notifications.shown).toMatchObject([{ title: 'Anil Sharma', body: BODY }]);
+  });
+
+  describe('with no live connection', () => {
+    async function missBroadcast() {
+      const { owner, staff } = await createEmployment();
+      const phone = await startPhone(staff);
+      await phone.openTab('Inbox');
+      await phone.findByText('Nothing here yet');
+      await phone.setNetwork('blockingWebSockets');
+      await sendBroadcast(owner);
+
+      return phone;
+    }
+
+    it('fetches from the periodic task', async () => {
+      const phone = await missBroadcast();
+      registerBackgroundTasks(phone.getRuntime());
+
+      await act(() => phone.device.periodicTask.run());
+
+      expect(phone.device.notifications.shown).toMatchObject([{ body: BODY }]);
+    });
+
+    it('fetches on Inbox refresh', async () => {
+      const phone = await missBroadcast();
+
+      await act(async () => phone.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+
+      expect(await waitForNotification(phone, 'broadcast_sent')).toMatchObject({ body: BODY });
+    });
+
+    it('leaves undelivered what a background app may not show', async () => {
+      const phone = await missBroadcast();
+      phone.device.notifications.setPermission('blocked');
+      await act(async () => phone.device.appState.setForeground(false));
+      registerBackgroundTasks(phone.getRuntime());
+
+      await act(() => phone.device.periodicTask.run());
+
+      expect(phone.requests).not.toContain('POST /notifications/acknowledge');
+    });
+  });
+});
+
+describe('the permission', () => {
+  async function startWithPermission(status) {
+    const { owner, staff } = await createEmployment();
+    const phone = await startPhone(staff, (device) => device.notifications.setPermission(status));
+    await phone.openTab('Inbox');
+
+    return { owner, phone };
+  }
+
+  it('is requested after sign-in', async () => {
+    const { phone } = await startWithPermission('undetermined');
+
+    expect(await phone.device.notifications.getPermission()).toBe('granted');
+  });
+
+  it('when blocked, can be granted in Settings from the Inbox', async () => {
+    const { phone } = await startWithPermission('blocked');
+
+    await phone.press('Turn on notifications');
+
+    expect(phone.device.linking.opened).toEqual([{ type: 'settings' }]);
+  });
+
+  it('when blocked, turns a notification into a toast', async () => {
+    const { owner, phone } = await startWithPermission('blocked');
+
+    await sendBroadcast(owner);
+
+    expect(await phone.findToast(`Anil Sharma: ${BODY}`)).toBeOnTheScreen();
+  });
+});
+
+describe('a tap', () => {
+  async function receiveBroadcast() {
+    const { owner, staff } = await createEmployment();
+    const phone = await startPhone(staff);
+    await sendBroadcast(owner);
+    await waitForNotification(phone, 'broadcast_sent');
+
+    return phone;
+  }
+
+  it('opens a broadcast from the background', async () => {
+    const phone = await receiveBroadcast();
+    await act(async () => phone.device.appState.setForeground(false));
+
+    await tapNotification(phone, 'broadcast_sent');
+    await act(async () => phone.device.appState.setForeground(true));
+
+    expect(await phone.findByText(BODY)).toBeOnTheScreen();
+  });
+
+  it('opens a broadcast from a cold start', async () => {
+    const phone = await receiveBroadcast();
+    await phone.findByRole('tab', { name: 'Inbox' });
+    await phone.closeApp();
+
+    await tapNotification(phone, 'broadcast_sent');
+    await phone.restartApp();
+
+    expect(await phone.findByText(BODY)).toBeOnTheScreen();
+  });
+
+  it('switches to the business that the notification is from', async () => {
+    const user = await createOwner();
+    const employer = await createOwner({ business: { name: 'Gupta Traders' } });
+    await setTime('2026-09-22T09:01:00+05:30');
+    const { inviteCode } = await inviteStaff(employer);
+    await user.api.post('/invites/accept', { inviteCode });
+    await sendBroadcast(employer);
+    const phone = await startPhone(user);
+    await phone.findByRole('tab', { name: 'Payroll' });
+
+    await tapNotification(phone, 'broadcast_sent');
+
+    expect(await phone.findByText(BODY)).toBeOnTheScreen();
+    expect(phone.getByText('Gupta Traders')).toBeOnTheScreen();
+  });
+
+  it('opens the leave requests for the owner, and the decision for the staff member', async () => {
+    const { owner, staff } = await createEmployment();
+    const { id } = await sendCasualLeave(staff, staff, '2026-09-28');
+    await owner.api.post(`/leave-requests/${id}/decision`, { status: 'approved' });
+    const [ownerPhone, staffPhone] = [await startPhone(owner), await startPhone(staff)];
+
+    await tapNotification(ownerPhone, 'leave_requested');
+    await tapNotification(staffPhone, 'leave_decided');
+
+    expect(await findHeading(ownerPhone, 'Leave requests')).toBeOnTheScreen();
+    expect(await staffPhone.findByText('Approved')).toBeOnTheScreen();
+  });
+
+  it('opens the reviews for the owner, and the corrected day for the staff member', async () => {
+    const { owner, staff } = await createEmployment();
+    const request = { id: randomUUID(), date: '2026-08-31', inTime: '09:00', outTime: '18:00' };
+    await staff.api.post('/correction-requests', { ...request, staffId: staff.staffId });
+    await owner.api.post(`/correction-requests/${request.id}/decision`, { status: 'approved' });
+    const [ownerPhone, staffPhone] = [await startPhone(owner), await startPhone(staff)];
+
+    await tapNotification(ownerPhone, 'correction_requested');
+    await tapNotification(staffPhone, 'correction_decided');
+
+    expect(await findHeading(ownerPhone, 'To review')).toBeOnTheScreen();
+    expect(await staffPhone.findByText(/Monday, 31 August/)).toBeOnTheScreen();
+  });
+
+  it('opens the sign-in requests', async () => {
+    const { owner, staff } = await createEmployment();
+    await createApiClient().post('/auth/request', { phone: staff.phone });
+    const phone = await startPhone(owner);
+
+    await tapNotification(phone, 'sign_in_requested');
+
+    expect(await findHeading(phone, 'Sign-in requests')).toBeOnTheScreen();
+  });
+
+  it('opens a moved checkpoint', async () => {
+    const { owner, staff } = await createEmployment();
+    const checkpoint = await createCheckpoint(owner);
+    await owner.api.post(`/checkpoints/${checkpoint.id}/allow-relocation`);
+    await syncScan(staff, checkpoint, '2026-09-22T09:05:00+05:30');
+    const phone = await startPhone(owner);
+
+    await tapNotification(phone, 'checkpoint_moved');
+
+    expect(await findHeading(phone, 'Front door')).toBeOnTheScreen();
+  });
+
+  it('opens a payslip', async () => {
+    const { owner, staff } = await createEmployment({ joinDate: '2026-09-30' });
+    await syncFullDays(owner, staff, ['2026-09-30']);
+    await setTime('2026-10-01T10:00:00+05:30');
+    const runPath = `/outlets/${owner.outletId}/payroll-runs/2026-09`;
+    await owner.api.post(`${runPath}/finalise`, { expectedTotalNetPaise: 1_000_00 });
+    await owner.api.post(`${runPath}/send`);
+    const phone = await startPhone(staff);
+
+    await tapNotification(phone, 'payslip_sent');
+
+    expect(await phone.findByRole('button', { name: /PDF/ })).toBeOnTheScreen();
+  });
+});
