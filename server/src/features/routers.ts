@@ -22,6 +22,7 @@ import { createPayslipsRouter } from './payslips/routes';
 import { createRunPayslipsRouter } from './payslips/runRoutes';
 import { createPunchesRouter } from './punches/routes';
 import { createReportsRouter } from './reports/routes';
+import { createRecordsExportRouter } from './recordsExport/routes';
 import { createReviewsRouter } from './reviews/routes';
 import { createSelfiesRouter } from './selfies/routes';
 import { createStaffRouter } from './staff/routes';
@@ -59,6 +60,7 @@ export function createAuthenticatedRouters(context: ServerContext): Router[] {
     createDocumentsRouter(context),
     createHolidaysRouter(context),
     createOutletsRouter(context),
+    createRecordsExportRouter(context),
     createAuditRouter(context),
     createStaffImportRouter(context),
   ];

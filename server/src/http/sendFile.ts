@@ -10,8 +10,12 @@ export interface FileResponse {
   content: Uint8Array | NodeJS.ReadableStream;
 }
 
+const DISCONNECT_ERROR_CODES = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
+
 function isClientDisconnect(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  return (
+    error instanceof Error && 'code' in error && DISCONNECT_ERROR_CODES.includes(String(error.code))
+  );
 }
 
 /**

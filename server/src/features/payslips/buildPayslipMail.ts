@@ -1,7 +1,7 @@
 import { formatRupees } from '@dinbahi/domain/money';
 import { getPayslipFileName } from '@dinbahi/domain/payslips';
+import { toSafeFileName } from '@dinbahi/domain/text';
 
-import { toSafeFileName } from '../../http/toSafeFileName';
 import type { MailMessage } from '../../mail/mailer';
 import { formatDateRange, formatMonth } from './pdf/formatters';
 import type { PrintablePayslip } from './pdf/PrintablePayslip';
