@@ -16,7 +16,7 @@ const DEPENDENT_TOPICS: ChangeTopic[] = [
 /** Without `id`, only the outlet's supervisors are told. */
 export function publishStaffChange(
   realtime: Realtime,
-  { id: staffId, businessId, outletId }: Pick<Staff, 'id' | 'businessId' | 'outletId'>,
+  { id: staffId, businessId, outletId }: Pick<Staff, 'businessId' | 'outletId'> & { id?: string },
   topics = DEPENDENT_TOPICS,
 ): void {
   for (const topic of topics) {
