@@ -2,6 +2,7 @@ import type { DeleteAccountWithCodeInput, RequestCodeInput } from '@dinbahi/doma
 import type { CorrectionTimes } from '@dinbahi/domain/corrections';
 import type { StaffDocument } from '@dinbahi/domain/documents';
 import type { Outlet } from '@dinbahi/domain/outlets';
+import type { ReportKind } from '@dinbahi/domain/reports';
 import type { LocalDate, Month } from '@dinbahi/domain/time';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
@@ -83,6 +84,10 @@ export type AppParamList = {
   SentBroadcast: { broadcastId: string };
   ManagerInbox: undefined;
   ReceivedBroadcast: { broadcastId: string };
+
+  // Reports
+  Reports: undefined;
+  Report: { kind: ReportKind; outlet?: Pick<Outlet, 'id' | 'name'> };
 
   // Scanning
   ManagerHome: undefined;

@@ -45,6 +45,8 @@ import { PayslipScreen } from '../pages/payslips/PayslipScreen';
 import { RunPayslipsScreen } from '../pages/payslips/RunPayslipsScreen';
 import { QueueScreen } from '../pages/queue/QueueScreen';
 import { ReviewsScreen } from '../pages/reviews/ReviewsScreen';
+import { ReportScreen } from '../pages/reports/ReportScreen';
+import { ReportsScreen } from '../pages/reports/ReportsScreen';
 import { ScannerScreen } from '../pages/scan/ScannerScreen';
 import { ScanResultScreen } from '../pages/scan/ScanResultScreen';
 import { SelfieRequestScreen } from '../pages/selfies/request/SelfieRequestScreen';
@@ -120,6 +122,10 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="SentBroadcast" component={SentBroadcastScreen} />
       <Stack.Screen name="ManagerInbox" component={InboxScreen} />
       <Stack.Screen name="ReceivedBroadcast" component={ReceivedBroadcastScreen} />
+
+      {/* Reports */}
+      <Stack.Screen name="Reports" component={ReportsScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
 
       {/* Scanning */}
       <Stack.Screen name="ManagerHome" component={HomeScreen} />

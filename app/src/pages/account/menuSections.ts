@@ -13,6 +13,7 @@ interface MenuItem {
 }
 
 const BUSINESS_ITEMS: MenuItem[] = [
+  { route: 'Reports', icon: 'report', titleKey: 'reports.title', roles: ['owner', 'manager'] },
   { route: 'FieldMap', icon: 'map', titleKey: 'locations.map.title', roles: ['owner', 'manager'] },
   { route: 'Outlets', icon: 'outlet', titleKey: 'outlets.title', roles: ['owner', 'manager'] },
   {

@@ -23,6 +23,7 @@ export { outlets } from './outlets';
 export { payroll } from './payroll';
 export { payslips } from './payslips';
 export { queue } from './queue';
+export { reports } from './reports';
 export { recordsExport } from './recordsExport';
 export { reviews } from './reviews';
 export { scan } from './scan';

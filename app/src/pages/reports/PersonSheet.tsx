@@ -1,0 +1,91 @@
+import {
+  COLUMN_UNITS,
+  type Report,
+  REPORT_TABLES,
+  REPORT_TEXTS,
+  type ReportRow,
+  translateCell,
+} from '@dinbahi/domain/reports';
+import { listDates, type LocalDate } from '@dinbahi/domain/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet, Button, Card, GroupedList, Row, ValueLine } from '../../components';
+import { useLanguage } from '../../hooks/useLanguage';
+import { formatDateRange, formatDateWithWeekday } from '../../i18n';
+import { useAppNavigation } from '../../navigation';
+import { formatQuantity } from './formatCells';
+
+interface PersonSheetProps {
+  report: Report;
+  row: ReportRow;
+  onClose: () => void;
+}
+
+/** Shows the columns of one row of the report's table, and the days that have a quantity. */
+export function PersonSheet({ report, row, onClose }: PersonSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  const navigation = useAppNavigation();
+  const { attributes, figures, highlights, dayUnit } = REPORT_TABLES[report.kind];
+
+  function openAttendance(date: LocalDate): void {
+    onClose();
+    navigation.navigate('StaffDetail', { staffId: row.staffId, date });
+  }
+
+  return (
+    <BottomSheet
+      isOpen
+      title={row.name}
+      subtitle={`${row.outletName} · ${formatDateRange(t, report.range)}`}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('reports.openAttendance')}
+          icon="calendarCheck"
+          variant="dark"
+          onPress={() => openAttendance(report.range.from)}
+        />
+      }
+    >
+      <Card>
+        {[...attributes, ...figures].map((key) => {
+          const value = row[key] ?? null;
+          const unit = COLUMN_UNITS[key];
+
+          return value === null ? null : (
+            <ValueLine
+              key={key}
+              label={t(`reports.columns.${key}`)}
+              value={
+                typeof value === 'number'
+                  ? formatQuantity(t, value, unit)
+                  : translateCell(value, unit, REPORT_TEXTS[language])
+              }
+              isTotal={key === highlights[0]}
+            />
+          );
+        })}
+      </Card>
+      {dayUnit && (
+        <GroupedList>
+          {listDates(report.range).map((date, index) => {
+            const value = row.days?.[index];
+
+            return (
+              typeof value === 'number' && (
+                <Row
+                  key={date}
+                  title={formatDateWithWeekday(t, date)}
+                  value={formatQuantity(t, value, dayUnit)}
+                  onPress={() => openAttendance(date)}
+                />
+              )
+            );
+          })}
+        </GroupedList>
+      )}
+    </BottomSheet>
+  );
+}
