@@ -1,1 +1,1 @@
-export type DocumentErrorCode = 'document_limit_reached';
+export type DocumentErrorCode = 'document_limit_reached' | 'invalid_document';

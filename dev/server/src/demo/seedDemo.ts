@@ -12,6 +12,7 @@ import type { Demo } from './Demo';
 import { DEMO_OWNER, INVITED_PERSON } from './people';
 import { seedBroadcasts } from './seedBroadcasts';
 import { seedBusiness } from './seedBusiness';
+import { seedDocuments } from './seedDocuments';
 import { seedLeave } from './seedLeave';
 import { seedLocations } from './seedLocations';
 import { seedPayroll } from './seedPayroll';
@@ -27,6 +28,7 @@ const FEATURE_SEEDS: ((demo: Demo) => Promise<unknown>)[] = [
   seedLeave,
   seedPayroll,
   seedBroadcasts,
+  seedDocuments,
   (demo) => invitePerson(demo, INVITED_PERSON),
 ];
 

@@ -77,7 +77,16 @@ async function toDocumentFile(content: Buffer): Promise<DocumentFile> {
   if (content.subarray(0, PDF_HEADER_BYTES).includes(PDF_SIGNATURE)) {
     return { mimeType: 'application/pdf', content };
   }
-  return { mimeType: 'image/jpeg', content: await normaliseImage(content, MAX_DOCUMENT_SIDE_PX) };
+
+  try {
+    return { mimeType: 'image/jpeg', content: await normaliseImage(content, MAX_DOCUMENT_SIDE_PX) };
+  } catch (error) {
+    throw new ApiError(
+      400,
+      'invalid_document',
+      `File is neither a PDF nor a photo: ${String(error)}`,
+    );
+  }
 }
 
 /** Runs `applyChange` in a transaction that locks the staff record, and publishes the change. */

@@ -33,6 +33,7 @@ export const documents = {
   deleteMessage: 'This cannot be undone.',
   deleted: 'Document deleted',
   errors: {
+    invalid_document: 'This file is not a photo or a PDF. Choose another one.',
     document_limit_reached: 'This person already has 50 documents. Delete one first.',
   },
 };

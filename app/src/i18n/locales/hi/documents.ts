@@ -35,6 +35,7 @@ export const documents: typeof en.documents = {
   deleteMessage: 'मिटाने के बाद यह वापस नहीं आएगा।',
   deleted: 'कागज़ मिट गया',
   errors: {
+    invalid_document: 'यह फ़ाइल फ़ोटो या PDF नहीं है। दूसरी फ़ाइल चुनें।',
     document_limit_reached: 'इनके 50 कागज़ पहले से हैं। पहले कोई एक मिटाएँ।',
   },
 };
