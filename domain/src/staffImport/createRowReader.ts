@@ -47,15 +47,26 @@ export function createRowReader({ cells }: SheetRow, columns: readonly ImportCol
     issuesByField.set(field, { code, columnLetter: column?.letter ?? null, text });
   }
 
+  function getColumnIndex({ columnLetter }: ImportIssue): number {
+    return columns.findIndex(({ letter }) => letter === columnLetter);
+  }
+
   return {
     findColumn,
     addIssue,
-    listIssues: () => [...issuesByField.values()],
+    listIssues: () =>
+      [...issuesByField.values()].sort(
+        (first, second) => getColumnIndex(first) - getColumnIndex(second),
+      ),
     readField(field, parseCell) {
-      const [text, ...otherTexts] = listFilledColumns(field).map(getText);
-      if (text === undefined) return undefined;
+      const [column, ...otherColumns] = listFilledColumns(field);
+      if (!column) return undefined;
 
-      const issueCode = findTextIssue(text, otherTexts);
+      const text = getText(column);
+      const hasConflict = otherColumns.some(
+        (other) => getText(other) !== text || other.payType !== column.payType,
+      );
+      const issueCode = hasConflict ? 'conflicting_columns' : findTextIssue(text);
       const result = issueCode ? { issueCode } : parseCell(text);
       if ('value' in result) return result.value;
 
@@ -70,8 +81,7 @@ function hasValue(field: string, text: string): boolean {
   return field === 'name' ? text !== '' : !EMPTY_PLACEHOLDER.test(text);
 }
 
-function findTextIssue(text: string, otherTexts: readonly string[]): RowIssueCode | null {
-  if (otherTexts.some((otherText) => otherText !== text)) return 'conflicting_columns';
+function findTextIssue(text: string): RowIssueCode | null {
   if (text.length > MAX_NOTE_LENGTH) return 'too_long';
   if (FORMULA_ERROR.test(text)) return 'formula_error';
 

@@ -10,7 +10,7 @@ export function findDelimiterIssue(
   { cells, hasUnbalancedQuotes }: SheetRow,
   { sheet, headerRow, columns }: StaffTable,
 ): ImportIssue | null {
-  if (!sheet.isDelimited) return null;
+  if (sheet.delimiter === null) return null;
   if (hasUnbalancedQuotes) return { code: 'unbalanced_quotes', columnLetter: null, text: '' };
 
   const extraCells = cells.slice(headerRow.cells.length);
@@ -18,9 +18,11 @@ export function findDelimiterIssue(
     const [text = '', nextText = ''] = cells.slice(index, index + 2);
     const isAmount = field === 'ratePaise' || field === 'otRatePerHourPaise';
     const areDigitGroups = FIRST_DIGIT_GROUP.test(text) && NEXT_DIGIT_GROUP.test(nextText);
+    // Without one of these signs, `500,100` is a rate and an overtime rate.
+    const isShifted =
+      extraCells.length > 0 || !headerRow.cells[index + 1] || nextText.startsWith('0');
 
-    // `500,100` in a row of the right length is a rate and an overtime rate.
-    if (isAmount && areDigitGroups && (extraCells.length > 0 || nextText.startsWith('0'))) {
+    if (sheet.delimiter === ',' && isAmount && areDigitGroups && isShifted) {
       return { code: 'split_amount', columnLetter: letter, text: `${text},${nextText}` };
     }
   }

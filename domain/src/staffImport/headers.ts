@@ -1,4 +1,4 @@
-import { PAY_TYPES } from '../staff';
+import { PAY_TYPES, type PayType } from '../staff';
 import type { Language } from '../text';
 import { PAY_TYPE_KEYS } from './payTypeTerms';
 import type { ImportColumn } from './responses';
@@ -34,6 +34,15 @@ type HeaderMeaning = Pick<ImportColumn, 'field' | 'payType'>;
 const RATE_KEYS = toMatchKeys(`salary, gross salary, pay, pay rate, rate, wage, wages, wage rate,
   pagar, vetan, सैलरी, वेतन, पगार, तनख़्वाह, तनख़ा, मज़दूरी, दर, रेट`);
 
+const PAY_DATE_KEYS = toMatchKeys('pay day, pay month, salary month');
+
+/** Lists headers such as `Daily wage` and `Wage per day`. */
+function listRateKeys(payType: PayType): string[] {
+  return PAY_TYPE_KEYS[payType]
+    .flatMap((period) => RATE_KEYS.flatMap((rate) => [period + rate, rate + period]))
+    .filter((key) => !PAY_DATE_KEYS.includes(key));
+}
+
 // `Overtime`, `Date` and `Net pay` are absent on purpose: a wage register means other things by them.
 const HEADER_SYNONYMS: (HeaderMeaning & { keys: string[] })[] = [
   {
@@ -59,14 +68,12 @@ const HEADER_SYNONYMS: (HeaderMeaning & { keys: string[] })[] = [
   ...PAY_TYPES.map((payType) => ({
     field: 'ratePaise' as const,
     payType,
-    keys: PAY_TYPE_KEYS[payType].flatMap((period) =>
-      RATE_KEYS.flatMap((rate) => [period + rate, rate + period]),
-    ),
+    keys: listRateKeys(payType),
   })),
   {
     field: 'otRatePerHourPaise',
     keys: toMatchKeys(`overtime rate, overtime per hour, overtime rate per hour,
-      overtime pay per hour, ot rate, ot per hour, ot rate per hour, ot rate/hr, ot rate/hour,
+      overtime pay per hour, ot rate, ot per hour, ot rate per hour, ot rate/hr,
       एक घंटे का ओवरटाइम, ओवरटाइम दर, ओवरटाइम रेट, ओवरटाइम प्रति घंटा`),
   },
   {
@@ -88,12 +95,18 @@ const STOP_WORDS = toMatchKeys(`staff, employee, emp, worker, s, of, the, in, no
   rs, inr, rupees, optional, required, yes, y, n, dd, mm, yy, yyyy,
   कर्मचारी, स्टाफ़, का, की, में, नंबर, नम्बर, नं, रु, रुपये, हाँ, नहीं`);
 
+// `Salary/month` is a rate, and `Salary month` is not.
+const UNIT_SLASH = /\/(?= ?(month|day|hour)\b)/i;
+
 const MEANINGS_BY_KEY = new Map(
   HEADER_SYNONYMS.flatMap(({ keys, ...meaning }) => keys.map((key) => [key, meaning])),
 );
 
 export function parseHeader(header: string): HeaderMeaning {
-  const words = header.split(/[^\p{L}\p{M}\p{N}]+/u).map(toMatchKey);
+  const words = header
+    .replace(UNIT_SLASH, ' per ')
+    .split(/[^\p{L}\p{M}\p{N}]+/u)
+    .map(toMatchKey);
   const significantWords = words.filter((word) => !STOP_WORDS.includes(word));
   const meaning =
     MEANINGS_BY_KEY.get(words.join('')) ?? MEANINGS_BY_KEY.get(significantWords.join(''));

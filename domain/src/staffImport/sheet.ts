@@ -7,8 +7,8 @@ export interface SheetRow {
 
 export interface Sheet {
   name: string;
-  /** In delimited text, an unquoted delimiter inside a value shifts the cells after it. */
-  isDelimited: boolean;
+  /** Null for a sheet of a workbook. */
+  delimiter: string | null;
   /** Only the rows with any text. */
   rows: SheetRow[];
 }

@@ -37,6 +37,13 @@ export function PreviewStep({ draft, staffImport }: PreviewStepProps): ReactElem
     icon: 'upload',
     onPress: chooseFile,
   } as const;
+  const settingsList = (
+    <ImportSettingsList
+      draft={draft}
+      outlets={outlets}
+      onChange={(change) => loadDraft(draft.file, { ...draft.settings, ...change })}
+    />
+  );
 
   return (
     <ListScreen
@@ -46,11 +53,7 @@ export function PreviewStep({ draft, staffImport }: PreviewStepProps): ReactElem
       listHeader={
         <>
           <PreviewSummary invalidCount={invalidCount} newCount={newCount} />
-          <ImportSettingsList
-            draft={draft}
-            outlets={outlets}
-            onChange={(change) => loadDraft(draft.file, { ...draft.settings, ...change })}
-          />
+          {invalidCount === 0 && settingsList}
           <ChoiceChips
             options={groups.map((group) => ({
               value: group,
@@ -61,6 +64,7 @@ export function PreviewStep({ draft, staffImport }: PreviewStepProps): ReactElem
           />
         </>
       }
+      listFooter={invalidCount > 0 && settingsList}
       items={rowsByGroup.get(visibleGroup) ?? []}
       getKey={(row) => String(row.rowNumber)}
       renderItem={(row) => (

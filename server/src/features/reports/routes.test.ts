@@ -1,8 +1,13 @@
 import { REPORT_KINDS } from '@dinbahi/domain/reports';
-import pg from 'pg';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { createOutlet, createOwner, createStaff, startTestServer } from '../../../test';
+import {
+  countQueries,
+  createOutlet,
+  createOwner,
+  createStaff,
+  startTestServer,
+} from '../../../test';
 import { getReport, listNames, requestReport, SEPTEMBER } from './test/createReportFixture';
 
 /** Satisfies every kind of report. */
@@ -13,16 +18,6 @@ const owner = await createOwner(server);
 const otherOutlet = await createOutlet(server, owner, { name: 'Palasia' });
 const manager = await createStaff(server, owner, { name: 'Pooja Verma', role: 'manager' });
 const staff = await createStaff(server, otherOutlet);
-
-async function countQueries(user, kind) {
-  const spy = vi.spyOn(pg.Client.prototype, 'query');
-  await getReport(user, kind, PERIOD);
-  const statements = spy.mock.calls.map(([query]) => query.text ?? query);
-  spy.mockRestore();
-
-  // The job runner and the Socket.IO adapter query in the background.
-  return statements.filter((text) => !/graphile_worker|pg_notify|socket_io/.test(text)).length;
-}
 
 describe('access', () => {
   it('gives the owner all outlets, without their own record', async () => {
@@ -86,10 +81,10 @@ describe('input', () => {
 it.each(REPORT_KINDS)('loads %s for ten people in as many queries as for one', async (kind) => {
   const growingOwner = await createOwner(server);
   await createStaff(server, growingOwner);
-  const expectedCount = await countQueries(growingOwner, kind);
+  const expectedCount = await countQueries(() => getReport(growingOwner, kind, PERIOD));
 
   await Promise.all(Array.from({ length: 9 }, () => createStaff(server, growingOwner)));
 
   expect(expectedCount).toBeGreaterThan(0);
-  expect(await countQueries(growingOwner, kind)).toBe(expectedCount);
+  expect(await countQueries(() => getReport(growingOwner, kind, PERIOD))).toBe(expectedCount);
 });

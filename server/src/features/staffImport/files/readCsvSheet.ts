@@ -21,10 +21,11 @@ const MAX_CELLS_PER_ROW = 16_384;
 
 export function readCsvSheet(content: Buffer): Sheet {
   const text = decodeUtf8(content).replace(/\r\n?/g, '\n').replace(SEPARATOR_DIRECTIVE, '');
+  const delimiter = findDelimiter(text);
   // One row past the limit is enough to refuse the file.
-  const rows = parseRows(text, findDelimiter(text), MAX_SHEET_ROWS + 1);
+  const rows = parseRows(text, delimiter, MAX_SHEET_ROWS + 1);
 
-  return { name: '', isDelimited: true, rows };
+  return { name: '', delimiter, rows };
 }
 
 function decodeUtf8(content: Buffer): string {

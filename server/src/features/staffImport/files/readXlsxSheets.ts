@@ -17,7 +17,7 @@ export async function readXlsxSheets(content: Buffer): Promise<Sheet[]> {
 
     return sheets.map(({ sheet: name, data }) => ({
       name,
-      isDelimited: false,
+      delimiter: null,
       rows: data
         .map((values, index) => ({ rowNumber: index + 1, cells: values.map(toCellText) }))
         .filter(({ cells }) => cells.some(Boolean)),
