@@ -45,7 +45,7 @@ it('shows the times of an earlier day', async () => {
   const phone = await openReports((await createWorkedDay()).owner);
   await phone.press(/^Daily attendance/);
 
-  await phone.press('Earlier dates');
+  await phone.press('Previous day');
 
   expect(
     await phone.findByLabelText(
@@ -107,7 +107,7 @@ it('shares the wage register of the chosen outlet as CSV', async () => {
   await phone.press('Share CSV');
 
   const { name, text } = await readSharedFile(phone);
-  expect(name).toBe('wage-register-Vijay-Nagar_2026-09-01_2026-09-30.csv');
+  expect(name).toBe('wage-register 2026-09-01_2026-09-30 Vijay Nagar.csv');
   expect(text.trim().split('\r\n').slice(1)).toEqual([
     'Ravi Kumar,Draft,Monthly,30000,1,600,60,1000,0,0,0,0,1000',
     'Total,,,,1,600,60,1000,0,0,0,0,1000',

@@ -1,6 +1,7 @@
 import type { DayClass } from '../attendance';
 import type { PayrollRunHeader } from '../payroll';
 import type { PayType } from '../staff';
+import { toSafeFileName } from '../text';
 import type { DateRange, LocalDate, TimeOfDay } from '../time';
 
 export const REPORT_KINDS = [
@@ -84,7 +85,6 @@ export function getReportFileName(
   format: ReportFileFormat,
 ): string {
   const dates = range.from === range.to ? range.from : `${range.from}_${range.to}`;
-  const nameWords = (outletName ?? businessName).slice(0, 40).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
-  return `${[kind, ...nameWords].join('-')}_${dates}.${format}`;
+  return toSafeFileName(`${kind} ${dates} ${outletName ?? businessName}.${format}`);
 }

@@ -18,7 +18,7 @@ export const scenes: Scene[] = [
       await capture('menu', { isFullHeight: true });
 
       await press(t('reports.titles.daily-attendance'));
-      await press(t('reports.period.previous'));
+      await press(t('common.previousDay'));
       await capture('daily');
 
       await press(t('common.back'));

@@ -34,6 +34,13 @@ export function PersonSheet({ report, row, onClose }: PersonSheetProps): ReactEl
     navigation.navigate('StaffDetail', { staffId: row.staffId, date });
   }
 
+  function openTrail(date: LocalDate): void {
+    onClose();
+    navigation.navigate('FieldTrail', { staffId: row.staffId, staffName: row.name, date });
+  }
+
+  const openDay = report.kind === 'movement' ? openTrail : openAttendance;
+
   return (
     <BottomSheet
       isOpen
@@ -79,7 +86,7 @@ export function PersonSheet({ report, row, onClose }: PersonSheetProps): ReactEl
                   key={date}
                   title={formatDateWithWeekday(t, date)}
                   value={formatQuantity(t, value, dayUnit)}
-                  onPress={() => openAttendance(date)}
+                  onPress={() => openDay(date)}
                 />
               )
             );

@@ -6,7 +6,6 @@ import { EmptyState, SearchField } from '../../components';
 import { getQueryData, QueryListScreen } from '../../components/query';
 import { formatDateRange } from '../../i18n';
 import type { AppScreenProps } from '../../navigation';
-import { ChooseDateButton } from './period/ChooseDateButton';
 import { PeriodBar } from './period/PeriodBar';
 import { PeriodModePicker } from './period/PeriodModePicker';
 import { PersonRow } from './PersonRow';
@@ -38,7 +37,6 @@ export function ReportScreen({ route }: AppScreenProps<'Report'>): ReactElement 
         subtitle={
           period.mode === 'month' ? `${outletName} · ${formatDateRange(t, period)}` : outletName
         }
-        trailing={period.mode === 'day' && <ChooseDateButton {...periodProps} />}
         query={query}
         listHeader={
           <>

@@ -1,12 +1,11 @@
 import { getMonth } from '@dinbahi/domain/time';
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StepperBar } from '../../../components';
+import { DayBar, StepperBar } from '../../../components';
 import { useMembership } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useToday';
-import { formatDateRange, formatDateWithWeekday, formatMonth } from '../../../i18n';
+import { formatDateRange, formatMonth } from '../../../i18n';
 import { getAdjacentPeriod, type ReportPeriod } from './reportPeriod';
 
 export interface PeriodControlProps {
@@ -19,9 +18,13 @@ export function PeriodBar({ period, onChange }: PeriodControlProps): ReactElemen
   const { payCycleDay } = useMembership();
   const today = useToday();
 
+  if (period.mode === 'day') {
+    return <DayBar date={period.from} maxDate={today} onChange={(date) => onChange({ mode: 'day', from: date, to: date })} />;
+  }
+
   return (
     <StepperBar
-      title={formatPeriod(t, period)}
+      title={period.mode === 'month' ? formatMonth(t, getMonth(period.from)) : formatDateRange(t, period)}
       previous={{
         label: t('reports.period.previous'),
         onPress: () => onChange(getAdjacentPeriod(period, -1, payCycleDay)),
@@ -33,15 +36,4 @@ export function PeriodBar({ period, onChange }: PeriodControlProps): ReactElemen
       }}
     />
   );
-}
-
-function formatPeriod(t: TFunction, period: ReportPeriod): string {
-  switch (period.mode) {
-    case 'day':
-      return formatDateWithWeekday(t, period.from);
-    case 'month':
-      return formatMonth(t, getMonth(period.from));
-    default:
-      return formatDateRange(t, period);
-  }
 }

@@ -72,7 +72,7 @@ describe('CSV', () => {
     const { headers } = await requestReport(owner, 'overtime', { ...SEPTEMBER, format: 'csv' });
 
     expect(headers['content-disposition']).toContain(
-      'overtime-Agrawal-Namkeen_2026-09-01_2026-09-30.csv',
+      'overtime 2026-09-01_2026-09-30 Agrawal Namkeen.csv',
     );
   });
 });

@@ -169,8 +169,8 @@ describe('content', () => {
     const [{ attachments }] = await runScheduler(MONDAY_MORNING);
 
     expect(attachments.map(({ filename }) => filename)).toEqual([
-      'muster-roll-Agrawal-Namkeen_2026-09-07_2026-09-13.pdf',
-      'late-arrivals-Agrawal-Namkeen_2026-09-07_2026-09-13.pdf',
+      'muster-roll 2026-09-07_2026-09-13 Agrawal Namkeen.pdf',
+      'late-arrivals 2026-09-07_2026-09-13 Agrawal Namkeen.pdf',
     ]);
   });
 
