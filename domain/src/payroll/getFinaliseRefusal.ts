@@ -6,7 +6,7 @@ export type FinaliseRefusal = 'payroll_period_not_started' | 'payroll_month_out_
 /** Returns why an outlet's draft for `month` cannot be finalised now, or null if it can. */
 export function getFinaliseRefusal(
   month: Month,
-  { currentMonth, latestFinalMonth }: Omit<PayrollMonths, 'dueMonth'>,
+  { currentMonth, latestFinalMonth }: Pick<PayrollMonths, 'currentMonth' | 'latestFinalMonth'>,
 ): FinaliseRefusal | null {
   if (month > currentMonth) {
     return 'payroll_period_not_started';

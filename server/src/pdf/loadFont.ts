@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { type Font, openSync } from 'fontkit';
+import { create as parseFont, type Font } from 'fontkit';
 
 import type { Script } from './splitScriptRuns';
 
@@ -12,7 +13,7 @@ const fontsByPath = new Map<string, Font>();
 /** Returns the Noto Sans font of `script`, which is read on first use. */
 export function loadFont(script: Script, isBold: boolean): Font {
   const path = getFontPath(script, isBold ? '600SemiBold' : '400Regular');
-  const font = fontsByPath.get(path) ?? (openSync(require.resolve(path)) as Font);
+  const font = fontsByPath.get(path) ?? (parseFont(readFileSync(require.resolve(path))) as Font);
   fontsByPath.set(path, font);
 
   return font;

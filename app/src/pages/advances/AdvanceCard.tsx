@@ -4,7 +4,14 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Card, GroupedList, Row, type StatusChipProps, ValueLine } from '../../components';
+import {
+  AppText,
+  Card,
+  GroupedList,
+  ProgressLine,
+  Row,
+  type StatusChipProps,
+} from '../../components';
 import { formatDateWithYear } from '../../i18n';
 import { AdvanceActions } from './AdvanceActions';
 import { AdvanceEntryRow } from './AdvanceEntryRow';
@@ -33,10 +40,11 @@ export function AdvanceCard({ advance, canEdit }: AdvanceCardProps): ReactElemen
       ))}
       {isOpen && (
         <Card>
-          <ValueLine
+          <ProgressLine
             label={t('advances.left')}
             value={formatRupees(advance.balancePaise)}
-            isTotal
+            completed={advance.amountPaise - advance.balancePaise}
+            total={advance.amountPaise}
           />
           <AppText variant="detail" tone="neutral">
             {t('advances.perMonth', { amount: formatRupees(advance.recoverPerMonthPaise) })}

@@ -7,7 +7,11 @@ import { StatusChip } from '../../components';
 import { DAY_CLASS_APPEARANCE } from './describeDay';
 
 /** The month's days by class. It is also the legend of the grid's colours. */
-export function MonthTotals({ days }: { days: CalendarDay[] }): ReactElement {
+export function MonthTotals({
+  days,
+}: {
+  days: readonly Pick<CalendarDay, 'class'>[];
+}): ReactElement {
   const { t } = useTranslation();
   const totals = DAY_CLASSES.map((dayClass) => ({
     dayClass,

@@ -5,9 +5,10 @@ import { getWeekday } from '@dinbahi/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Banner, GroupedList, Row } from '../../components';
+import { AppText, Banner, Card, GroupedList, Row } from '../../components';
 import { formatDate, formatWeekday } from '../../i18n';
 import { DAY_CLASS_APPEARANCE } from '../attendance/describeDay';
+import { MonthTotals } from '../attendance/MonthTotals';
 import { describePayDay } from './describePayroll';
 
 interface DayAmountListProps {
@@ -23,6 +24,11 @@ export function DayAmountList({ days, lines }: DayAmountListProps): ReactElement
     <>
       {lines.grossPaise === 0 && days.length > 0 && <Banner message={t('payroll.days.noWork')} />}
       <GroupedList title={t('payroll.dayByDay')}>
+        {days.some((day) => day.class) && (
+          <Card>
+            <MonthTotals days={days} />
+          </Card>
+        )}
         {days.map(
           (day) =>
             day.class && (

@@ -3,42 +3,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Columns } from '../../components';
+import { useFileActions } from '../../hooks/useFileActions';
 import { useMembership } from '../../hooks/useMembership';
-import { usePayslipPdf } from './usePayslipPdf';
+import { useAppDispatch } from '../../redux/hooks';
+import { downloadFile } from '../../services/downloadFile';
 
 export function PayslipPdfButtons({ payslip }: { payslip: PayslipState }): ReactElement {
   const { t } = useTranslation();
   const { role } = useMembership();
-  const { savePdf, sharePdf, printPdf } = usePayslipPdf();
+  const dispatch = useAppDispatch();
   const request = {
     path: `/payslips/${payslip.id}/pdf`,
     fileName: getPayslipFileName(payslip.month, payslip.staffName),
+    mimeType: 'application/pdf',
   };
+  const { printFile, saveFile, shareFile } = useFileActions(() => dispatch(downloadFile(request)));
 
   return (
     <Columns>
       {role === 'owner' ? (
-        <Button
-          label={t('common.print')}
-          icon="print"
-          isCompact
-          onPress={() => printPdf(request)}
-        />
+        <Button label={t('common.print')} icon="print" isCompact onPress={printFile} />
       ) : (
-        <Button
-          label={t('payslips.pdf.save')}
-          icon="download"
-          isCompact
-          onPress={() => savePdf(request)}
-        />
+        <Button label={t('payslips.pdf.save')} icon="download" isCompact onPress={saveFile} />
       )}
-      <Button
-        label={t('common.share')}
-        icon="share"
-        variant="dark"
-        isCompact
-        onPress={() => sharePdf(request)}
-      />
+      <Button label={t('common.share')} icon="share" variant="dark" isCompact onPress={shareFile} />
     </Columns>
   );
 }

@@ -3,9 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet, Row } from '../../components';
+import { useDevice } from '../../device/DeviceProvider';
+import { useApiAction } from '../../hooks/useApiAction';
+import { useAppDispatch } from '../../redux/hooks';
+import { downloadFile } from '../../services/downloadFile';
 import { getRunUrl } from '../../services/payrollApi';
 import type { RunProps } from './RunProps';
-import { usePayslipPdf } from './usePayslipPdf';
 
 export function PrintAllRow({
   runKey,
@@ -13,7 +16,9 @@ export function PrintAllRow({
   outletName,
 }: RunProps & { outletName: string }): ReactElement {
   const { t } = useTranslation();
-  const { printPdf } = usePayslipPdf();
+  const { pdf } = useDevice();
+  const dispatch = useAppDispatch();
+  const runAction = useApiAction();
   const [isChoosingPart, setIsChoosingPart] = useState(false);
   const [isPrinting, setIsPrinting] = useState(false);
   const [lastPart, setLastPart] = useState<number>();
@@ -27,12 +32,15 @@ export function PrintAllRow({
   }));
 
   async function printPart(part: number): Promise<void> {
-    setLastPart(part);
-    setIsPrinting(true);
-    await printPdf({
+    const request = {
       path: `${getRunUrl(runKey)}/pdf?part=${part}`,
       fileName: getPayslipFileName(runKey.month, outletName),
-    });
+      mimeType: 'application/pdf',
+    };
+
+    setLastPart(part);
+    setIsPrinting(true);
+    await runAction(async () => pdf.printFile(await dispatch(downloadFile(request))));
     setIsPrinting(false);
   }
 

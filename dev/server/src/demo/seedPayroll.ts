@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Advance, CreateAdvanceInput } from '@dinbahi/domain/advances';
 import type { CreateAdjustmentInput, PayrollRunSummary } from '@dinbahi/domain/payroll';
+import type { PayslipPage } from '@dinbahi/domain/payslips';
 import { addMonths, getMonth, type Month } from '@dinbahi/domain/time';
 
 import type { Demo } from './Demo';
@@ -46,6 +47,29 @@ async function seedFinalMonth(demo: Demo, month: Month): Promise<void> {
   await ownerClient.post(`${runPath}/finalise`, { expectedTotalNetPaise: totalNetPaise });
 }
 
+/** Sends the payslips, and pays everyone except Suresh and Gopal. */
+async function seedPayslips({ ownerClient, outlet, staff }: Demo, month: Month): Promise<void> {
+  const methodsByStaffId = new Map([
+    [staff.kavita.staffId, 'bank'],
+    [staff.meena.staffId, 'bank'],
+    [staff.pooja.staffId, 'upi'],
+    [staff.arif.staffId, 'upi'],
+    [staff.ravi.staffId, 'cash'],
+    [staff.sunita.staffId, 'cash'],
+  ]);
+
+  const runPath = `/outlets/${outlet.id}/payroll-runs/${month}`;
+  await ownerClient.post(`${runPath}/send`, {});
+
+  const { payslips } = await ownerClient.get<PayslipPage>(`${runPath}/payslips`);
+  for (const { id, staffId } of payslips) {
+    const method = methodsByStaffId.get(staffId);
+    if (method) {
+      await ownerClient.put(`/payslips/${id}/payment`, { method });
+    }
+  }
+}
+
 async function seedDraftMonth(demo: Demo, month: Month): Promise<void> {
   const { ownerClient, staff } = demo;
   await addAdjustment(demo, staff.pooja, month, {
@@ -68,10 +92,11 @@ async function seedDraftMonth(demo: Demo, month: Month): Promise<void> {
   });
 }
 
-/** Finalises the month before last, and leaves last month ready to finalise. */
+/** Finalises and sends the month before last, and leaves last month ready to finalise. */
 export async function seedPayroll(demo: Demo): Promise<void> {
   const firstMonth = getMonth(demo.startDate);
 
   await seedFinalMonth(demo, firstMonth);
+  await seedPayslips(demo, firstMonth);
   await seedDraftMonth(demo, addMonths(firstMonth, 1));
 }

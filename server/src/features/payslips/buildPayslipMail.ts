@@ -1,6 +1,5 @@
 import { formatRupees } from '@dinbahi/domain/money';
 import { getPayslipFileName } from '@dinbahi/domain/payslips';
-import { toSafeFileName } from '@dinbahi/domain/text';
 
 import type { MailMessage } from '../../mail/mailer';
 import { formatDateRange, formatMonth } from './pdf/formatters';
@@ -21,7 +20,7 @@ export function buildPayslipMail(to: string, payslip: PrintablePayslip, pdf: Buf
     ].join('\n\n'),
     attachments: [
       {
-        filename: toSafeFileName(getPayslipFileName(month, staffName)),
+        filename: getPayslipFileName(month, staffName),
         content: pdf,
         contentType: 'application/pdf',
       },

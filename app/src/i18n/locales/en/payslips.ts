@@ -19,8 +19,6 @@ export const payslips = {
   },
   pdf: {
     save: 'Save PDF',
-    saved: 'Payslip saved',
-    failed: 'The phone could not use the PDF. Try again.',
     printAll: 'Print all payslips',
     part: 'Payslips {{first}}–{{last}}',
   },

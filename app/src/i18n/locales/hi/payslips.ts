@@ -21,8 +21,6 @@ export const payslips: typeof en.payslips = {
   },
   pdf: {
     save: 'PDF सेव करें',
-    saved: 'सैलरी स्लिप सेव हो गई',
-    failed: 'फ़ोन पर PDF नहीं खुल पाई। फिर से कोशिश करें।',
     printAll: 'सारी स्लिप प्रिंट करें',
     part: 'स्लिप {{first}}–{{last}}',
   },

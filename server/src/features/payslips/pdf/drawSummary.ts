@@ -9,6 +9,8 @@ import type { PayslipPages } from './startPayslipPages';
 
 const PANEL_PADDING = 9;
 const NET_PAY_HEIGHT = 25;
+const NET_LABEL_WIDTH = 140;
+const WORDS_COLUMN = { x: INSET.x + NET_LABEL_WIDTH, width: INSET.width - NET_LABEL_WIDTH };
 const BALANCE_HEIGHT = 24;
 /** Includes the blank space to sign in. */
 const SIGNATURES_HEIGHT = 54;
@@ -19,7 +21,7 @@ const SIGNATURE_LINE_Y = CONTENT_BOTTOM - 18;
 export function drawSummary(pages: PayslipPages, { netPaise, breakdown }: PrintablePayslip): void {
   const { document } = pages;
   const words = formatRupeesInWords(netPaise);
-  const wordsBox = { ...INSET, size: STYLES.caption.size, align: 'right' } as const;
+  const wordsBox = { ...WORDS_COLUMN, size: STYLES.caption.size, align: 'right' } as const;
   const wordsHeight = measureTextHeight(document, words, wordsBox);
   const panelHeight = NET_PAY_HEIGHT + wordsHeight + 2 * PANEL_PADDING;
   const y = pages.allocateBlock(panelHeight + BALANCE_HEIGHT + SIGNATURES_HEIGHT);
