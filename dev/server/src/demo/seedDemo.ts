@@ -12,6 +12,7 @@ import type { Demo } from './Demo';
 import { DEMO_OWNER, INVITED_PERSON } from './people';
 import { seedBroadcasts } from './seedBroadcasts';
 import { seedBusiness } from './seedBusiness';
+import { seedCorrections } from './seedCorrections';
 import { seedDocuments } from './seedDocuments';
 import { seedLeave } from './seedLeave';
 import { seedLocations } from './seedLocations';
@@ -26,6 +27,7 @@ const FEATURE_SEEDS: ((demo: Demo) => Promise<unknown>)[] = [
   seedLocations,
   seedSelfies,
   seedLeave,
+  seedCorrections,
   seedPayroll,
   seedBroadcasts,
   seedDocuments,

@@ -1,0 +1,62 @@
+import { DEMO_OWNER, DEMO_PEOPLE } from '@dinbahi/dev-server/demo/people';
+import { PERSON_WITHOUT_PHONE } from '@dinbahi/dev-server/demo/seedCorrections';
+
+import type { Scene } from '../Scene';
+
+const { arif, gopal, sunita, suresh } = DEMO_PEOPLE;
+
+export const scenes: Scene[] = [
+  {
+    name: 'reviews',
+    loginEmail: DEMO_OWNER.email,
+    async run({ capture, press, t }) {
+      await press(t('reviews.dayCount', { count: 2 }));
+      await capture('list');
+
+      await press(sunita.name);
+      await capture('request');
+      await press(t('common.close'));
+
+      await press(arif.name);
+      await capture('rejected-scan');
+      await press(t('common.close'));
+
+      await press(suresh.name);
+      await capture('missing-check-out');
+
+      await press(t('reviews.openForm'));
+      await capture('correct-day');
+    },
+  },
+  {
+    name: 'marks',
+    loginEmail: DEMO_OWNER.email,
+    async run({ capture, press, t }) {
+      await press(t('corrections.register.title'));
+      await press(`${PERSON_WITHOUT_PHONE.name}: ${t('attendance.classes.full')}`);
+      await press(`${gopal.name}: ${t('attendance.classes.absent')}`);
+      await capture('register');
+
+      await press(t('corrections.register.save', { count: 2 }));
+      await capture('saved');
+      await press(t('common.back'));
+      await press(PERSON_WITHOUT_PHONE.name);
+      await capture('calendar');
+
+      await press(t('corrections.range.title'));
+      await capture('range');
+    },
+  },
+  {
+    name: 'staff',
+    loginEmail: sunita.email,
+    async run({ capture, press, t }) {
+      await press(t('tabs.Me'));
+      await press(t('attendance.myTitle'));
+      await capture('calendar', { isFullHeight: true });
+
+      await press(t('corrections.request.action'));
+      await capture('request');
+    },
+  },
+];
