@@ -47,6 +47,10 @@ export async function startMailSink({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, callback) {
+      // smtp-server answers an error here with 550, as a real server does for an unknown domain.
+      callback(address.endsWith('.invalid') ? new Error(`Unknown recipient ${address}`) : null);
+    },
     onData(stream, session, callback) {
       const to = session.envelope.rcptTo.map(({ address }) => address).join(', ');
       simpleParser(stream).then((mail) => {

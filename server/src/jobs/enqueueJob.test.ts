@@ -2,6 +2,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { startTestServer } from '../../test';
 import { enqueueJob, enqueueJobs } from './enqueueJob';
+import { BULK_PRIORITY } from './Job';
 import { startJobRunner } from './startJobRunner';
 
 const server = await startTestServer();
@@ -44,4 +45,19 @@ it('retries a job that fails', async () => {
   await enqueueJob(server.db, job, { recordId: 'payslip' });
 
   await expect.poll(() => listReceivedIds(job)).toEqual(['payslip', 'payslip']);
+});
+
+it('starts a job before the bulk jobs that were enqueued earlier', async () => {
+  const run = vi.fn();
+  const bulkJob = { name: 'bulk', priority: BULK_PRIORITY, run };
+  const urgentJob = { name: 'urgent', run };
+  await enqueueJobs(server.db, bulkJob, Array(200).fill({ recordId: 'bulk' }));
+  await enqueueJob(server.db, urgentJob, { recordId: 'urgent' });
+
+  const runner = await startJobRunner(server.context, server.databaseUrl, [bulkJob, urgentJob]);
+  onTestFinished(runner.stop);
+
+  // Several workers start at once, so the urgent job is near the front but not always first.
+  await expect.poll(() => listReceivedIds(urgentJob)).toContain('urgent');
+  expect(run.mock.calls.findIndex(([, { recordId }]) => recordId === 'urgent')).toBeLessThan(150);
 });

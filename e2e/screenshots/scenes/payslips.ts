@@ -1,0 +1,67 @@
+import { DEMO_OWNER, DEMO_PEOPLE } from '@dinbahi/dev-server/demo/people';
+
+import type { Scene } from '../Scene';
+
+export const scenes: Scene[] = [
+  {
+    name: 'delivery',
+    loginEmail: DEMO_OWNER.email,
+    async prepare({ ownerClient, staff }) {
+      const emailsByStaffId = new Map([
+        [staff.gopal.staffId, null],
+        [staff.suresh.staffId, 'suresh@mail.invalid'],
+      ]);
+      for (const [staffId, email] of emailsByStaffId) {
+        await ownerClient.post(`/staff/${staffId}/reset-access`, {});
+        await ownerClient.patch(`/staff/${staffId}`, { email });
+      }
+    },
+    async run({ capture, press, waitForText, t }) {
+      await press(t('tabs.Payroll'));
+      await press(t('payroll.finalise.action'));
+      await press(new RegExp(t('payroll.finalise.confirm', { amount: '₹.*' })));
+      await press(t('payslips.send.action'));
+      await waitForText(t('payslips.delivery.problems'));
+      await capture('sent');
+
+      await press(t('payslips.delivery.problems'));
+      await capture('status');
+
+      await press(DEMO_PEOPLE.suresh.name);
+      await capture('owner-payslip');
+    },
+  },
+  {
+    name: 'payments',
+    loginEmail: DEMO_OWNER.email,
+    async run({ capture, press, t }) {
+      await press(t('tabs.Payroll'));
+      await capture('reminder');
+
+      await press(t('common.previousMonth'));
+      await press(t('payslips.views.payments'));
+      await capture('list');
+
+      await press(t('payslips.payment.markAllPaid'));
+      await capture('mark-all');
+
+      await press(t('payslips.payment.methods.bank'));
+      await capture('all-paid');
+
+      await press(DEMO_PEOPLE.arif.name);
+      await capture('mark-one');
+    },
+  },
+  {
+    name: 'staff',
+    loginEmail: DEMO_PEOPLE.meena.email,
+    async run({ capture, press, t }) {
+      await press(t('tabs.Me'));
+      await press(t('payslips.myTitle'));
+      await capture('my-payslips');
+
+      await press(t('payslips.payment.paidBy.bank'));
+      await capture('payslip');
+    },
+  },
+];
