@@ -90,6 +90,17 @@ it('labels a selfie that was taken offline and uploaded late with both times', a
   expect(await staffPhone.findByText('Selfie sent late')).toBeOnTheScreen();
 });
 
+it('shows an expiry in the list of earlier selfies without a refresh', async () => {
+  const { ownerPhone } = await requestSelfie();
+  await ownerPhone.press('Back');
+  await ownerPhone.press('Earlier selfies');
+  await ownerPhone.findByText('Waiting');
+
+  await setTime('2026-09-22T09:15:00+05:30');
+
+  expect(await ownerPhone.findByText('Expired')).toBeOnTheScreen();
+});
+
 it('warns of a mocked location on an earlier selfie', async () => {
   const { staff, ownerPhone } = await requestSelfie();
   await ownerPhone.press('Back');

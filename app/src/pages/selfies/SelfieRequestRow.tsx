@@ -1,10 +1,11 @@
 import type { SelfieRequest, SelfieStatus } from '@dinbahi/domain/selfies';
-import { toLocalDate } from '@dinbahi/domain/time';
+import { MINUTE_MS, SECOND_MS, toLocalDate } from '@dinbahi/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components';
 import { useMembership } from '../../hooks/useMembership';
+import { useNow } from '../../hooks/useNow';
 import { useToday } from '../../hooks/useToday';
 import { formatRelativeDate, formatTime } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
@@ -17,12 +18,16 @@ const APPEARANCES: Record<SelfieStatus, { icon: IconName; tone: Tone }> = {
 };
 
 export function SelfieRequestRow({ request }: { request: SelfieRequest }): ReactElement {
-  const { id: selfieRequestId, requestedAt, expiresAt, status, selfie } = request;
+  const { id: selfieRequestId, requestedAt, expiresAt, selfie } = request;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { staffId, timeZone } = useMembership();
   const today = useToday();
+  const nowMs = useNow(request.status === 'pending' ? SECOND_MS : MINUTE_MS);
 
+  // No live event announces an expiry.
+  const hasExpired = request.status === 'pending' && Date.parse(expiresAt) <= nowMs;
+  const status = hasExpired ? 'expired' : request.status;
   const { icon, tone } = APPEARANCES[status];
   const date = formatRelativeDate(t, toLocalDate(Date.parse(requestedAt), timeZone), today);
   const detail =

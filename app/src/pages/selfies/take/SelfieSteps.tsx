@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner, EmptyState, Screen } from '../../../components';
 import { useDevice } from '../../../device/DeviceProvider';
 import { translateErrorCode } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation';
 import { useAppDispatch } from '../../../redux/hooks';
 import { useCountdown } from '../useCountdown';
 import { CameraStep } from './CameraStep';
-import { CountdownBanner } from './CountdownBanner';
+import { CountdownCard } from './CountdownCard';
 import { enqueueSelfie } from './enqueueSelfie';
 import { ReviewStep } from './ReviewStep';
 import type { SelfieDraft } from './SelfieDraft';
@@ -28,6 +29,7 @@ export function SelfieSteps(props: SelfieStepsProps): ReactElement {
   const { t } = useTranslation();
   const { files } = useDevice();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const remainingMs = useCountdown(props.expiresAt, clockOffsetMs);
   const [draft, setDraft] = useState<SelfieDraft | null>(null);
 
@@ -49,7 +51,7 @@ export function SelfieSteps(props: SelfieStepsProps): ReactElement {
           dispatch(enqueueSelfie({ selfieRequestId, staffId, draft, stampedPhoto }))
         }
       >
-        <CountdownBanner remainingMs={remainingMs} hint={t('selfies.take.reviewHint')} />
+        <CountdownCard remainingMs={remainingMs} hint={t('selfies.take.reviewHint')} />
       </ReviewStep>
     );
   }
@@ -61,6 +63,7 @@ export function SelfieSteps(props: SelfieStepsProps): ReactElement {
           tone="error"
           title={t('selfies.take.timeOver')}
           message={t('selfies.take.timeOverHint')}
+          action={{ label: t('common.close'), variant: 'dark', onPress: () => navigation.goBack() }}
         />
       </Screen>
     );
@@ -68,7 +71,7 @@ export function SelfieSteps(props: SelfieStepsProps): ReactElement {
 
   return (
     <CameraStep {...header} onCapture={setDraft}>
-      <CountdownBanner remainingMs={remainingMs} hint={t('selfies.take.hint')} />
+      <CountdownCard remainingMs={remainingMs} hint={t('selfies.take.hint')} />
       {rejectionReason && (
         <Banner
           tone="error"

@@ -8,12 +8,12 @@ import { formatCountdown } from '../../../i18n';
 
 const URGENT_REMAINING_MS = SELFIE_TIMEOUT_MS / 5;
 
-interface CountdownBannerProps {
+interface CountdownCardProps {
   remainingMs: number;
   hint: string;
 }
 
-export function CountdownBanner({ remainingMs, hint }: CountdownBannerProps): ReactElement {
+export function CountdownCard({ remainingMs, hint }: CountdownCardProps): ReactElement {
   const { t } = useTranslation();
   const isOver = remainingMs === 0;
   const tone = remainingMs <= URGENT_REMAINING_MS ? 'error' : 'primary';
