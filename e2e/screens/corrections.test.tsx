@@ -12,8 +12,7 @@ async function openMonday(supervisor) {
 
 async function openOwnMonday(staff) {
   const phone = await startPhone(staff);
-  await phone.openTab('Me');
-  await phone.press('My attendance');
+  await phone.press('Forgot to scan?');
   await phone.press(/^21 September/);
 
   return phone;
@@ -56,7 +55,8 @@ describe('correcting a day', () => {
     await phone.press('Forgot to scan');
     await phone.press('Save');
 
-    expect(await phone.findByLabelText('Worked, 22:00–06:30, 8 h 30 min')).toBeTruthy();
+    await phone.waitForRemoval('Count this day as');
+    expect(await phone.findByLabelText('Worked, 22:00–06:30, 8 h 30 min')).toBeOnTheScreen();
   });
 
   it('keeps the form and says why when offline', async () => {

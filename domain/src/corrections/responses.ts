@@ -2,7 +2,8 @@ import type { DayClass, DayFlag, PunchRejectionReason } from '../attendance';
 import type { LocalDate, TimeOfDay } from '../time';
 import type { CorrectionTimes, DayChange } from './schemas';
 
-export type CorrectionRequestStatus = 'pending' | 'approved' | 'rejected';
+/** `superseded`: a supervisor corrected the day themselves while the request was pending. */
+export type CorrectionRequestStatus = 'pending' | 'approved' | 'rejected' | 'superseded';
 
 export interface CorrectionRequest extends CorrectionTimes {
   id: string;

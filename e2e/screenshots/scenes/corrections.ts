@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { DEMO_OWNER, DEMO_PEOPLE } from '@dinbahi/dev-server/demo/people';
 import { PERSON_WITHOUT_PHONE } from '@dinbahi/dev-server/demo/seedCorrections';
+import { MINUTE_MS } from '@dinbahi/domain/time';
 
 import type { Scene } from '../Scene';
 
-const { arif, gopal, sunita, suresh } = DEMO_PEOPLE;
+const { gopal, pooja, sunita, suresh } = DEMO_PEOPLE;
 
 export const scenes: Scene[] = [
   {
@@ -17,7 +20,7 @@ export const scenes: Scene[] = [
       await capture('request');
       await press(t('common.close'));
 
-      await press(arif.name);
+      await press(pooja.name);
       await capture('rejected-scan');
       await press(t('common.close'));
 
@@ -26,6 +29,31 @@ export const scenes: Scene[] = [
 
       await press(t('reviews.openForm'));
       await capture('correct-day');
+    },
+  },
+  {
+    name: 'flags',
+    loginEmail: DEMO_OWNER.email,
+    prepare({ checkpoints: { frontDoor }, nowMs, outlet, staff }) {
+      const at = new Date(nowMs - 40 * MINUTE_MS);
+      const punch = {
+        id: randomUUID(),
+        staffId: staff.ravi.staffId,
+        checkpointId: frontDoor.id,
+        secret: frontDoor.secret,
+        at,
+        lat: outlet.lat,
+        lng: outlet.lng,
+        accuracyM: 10,
+        installationId: staff.suresh.staffId,
+      };
+
+      return staff.ravi.client.post('/punches/sync', { sentAt: at, punches: [punch] });
+    },
+    async run({ capture, demo, press, t }) {
+      await press(t('reviews.dayCount', { count: 3 }));
+      await press(demo.staff.ravi.name);
+      await capture('wrong-clock-and-shared-phone');
     },
   },
   {

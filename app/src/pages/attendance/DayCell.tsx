@@ -34,8 +34,10 @@ export function DayCell({ date, day, isSelected, onPress }: DayCellProps): React
   }
 
   const { label, mark, tone } = describeDay(t, day);
-  const noteLabels = day.correction
-    ? [t('attendance.correctedBy', { name: day.correction.correctedByName })]
+  // A plain mark on an unscanned day is routine for a person with no phone, and gets no icon.
+  const correction = day.correction?.reason || day.punches.length > 0 ? day.correction : null;
+  const noteLabels = correction
+    ? [t('attendance.correctedBy', { name: correction.correctedByName })]
     : day.flags.map((flag) => t(`attendance.flags.${flag}`));
 
   return (
@@ -58,8 +60,8 @@ export function DayCell({ date, day, isSelected, onPress }: DayCellProps): React
       {noteLabels.length > 0 && (
         <View style={styles.flag}>
           <Icon
-            name={day.correction ? 'edit' : 'warning'}
-            tone={day.correction ? 'info' : 'warning'}
+            name={correction ? 'edit' : 'warning'}
+            tone={correction ? 'info' : 'warning'}
             size={14}
             isBold
           />

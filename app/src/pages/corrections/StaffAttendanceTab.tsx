@@ -8,6 +8,7 @@ import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation';
 import { AttendanceCalendar } from '../attendance/AttendanceCalendar';
 import type { CalendarState } from '../attendance/useAttendanceCalendar';
+import { UndoCorrectionRow } from './UndoCorrectionRow';
 
 interface StaffAttendanceTabProps {
   staff: Staff;
@@ -25,6 +26,7 @@ export function StaffAttendanceTab({ staff, calendar }: StaffAttendanceTabProps)
       <AttendanceCalendar calendar={calendar} />
       {canMark && (
         <GroupedList>
+          {calendar.selectedDay?.correction && <UndoCorrectionRow day={calendar.selectedDay} />}
           <Row
             icon="calendarCheck"
             title={t('corrections.range.title')}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Columns, Screen } from '../../components';
+import { Avatar, Button, Columns, Screen } from '../../components';
 import { QueryFallback, QueryStaleNote, refreshQuery } from '../../components/query';
 import { useMembership } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
 import { useScanDay } from '../../hooks/useScanDay';
+import { useAppNavigation } from '../../navigation';
 import { useAppDispatch } from '../../redux/hooks';
 import { syncQueue } from '../../redux/queue/syncQueue';
 import { useGetScanContextQuery } from '../../services/scanApi';
@@ -20,6 +21,7 @@ import { WorkedTimeCard } from './WorkedTimeCard';
 /** The scan card never waits for the read: a scan is saved even with nothing cached. */
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { staffId, staffName, outletName } = useMembership();
   const query = useGetScanContextQuery(staffId);
@@ -48,6 +50,13 @@ export function HomeScreen(): ReactElement {
             <EarningsCard />
           </Columns>
           <TodaysScans punches={day.punches} />
+          <Button
+            isCompact
+            variant="text"
+            icon="calendarEdit"
+            label={t('corrections.request.link')}
+            onPress={() => navigation.navigate('MyAttendance')}
+          />
           <QueryStaleNote query={query} />
         </>
       ) : (

@@ -41,7 +41,7 @@ export function OutletTodayScreen({ outletId }: { outletId: string }): ReactElem
               onMarkAttendance={() => navigation.navigate('MarkDay', { outletId })}
             />
           )}
-          <DecisionList />
+          {!selectedGroup && <DecisionList />}
         </>
       }
       getSections={({ entries }) => buildTodaySections(t, entries, selectedGroup)}

@@ -56,20 +56,20 @@ async function seedPersonWithoutPhone(demo: Demo): Promise<void> {
 }
 
 async function seedRejectedScan(demo: Demo): Promise<void> {
-  const { arif } = demo.staff;
-  const { storeRoom } = demo.checkpoints;
-  const date = getRecentAbsentDate(demo, arif);
+  const { pooja } = demo.staff;
+  const { frontDoor } = demo.checkpoints;
+  const date = getRecentAbsentDate(demo, pooja);
   const at = new Date(toInstantMs(date, toMinuteOfDay('09:04'), demo.business.timeZone));
 
   demo.server.clock.setTime(at.getTime());
-  await arif.client.post('/punches/sync', {
+  await pooja.client.post('/punches/sync', {
     sentAt: at,
     punches: [
       {
         id: randomUUID(),
-        staffId: arif.staffId,
-        checkpointId: storeRoom.id,
-        secret: storeRoom.secret,
+        staffId: pooja.staffId,
+        checkpointId: frontDoor.id,
+        secret: frontDoor.secret,
         at,
         lat: demo.outlet.lat + OUT_OF_RANGE_LAT_OFFSET,
         lng: demo.outlet.lng,

@@ -6,7 +6,7 @@ export const correctionsSql = `
     in_time text not null,
     out_time text not null,
     reason text not null,
-    status text not null check (status in ('pending', 'approved', 'rejected')),
+    status text not null check (status in ('pending', 'approved', 'rejected', 'superseded')),
     created_at timestamptz not null
   );
   create index on correction_requests (staff_id, date);

@@ -15,14 +15,23 @@ export async function correctDay(
   date: LocalDate,
   { reason, ...change }: CorrectDayInput,
 ): Promise<void> {
-  await context.db.transaction().execute((transaction) =>
-    applyCorrections(transaction, membership, {
+  await context.db.transaction().execute(async (transaction) => {
+    await applyCorrections(transaction, membership, {
       changes: [{ staffId: staff.id, date, change }],
       range: { from: date, to: date },
       reason,
       now: context.clock.now(),
-    }),
-  );
+    });
+
+    // Approving a request afterwards would overwrite this correction.
+    await transaction
+      .updateTable('correctionRequests')
+      .set({ status: 'superseded' })
+      .where('staffId', '=', staff.id)
+      .where('date', '=', date)
+      .where('status', '=', 'pending')
+      .execute();
+  });
 
   publishAttendanceChange(context, staff);
 }

@@ -93,6 +93,21 @@ it('refuses to reverse a decision', async () => {
   expect(response.body.error.code).toBe('correction_request_decided');
 });
 
+it('supersedes a pending request when the owner corrects its day', async () => {
+  const { owner, staff } = await createPendingRequest();
+  const staffPath = `/staff/${staff.staffId}`;
+
+  await owner.client.put(`${staffPath}/attendance/${MONDAY}/correction`, {
+    class: 'half',
+    reason: 'Left at noon',
+  });
+
+  const response = await staff.client.get(
+    `${staffPath}/correction-requests?from=${MONDAY}&to=${MONDAY}`,
+  );
+  expect(response.body.correctionRequests).toMatchObject([{ status: 'superseded' }]);
+});
+
 it('does not let staff decide their own request', async () => {
   const { staff, id } = await createPendingRequest();
 

@@ -27,6 +27,7 @@ export const corrections = {
   },
   request: {
     action: 'I forgot to scan',
+    link: 'Forgot to scan?',
     send: 'Send request',
     sent: 'Request sent',
     listTitle: 'Your requests this month',
@@ -35,12 +36,16 @@ export const corrections = {
       pending: 'Waiting',
       approved: 'Approved',
       rejected: 'Rejected',
+      superseded: 'Changed',
     } satisfies Record<CorrectionRequestStatus, string>,
   },
   register: {
     title: 'Mark attendance',
-    previousDay: 'Previous day',
-    nextDay: 'Next day',
+    groups: {
+      manual: 'For you to mark',
+      scanned: 'Counted from scans',
+      away: 'Day off or on leave',
+    },
     search: 'Search by name',
     notMarked: 'Not marked',
     markRest: 'Mark the rest present ({{count}})',

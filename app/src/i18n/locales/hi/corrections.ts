@@ -27,6 +27,7 @@ export const corrections: typeof en.corrections = {
   },
   request: {
     action: 'स्कैन करना भूल गए',
+    link: 'स्कैन छूट गया?',
     send: 'अर्ज़ी भेजें',
     sent: 'अर्ज़ी भेज दी',
     listTitle: 'इस महीने की आपकी अर्ज़ियाँ',
@@ -35,12 +36,12 @@ export const corrections: typeof en.corrections = {
       pending: 'जवाब बाकी',
       approved: 'मंज़ूर',
       rejected: 'नामंज़ूर',
+      superseded: 'बदली गई',
     },
   },
   register: {
     title: 'हाज़िरी लगाएँ',
-    previousDay: 'पिछला दिन',
-    nextDay: 'अगला दिन',
+    groups: { manual: 'इनकी हाज़िरी आप लगाएँ', scanned: 'स्कैन से लगी हाज़िरी', away: 'ऑफ़ या छुट्टी पर' },
     search: 'नाम से खोजें',
     notMarked: 'नहीं लगी',
     markRest: 'बाकी सब हाज़िर ({{count}})',

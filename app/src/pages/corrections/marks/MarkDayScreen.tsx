@@ -1,12 +1,11 @@
-import { addDays } from '@dinbahi/domain/time';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, FormError, SearchField, StepperBar } from '../../../components';
-import { getQueryData, QueryListScreen } from '../../../components/query';
+import { Button, DayBar, EmptyState, FormError, SearchField } from '../../../components';
+import { getQueryData, QuerySectionListScreen } from '../../../components/query';
 import { useToday } from '../../../hooks/useToday';
-import { formatDateWithWeekday } from '../../../i18n';
 import type { AppScreenProps } from '../../../navigation';
+import { buildRegisterSections } from './buildRegisterSections';
 import { RegisterRow } from './RegisterRow';
 import { useDayRegister } from './useDayRegister';
 
@@ -23,18 +22,7 @@ export function MarkDayScreen({ route }: AppScreenProps<'MarkDay'>): ReactElemen
 
   const listHeader = (
     <>
-      <StepperBar
-        title={formatDateWithWeekday(t, date)}
-        previous={{
-          label: t('corrections.register.previousDay'),
-          onPress: () => register.changeDate(addDays(date, -1)),
-        }}
-        next={{
-          label: t('corrections.register.nextDay'),
-          onPress: () => register.changeDate(addDays(date, 1)),
-          isDisabled: date >= today,
-        }}
-      />
+      <DayBar date={date} maxDate={today} onChange={register.changeDate} />
       {(isSearching || entryCount >= MIN_SEARCHABLE_ENTRY_COUNT) && (
         <SearchField label={t('corrections.register.search')} onSearch={setSearchText} />
       )}
@@ -61,14 +49,12 @@ export function MarkDayScreen({ route }: AppScreenProps<'MarkDay'>): ReactElemen
   );
 
   return (
-    <QueryListScreen
+    <QuerySectionListScreen
       title={t('corrections.register.title')}
       query={query}
       listHeader={listHeader}
       footer={footer}
-      getItems={({ entries }) =>
-        entries.filter(({ name }) => name.toLowerCase().includes(searchText.toLowerCase()))
-      }
+      getSections={({ entries }) => buildRegisterSections(t, entries, searchText)}
       getKey={(entry) => entry.staffId}
       renderItem={(entry) => (
         <RegisterRow entry={entry} mark={marks.get(entry.staffId)} onMark={register.setMark} />

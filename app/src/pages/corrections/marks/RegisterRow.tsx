@@ -26,9 +26,12 @@ export const RegisterRow = memo(function RegisterRow({
   const styles = useStyles();
 
   const isAtWork = entry.isCheckedIn && !entry.isCorrected;
-  const savedClass = isAtWork || isUnmarked(entry) ? null : entry.class;
+  const dayClass = isUnmarked(entry) ? null : entry.class;
+  const savedClass = isAtWork ? 'full' : dayClass;
   const shownClass = mark ?? savedClass;
-  const unclassedLabel = t(isAtWork ? 'attendance.kinds.in' : 'corrections.register.notMarked');
+  const classLabel = t(
+    shownClass ? `attendance.classes.${shownClass}` : 'corrections.register.notMarked',
+  );
   const choices = (['full', 'half', entry.unworkedClass] as const).filter(
     (choice) => choice !== null,
   );
@@ -61,7 +64,7 @@ export const RegisterRow = memo(function RegisterRow({
   return (
     <Row
       title={entry.name}
-      detail={shownClass ? t(`attendance.classes.${shownClass}`) : unclassedLabel}
+      detail={isAtWork && !mark ? t('attendance.kinds.in') : classLabel}
       trailing={
         <View role="radiogroup" style={styles.choices}>
           {choices.map(renderChoice)}

@@ -12,6 +12,7 @@ const STATUS_APPEARANCE: Record<CorrectionRequestStatus, { icon: IconName; tone:
   pending: { icon: 'clock', tone: 'warning' },
   approved: { icon: 'check', tone: 'success' },
   rejected: { icon: 'close', tone: 'error' },
+  superseded: { icon: 'edit', tone: 'info' },
 };
 
 interface OwnRequestListProps {

@@ -2,14 +2,13 @@ import { CHANGE_TOPICS } from '@dinbahi/domain/realtime';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, Screen, SegmentedTabs } from '../../../components';
+import { Button, IconButton, Screen, SegmentedTabs } from '../../../components';
 import { useMembership } from '../../../hooks/useMembership';
 import type { AppScreenProps } from '../../../navigation';
 import { useAppDispatch } from '../../../redux/hooks';
 import { api } from '../../../services/api';
 import { StaffSelfieActions } from '../../selfies/StaffSelfieActions';
 import { useAttendanceCalendar } from '../../attendance/useAttendanceCalendar';
-import { CorrectDayButtons } from '../../corrections/CorrectDayButtons';
 import { formatPayRate } from '../formatPayRate';
 import { StaffLoader } from '../StaffLoader';
 import { STAFF_TABS } from './staffTabs';
@@ -25,6 +24,7 @@ export function StaffDetailScreen({
   const [tabName, setTabName] = useState('attendance');
   const tabOptions = STAFF_TABS.map(({ name, labelKey }) => ({ value: name, label: t(labelKey) }));
   const calendar = useAttendanceCalendar(staffId, date);
+  const selectedDate = calendar.selectedDay?.date;
   const canCorrect = useMembership().staffId !== staffId && tabName === 'attendance';
 
   // Each tab makes its own reads, which only their tags reach from here.
@@ -49,8 +49,18 @@ export function StaffDetailScreen({
           onRefresh={refetchAllReads}
           footer={
             canCorrect &&
-            calendar.selectedDay && (
-              <CorrectDayButtons day={calendar.selectedDay} staffName={staff.name} />
+            selectedDate && (
+              <Button
+                icon="calendarEdit"
+                label={t('corrections.correctDay')}
+                onPress={() =>
+                  navigation.navigate('CorrectDay', {
+                    staffId,
+                    staffName: staff.name,
+                    date: selectedDate,
+                  })
+                }
+              />
             )
           }
         >
