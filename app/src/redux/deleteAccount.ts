@@ -2,6 +2,7 @@ import type { DeleteAccountInput } from '@dinbahi/domain/auth';
 
 import { sendRequest } from '../services/sendRequest';
 import { selectQueueItems } from './queue/queueSelectors';
+import { QUEUE_SENDERS } from './queue/queueSenders';
 import { deleteQueueItems } from './queue/queueThunks';
 import { signOut } from './session';
 import type { AppThunk } from './store';
@@ -11,7 +12,7 @@ import type { AppThunk } from './store';
  * mutation, because the session can end before the response arrives, which aborts all mutations.
  */
 export function deleteAccount(input: DeleteAccountInput): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { device }) => {
     const queueItems = selectQueueItems(getState());
 
     const { error } = await dispatch(sendRequest({ method: 'DELETE', url: '/me', data: input }));
@@ -19,7 +20,10 @@ export function deleteAccount(input: DeleteAccountInput): AppThunk<Promise<void>
       throw error;
     }
 
-    await dispatch(deleteQueueItems(queueItems));
     await dispatch(signOut());
+    await dispatch(deleteQueueItems(queueItems));
+    for (const item of queueItems) {
+      await QUEUE_SENDERS.find(({ kind }) => kind === item.kind)?.deleteFiles?.(item, device.files);
+    }
   };
 }
