@@ -9,6 +9,7 @@ export interface DemoClient {
   get<Result>(path: string): Promise<Result>;
   post<Result>(path: string, body?: object): Promise<Result>;
   put<Result>(path: string, body: object): Promise<Result>;
+  patch<Result>(path: string, body: object): Promise<Result>;
 }
 
 function createDemoClient(server: DevServer, token = ''): DemoClient {
@@ -35,6 +36,7 @@ function createDemoClient(server: DevServer, token = ''): DemoClient {
     get: (path) => sendRequest('GET', path),
     post: (path, body) => sendRequest('POST', path, body),
     put: (path, body) => sendRequest('PUT', path, body),
+    patch: (path, body) => sendRequest('PATCH', path, body),
   };
 }
 

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import type { Advance, CreateAdvanceInput } from '@dinbahi/domain/advances';
 import type { CreateAdjustmentInput, PayrollRunSummary } from '@dinbahi/domain/payroll';
-import type { PayslipPage } from '@dinbahi/domain/payslips';
+import type { PayslipPage, RunProgress } from '@dinbahi/domain/payslips';
 import { addMonths, getMonth, type Month } from '@dinbahi/domain/time';
 
 import type { Demo } from './Demo';
 import type { DemoStaff } from './seedStaff';
+
+const POLL_INTERVAL_MS = 250;
 
 function recordAdvance(
   { ownerClient }: Demo,
@@ -59,7 +62,11 @@ async function seedPayslips({ ownerClient, outlet, staff }: Demo, month: Month):
   ]);
 
   const runPath = `/outlets/${outlet.id}/payroll-runs/${month}`;
-  await ownerClient.post(`${runPath}/send`, {});
+  let progress = await ownerClient.post<RunProgress>(`${runPath}/send`);
+  while (progress.queuedEmailCount > 0) {
+    await setTimeout(POLL_INTERVAL_MS);
+    progress = await ownerClient.get(`${runPath}/progress`);
+  }
 
   const { payslips } = await ownerClient.get<PayslipPage>(`${runPath}/payslips`);
   for (const { id, staffId } of payslips) {
