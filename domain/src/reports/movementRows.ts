@@ -3,9 +3,6 @@ import type { DayTrail } from '../locations';
 import { countMinutesBetween, type LocalDate } from '../time';
 import type { RowCells } from './attendanceRows';
 
-/** A shorter stay at one spot is not counted as a stop. */
-export const MIN_STOP_MIN = 15;
-
 /** Returns null for a person with no trail on any of `dates`. */
 export function buildMovementCells(
   trails: readonly DayTrail[],
@@ -17,7 +14,7 @@ export function buildMovementCells(
 
   const stops = trails
     .flatMap(({ points }) => points)
-    .filter((point) => countMinutesBetween(point.firstAtMs, point.lastAtMs) >= MIN_STOP_MIN);
+    .filter((point) => point.lastAtMs > point.firstAtMs);
   const gaps = trails.flatMap((trail) => trail.gaps);
 
   return {

@@ -17,6 +17,8 @@ export async function* streamRows<Row>(
   try {
     const query = new Query(sql, [...parameters]);
     const rowEvents = on(query, 'row', { close: ['end'] });
+    // Closing the connection early fails the query after `rowEvents` has removed its listener.
+    query.on('error', () => undefined);
     client.query(query);
 
     for await (const [row] of rowEvents) {

@@ -19,12 +19,20 @@ export function PeriodBar({ period, onChange }: PeriodControlProps): ReactElemen
   const today = useToday();
 
   if (period.mode === 'day') {
-    return <DayBar date={period.from} maxDate={today} onChange={(date) => onChange({ mode: 'day', from: date, to: date })} />;
+    return (
+      <DayBar
+        date={period.from}
+        maxDate={today}
+        onChange={(date) => onChange({ mode: 'day', from: date, to: date })}
+      />
+    );
   }
 
   return (
     <StepperBar
-      title={period.mode === 'month' ? formatMonth(t, getMonth(period.from)) : formatDateRange(t, period)}
+      title={
+        period.mode === 'month' ? formatMonth(t, getMonth(period.from)) : formatDateRange(t, period)
+      }
       previous={{
         label: t('reports.period.previous'),
         onPress: () => onChange(getAdjacentPeriod(period, -1, payCycleDay)),

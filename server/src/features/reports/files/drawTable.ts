@@ -34,14 +34,12 @@ export interface Table extends TableLayout {
 
 /** Only the names of the person and the outlet wrap. They are never truncated. */
 export function measureRowHeight({ document, columns, fontSize }: Table, row: ReportRow): number {
-  const textHeights = columns
-    .filter(isNameColumn)
-    .map((column) =>
-      measureTextHeight(document, String(column.getValue(row)), {
-        size: fontSize,
-        width: getTextWidth(column),
-      }),
-    );
+  const textHeights = columns.filter(isNameColumn).map((column) =>
+    measureTextHeight(document, String(column.getValue(row)), {
+      size: fontSize,
+      width: getTextWidth(column),
+    }),
+  );
 
   return Math.max(...textHeights) + 2 * PADDING_Y;
 }
