@@ -11,7 +11,7 @@ interface WorkingDay {
 
 /**
  * Lists the spans of one workday in which a person's position may be kept: from each `in` to its
- * `out`, or to the workday's end. A correction can shorten them, and never extends them.
+ * `out`, or to the workday's end. Corrected times can shorten them, and never extend them.
  */
 export function listWorkingSpans({ punches, workdayEndMs, correction }: WorkingDay): TimeSpan[] {
   const checkOuts = punches.filter(({ kind }) => kind === 'out');
@@ -31,8 +31,9 @@ export function isInSpan(instantMs: number, { startMs, endMs }: TimeSpan): boole
 }
 
 function applyCorrection(spans: TimeSpan[], correction: DayCorrection): TimeSpan[] {
+  // A class moves no `in` or `out`, and the trail is the person's evidence against a wrong absence.
   if ('class' in correction) {
-    return correction.class === 'absent' || correction.class === 'off' ? [] : spans;
+    return spans;
   }
 
   // A corrected time has no seconds, so it stands for its whole minute.

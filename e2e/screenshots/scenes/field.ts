@@ -43,11 +43,11 @@ export const scenes: Scene[] = [
         window.previewDevice.map.isAvailable = false;
       });
       await openFieldMap(context);
-      await capture('latest');
+      await capture('latest-drawing');
 
       await press(FIELD_STAFF_ROW);
       await press(t('common.previousDay'));
-      await capture('trail');
+      await capture('trail-drawing');
     },
   },
   {
