@@ -72,7 +72,7 @@ function sendPendingItems(): AppThunk<Promise<boolean>> {
 
       await dispatch(saveAnsweredItems(answeredItems.map((item) => sender.redact?.(item) ?? item)));
       dispatch(api.util.invalidateTags([sender.topic]));
-      await Promise.allSettled(items.map((item) => sender.deleteFiles?.(item, device.files)));
+      await Promise.allSettled(items.map(async (item) => sender.deleteFiles?.(item, device.files)));
       batch = selectNextBatch(getState());
     }
 
