@@ -7,13 +7,17 @@ import { useMembership } from '../../hooks/useMembership';
 import { useAppNavigation } from '../../navigation';
 import { RequestSelfieButton } from './RequestSelfieButton';
 
-export function StaffSelfieActions({ staff }: { staff: Staff }): ReactElement {
+export function StaffSelfieActions({ staff }: { staff: Staff }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canRequest = useMembership().staffId !== staff.id && staff.status === 'active';
 
   function openHistory(): void {
     navigation.navigate('Selfies', { staffId: staff.id, staffName: staff.name });
+  }
+
+  if (staff.status === 'invited') {
+    return null;
   }
 
   return (
