@@ -8,6 +8,8 @@ const MAX_GRID_CELLS = 2_000_000;
 const MIN_COLUMN_COUNT = 20;
 
 const EMPTY_CELL_OR_ROW = /<(c|row)\s[^<>]*(\/>|><\/\1>)/g;
+// The reader ignores this declaration, and REFERENCE_ATTRIBUTE would match it.
+const NAMESPACE_DECLARATION = /\sxmlns:r=("[^"]*"|'[^']*')/g;
 const ERROR_CELL_TYPE = /(<(?:\w+:)?c\s[^<>]*\bt=)"e"/g;
 const ROW_WITHOUT_NUMBER = /<(?:[^\s<>/:]*:)?row\b(?! r="[1-9])/g;
 const REFERENCE_ATTRIBUTE = /\br\s*=\s*["']([^"']*)/g;
@@ -42,6 +44,7 @@ function sanitiseSheet(xml: string): string {
   return xml
     .replace(EMPTY_CELL_OR_ROW, '')
     .replace(EMPTY_CELL_OR_ROW, '')
+    .replace(NAMESPACE_DECLARATION, '')
     .replace(ERROR_CELL_TYPE, '$1"str"');
 }
 
