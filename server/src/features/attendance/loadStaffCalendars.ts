@@ -1,7 +1,6 @@
 import {
-  type OwnSchedule,
   resolveScheduleHistory,
-  type ScheduledAssignment,
+  type ScheduleSources,
   type WorkCalendar,
 } from '@dinbahi/domain/schedule';
 import type { Employment, OutletAssignment } from '@dinbahi/domain/staff';
@@ -15,27 +14,35 @@ import { createNotFoundError } from '../../http/ApiError';
 /** An instant can belong to the workday of an adjacent date, whose bounds need one date more. */
 const SCHEDULE_PADDING_DAYS = 2;
 
-const EMPLOYMENT_GAPS = sql<DateRange[]>`to_json(array(
-  select json_build_object('from', from_date, 'to', to_date)
-  from employment_gaps where staff_id = staff.id
-))`;
-
-const OWN_SCHEDULES = sql<OwnSchedule[]>`to_json(array(
-  select json_build_object('effectiveFrom', effective_from, 'schedule', schedule)
-  from staff_schedules where staff_id = staff.id order by effective_from
-))`;
-
-const ASSIGNMENTS = sql<ScheduledAssignment[]>`to_json(array(
-  select json_build_object(
-    'effectiveFrom', effective_from,
-    'outletId', outlet_id,
-    'outletSchedules', array(
-      select json_build_object('effectiveFrom', effective_from, 'schedule', schedule)
-      from outlet_schedules where outlet_id = outlet_assignments.outlet_id order by effective_from
+/** The employment and schedules of the enclosing query's `staff` row, joined to `businesses`. */
+export const CALENDAR_SOURCE = sql<CalendarSource>`json_build_object(
+  'businessId', staff.business_id,
+  'staffId', staff.id,
+  'timeZone', businesses.time_zone,
+  'employment', json_build_object(
+    'joinDate', staff.join_date,
+    'endDate', staff.end_date,
+    'gaps', array(
+      select json_build_object('from', from_date, 'to', to_date)
+      from employment_gaps where staff_id = staff.id
     )
+  ),
+  'ownSchedules', array(
+    select json_build_object('effectiveFrom', effective_from, 'schedule', schedule)
+    from staff_schedules where staff_id = staff.id order by effective_from
+  ),
+  'assignments', array(
+    select json_build_object(
+      'effectiveFrom', effective_from,
+      'outletId', outlet_id,
+      'outletSchedules', array(
+        select json_build_object('effectiveFrom', effective_from, 'schedule', schedule)
+        from outlet_schedules where outlet_id = outlet_assignments.outlet_id order by effective_from
+      )
+    )
+    from outlet_assignments where staff_id = staff.id order by effective_from
   )
-  from outlet_assignments where staff_id = staff.id order by effective_from
-))`;
+)`;
 
 export interface StaffDaysFilter {
   businessId: string;
@@ -48,9 +55,14 @@ export interface StaffKey {
   staffId: string;
 }
 
+export interface CalendarSource extends StaffKey, ScheduleSources {
+  timeZone: string;
+  employment: Employment;
+}
+
 export interface StaffCalendar extends StaffKey, WorkCalendar {
   employment: Employment;
-  assignments: OutletAssignment[];
+  assignments: readonly OutletAssignment[];
 }
 
 /** Loads calendars that cover every instant of `range`, in one query. An owner has no calendar. */
@@ -61,30 +73,21 @@ export async function loadStaffCalendars(
   const rows = await db
     .selectFrom('staff')
     .innerJoin('businesses', 'businesses.id', 'staff.businessId')
-    .select([
-      'staff.id',
-      'joinDate',
-      'endDate',
-      'timeZone',
-      EMPLOYMENT_GAPS.as('gaps'),
-      OWN_SCHEDULES.as('ownSchedules'),
-      ASSIGNMENTS.as('assignments'),
-    ])
+    .select(CALENDAR_SOURCE.as('source'))
     .where(matchIds('staff.id', staffIds))
     .where('businessId', '=', businessId)
     .where('role', '!=', 'owner')
     .execute();
 
-  const scheduleRange = padRange(range, SCHEDULE_PADDING_DAYS);
+  return rows.map(({ source }) => buildStaffCalendar(source, range));
+}
 
-  return rows.map((row) => ({
-    businessId,
-    staffId: row.id,
-    employment: { joinDate: row.joinDate, endDate: row.endDate, gaps: row.gaps },
-    assignments: row.assignments,
-    timeZone: row.timeZone,
-    schedules: resolveScheduleHistory(row, scheduleRange),
-  }));
+/** Builds a calendar that covers every instant of `range`. */
+export function buildStaffCalendar(source: CalendarSource, range: DateRange): StaffCalendar {
+  return {
+    ...source,
+    schedules: resolveScheduleHistory(source, padRange(range, SCHEDULE_PADDING_DAYS)),
+  };
 }
 
 /** Like `loadStaffCalendars` for one person. Throws 404 for an owner. */

@@ -7,7 +7,7 @@ import { deleteOffDutyPings } from '../locations/deleteOffDutyPings';
 import { deriveWorkdays } from './deriveWorkdays';
 import { loadStaffCalendars, type StaffDaysFilter } from './loadStaffCalendars';
 import { lockStaff } from './lockStaff';
-import { deleteSummaryRecords, listValidPunches, saveSummaryRecords } from './summaryQueries';
+import { buildSummaryUpsert, deleteSummaryRecords, listValidPunches } from './summaryQueries';
 
 /** Bounds the number of punches in memory. */
 const STAFF_BATCH_SIZE = 500;
@@ -62,6 +62,6 @@ async function rebuildBatch(transaction: Database, filter: StaffDaysFilter): Pro
     .filter(({ date }) => isDateInRange(date, filter.range));
 
   await deleteSummaryRecords(transaction, filter);
-  await saveSummaryRecords(transaction, summaries);
+  await buildSummaryUpsert(summaries).execute(transaction);
   await deleteOffDutyPings(transaction, filter);
 }

@@ -1,5 +1,5 @@
 import type { TimeSpan } from '@dinbahi/domain/schedule';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 import { matchIds, toEpochMs } from '../../db/expressions';
@@ -22,8 +22,8 @@ export function listValidPunches(
     .execute();
 }
 
-export async function saveSummaryRecords(db: Database, records: SummaryRecord[]): Promise<void> {
-  await sql`
+export function buildSummaryUpsert(records: SummaryRecord[]): RawBuilder<unknown> {
+  return sql`
     insert into attendance_days
       (staff_id, date, first_in, last_out, open_in, worked_min, gap_min, flags)
     select "staffId", date, to_timestamp("firstInMs" / 1000), to_timestamp("lastOutMs" / 1000),
@@ -35,7 +35,7 @@ export async function saveSummaryRecords(db: Database, records: SummaryRecord[])
     on conflict (staff_id, date) do update set
       first_in = excluded.first_in, last_out = excluded.last_out, open_in = excluded.open_in,
       worked_min = excluded.worked_min, gap_min = excluded.gap_min, flags = excluded.flags
-  `.execute(db);
+  `;
 }
 
 export async function deleteSummaryRecords(

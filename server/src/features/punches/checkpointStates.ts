@@ -1,8 +1,11 @@
 import type { CheckpointState } from '@dinbahi/domain/attendance';
 import { sql } from 'kysely';
 
-import type { Database } from '../../db/database';
-import { matchIds, toEpochMs } from '../../db/expressions';
+export interface ScannedCheckpoint extends CheckpointState {
+  id: string;
+  name: string;
+  outletId: string;
+}
 
 /** The geofence of the enclosing query's `checkpoints` row, joined to its `outlets` row. */
 export const CHECKPOINT_GEOFENCE = sql<CheckpointState['geofence']>`json_build_object(
@@ -11,47 +14,24 @@ export const CHECKPOINT_GEOFENCE = sql<CheckpointState['geofence']>`json_build_o
   'radiusM', outlets.radius_m
 )`;
 
-const REVOKED_SECRETS = sql<CheckpointState['revokedSecrets']>`to_json(array(
-  select json_build_object('secret', secret, 'revokedAtMs', ${toEpochMs('revokedAt')})
-  from revoked_checkpoint_secrets where checkpoint_id = checkpoints.id
-))`;
-
-const REPLACED_GEOFENCES = sql<CheckpointState['replacedGeofences']>`to_json(array(
-  select json_build_object(
-    'lat', lat, 'lng', lng, 'radiusM', radius_m, 'replacedAtMs', ${toEpochMs('replacedAt')}
+/** The same row with its earlier secrets and geofences. */
+export const SCANNED_CHECKPOINT = sql<ScannedCheckpoint>`json_build_object(
+  'id', checkpoints.id,
+  'name', checkpoints.name,
+  'outletId', checkpoints.outlet_id,
+  'secret', checkpoints.secret,
+  'relocateUntilMs', extract(epoch from relocate_until) * 1000,
+  'deactivatedAtMs', extract(epoch from deactivated_at) * 1000,
+  'geofence', ${CHECKPOINT_GEOFENCE},
+  'revokedSecrets', array(
+    select json_build_object('secret', secret, 'revokedAtMs', extract(epoch from revoked_at) * 1000)
+    from revoked_checkpoint_secrets where checkpoint_id = checkpoints.id
+  ),
+  'replacedGeofences', array(
+    select json_build_object(
+      'lat', lat, 'lng', lng, 'radiusM', radius_m,
+      'replacedAtMs', extract(epoch from replaced_at) * 1000
+    )
+    from replaced_geofences where checkpoint_id = checkpoints.id order by replaced_at, id
   )
-  from replaced_geofences where checkpoint_id = checkpoints.id order by replaced_at, id
-))`;
-
-export interface ScannedCheckpoint extends CheckpointState {
-  id: string;
-  name: string;
-  outletId: string;
-}
-
-/** Returns the checkpoints by id. Ids of other businesses are left out. */
-export async function loadScannedCheckpoints(
-  db: Database,
-  businessId: string,
-  checkpointIds: string[],
-): Promise<Map<string, ScannedCheckpoint>> {
-  const checkpoints = await db
-    .selectFrom('checkpoints')
-    .innerJoin('outlets', 'outlets.id', 'checkpoints.outletId')
-    .select([
-      'checkpoints.id',
-      'checkpoints.name',
-      'outletId',
-      'secret',
-      toEpochMs<number | null>('relocateUntil').as('relocateUntilMs'),
-      toEpochMs<number | null>('deactivatedAt').as('deactivatedAtMs'),
-      CHECKPOINT_GEOFENCE.as('geofence'),
-      REVOKED_SECRETS.as('revokedSecrets'),
-      REPLACED_GEOFENCES.as('replacedGeofences'),
-    ])
-    .where(matchIds('checkpoints.id', checkpointIds))
-    .where('businessId', '=', businessId)
-    .execute();
-
-  return new Map(checkpoints.map((checkpoint) => [checkpoint.id, checkpoint]));
-}
+)`;

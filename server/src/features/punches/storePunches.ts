@@ -1,15 +1,14 @@
 import type { PunchKind, PunchResult } from '@dinbahi/domain/attendance';
 
 import type { Database } from '../../db/database';
-import { matchIds } from '../../db/expressions';
 import { lockStaff } from '../attendance/lockStaff';
-import { refreshWorkdays } from '../attendance/refreshWorkdays';
 import { applyPunchesToTrail } from '../locations/applyPunchesToTrail';
-import { flagSharedDevices } from './flagSharedDevices';
+import { deriveBatchWorkdays } from './deriveBatchWorkdays';
+import { loadSyncState } from './loadSyncState';
+import type { PunchBatch, StoredPunch } from './punchRecords';
 import type { Relocation } from './relocation';
-import { type PunchBatch, type PunchRow, validateNewPunches } from './validateNewPunches';
-
-type StoredPunch = Pick<PunchRow, 'id' | 'staffId' | 'at' | 'reason'>;
+import { savePunches } from './savePunches';
+import { validateNewPunches } from './validateNewPunches';
 
 export interface StoredBatch {
   results: PunchResult[];
@@ -17,49 +16,42 @@ export interface StoredBatch {
   newPunchCount: number;
 }
 
-/** Stores the punches whose ids are new, and updates their workdays. Ids in `batch` are distinct. */
+/** Stores the punches whose ids are new, and updates their workdays. */
 export async function storePunches(transaction: Database, batch: PunchBatch): Promise<StoredBatch> {
-  const { membership, punches } = batch;
+  const { membership, timing } = batch;
   await lockStaff(transaction, [membership.staffId]);
 
-  const knownPunches = await listStoredPunches(
-    transaction,
-    punches.map((punch) => punch.id),
-  );
-  const knownIds = new Set(knownPunches.map((punch) => punch.id));
-
-  const { rows, relocations } = await validateNewPunches(transaction, {
-    ...batch,
-    punches: punches.filter((punch) => !knownIds.has(punch.id)),
-  });
-  if (rows.length > 0) {
-    const flaggedRows = await flagSharedDevices(transaction, membership, rows);
-    await transaction.insertInto('punches').values(flaggedRows).execute();
-  }
+  const state = await loadSyncState(transaction, batch);
+  const { newPunches, relocations } = await validateNewPunches(transaction, batch, state);
+  const newValidPunches = newPunches.filter(({ reason }) => !reason);
 
   // An id that belongs to another person gets no result here, so its status is not revealed.
-  const ownPunches = [...knownPunches, ...rows].filter(
+  const ownPunches = [...state.knownPunches, ...newPunches].filter(
     ({ staffId }) => staffId === membership.staffId,
   );
-  const validInstantsMs = ownPunches.filter(({ reason }) => !reason).map(({ at }) => at.getTime());
-  const kindByPunchId = await refreshWorkdays(transaction, membership, validInstantsMs);
+  const { summaries, kindByPunchId } = deriveBatchWorkdays(
+    state.calendarSource,
+    [...state.nearbyPunches, ...newValidPunches],
+    ownPunches.filter(({ reason }) => !reason).map(({ atMs }) => atMs),
+  );
 
-  const newValidPunches = rows.filter(({ reason }) => !reason);
-  await applyPunchesToTrail(transaction, membership, newValidPunches);
+  if (newPunches.length > 0) {
+    await savePunches(transaction, newPunches, summaries, timing);
+  }
+  // A person who is no longer field staff can still have pings.
+  if (membership.isField || state.hasNearbyPings) {
+    await applyPunchesToTrail(
+      transaction,
+      membership,
+      newValidPunches.map((punch) => ({ ...punch, at: new Date(punch.atMs) })),
+    );
+  }
 
   return {
     results: ownPunches.map((punch) => toPunchResult(punch, kindByPunchId)),
     relocations,
-    newPunchCount: rows.length,
+    newPunchCount: newPunches.length,
   };
-}
-
-function listStoredPunches(db: Database, punchIds: string[]): Promise<StoredPunch[]> {
-  return db
-    .selectFrom('punches')
-    .select(['id', 'staffId', 'at', 'reason'])
-    .where(matchIds('id', punchIds))
-    .execute();
 }
 
 function toPunchResult(

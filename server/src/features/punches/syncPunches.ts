@@ -9,9 +9,9 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
 import type { Actor } from '../access';
+import type { PunchBatch } from './punchRecords';
 import { announceRelocation } from './relocation';
 import { storePunches } from './storePunches';
-import type { PunchBatch } from './validateNewPunches';
 
 const itemIdSchema = z.object({ id: z.string() });
 

@@ -2,83 +2,90 @@ import {
   type PunchInput,
   type PunchValidation,
   type Scan,
-  type SyncTiming,
+  SHARED_DEVICE_WINDOW_MS,
   validatePunch,
 } from '@dinbahi/domain/attendance';
-import type { Selectable } from 'kysely';
 
 import type { Database } from '../../db/database';
-import type { Tables } from '../../db/tables';
-import type { ActorMembership } from '../access';
-import { loadScannedCheckpoints } from './checkpointStates';
+import type { ScannedCheckpoint } from './checkpointStates';
+import { loadSyncState, type SyncState } from './loadSyncState';
+import type { NewPunch, PunchBatch, StoredPunch } from './punchRecords';
 import { relocateCheckpoint, type Relocation } from './relocation';
 
-export type PunchRow = Selectable<Tables['punches']>;
-
-/** One person's well-formed punches from one request. */
-export interface PunchBatch {
-  membership: ActorMembership;
-  punches: PunchInput[];
-  timing: SyncTiming;
-}
-
-/** Validates punches in time order, and applies each relocation before the next punch. */
+/** Validates the unknown punches in time order, and applies each relocation before the next punch. */
 export async function validateNewPunches(
   transaction: Database,
-  { membership, punches, timing }: PunchBatch,
-): Promise<{ rows: PunchRow[]; relocations: Relocation[] }> {
-  const checkpointIds = punches.map((punch) => punch.checkpointId);
-  let checkpoints = await loadScannedCheckpoints(transaction, membership.businessId, checkpointIds);
+  batch: PunchBatch,
+  initialState: SyncState,
+): Promise<{ newPunches: NewPunch[]; relocations: Relocation[] }> {
+  const { membership, timing } = batch;
+  const knownIds = new Set(initialState.knownPunches.map(({ id }) => id));
+  const scans = batch.punches.filter(({ id }) => !knownIds.has(id)).map(toScan);
 
-  const rows: PunchRow[] = [];
+  let state = initialState;
+  const newPunches: NewPunch[] = [];
   const relocations: Relocation[] = [];
 
-  for (const punch of punches.toSorted((a, b) => Date.parse(a.at) - Date.parse(b.at))) {
-    const scan = toScan(punch);
-    const checkpoint = checkpoints.get(punch.checkpointId);
+  for (const scan of scans.sort((a, b) => a.atMs - b.atMs)) {
+    const checkpoint = findCheckpoint(state, scan);
     let validation = validatePunch(scan, checkpoint, timing);
 
     if (checkpoint && validation.status === 'valid' && validation.relocatesCheckpoint) {
       const relocation = await relocateCheckpoint(transaction, membership, checkpoint, scan);
-      checkpoints = await loadScannedCheckpoints(transaction, membership.businessId, checkpointIds);
+      state = await loadSyncState(transaction, batch);
 
       if (relocation) {
         relocations.push(relocation);
       } else {
-        validation = validatePunch(scan, checkpoints.get(punch.checkpointId), timing);
+        validation = validatePunch(scan, findCheckpoint(state, scan), timing);
       }
     }
 
-    rows.push(buildPunchRow(punch, checkpoint?.id ?? null, validation, timing));
+    const punch = buildNewPunch(scan, checkpoint?.id ?? null, validation);
+    newPunches.push(flagSharedDevice(punch, state.colleaguePunches));
   }
 
-  return { rows, relocations };
+  return { newPunches, relocations };
 }
 
-function toScan(punch: PunchInput): Scan {
+function toScan(punch: PunchInput): PunchInput & Scan {
   return { ...punch, atMs: Date.parse(punch.at), isMocked: punch.isMocked ?? false };
 }
 
-function buildPunchRow(
-  punch: PunchInput,
+function findCheckpoint(
+  state: SyncState,
+  { checkpointId }: PunchInput,
+): ScannedCheckpoint | undefined {
+  return state.checkpoints.find(({ id }) => id === checkpointId);
+}
+
+function buildNewPunch(
+  scan: PunchInput & Scan,
   checkpointId: string | null,
   validation: PunchValidation,
-  timing: SyncTiming,
-): PunchRow {
+): NewPunch {
   return {
-    id: punch.id,
-    staffId: punch.staffId,
+    id: scan.id,
+    staffId: scan.staffId,
     checkpointId,
-    at: new Date(punch.at),
-    lat: punch.lat,
-    lng: punch.lng,
-    accuracyM: punch.accuracyM,
-    status: validation.status,
+    atMs: scan.atMs,
+    lat: scan.lat,
+    lng: scan.lng,
+    accuracyM: scan.accuracyM,
     reason: validation.status === 'rejected' ? validation.reason : null,
     flags: validation.status === 'valid' ? validation.flags : [],
-    clockSkewMs: timing.clockSkewMs,
-    deviceModel: punch.deviceModel ?? null,
-    installationId: punch.installationId ?? null,
-    syncedAt: new Date(timing.receivedAtMs),
+    deviceModel: scan.deviceModel ?? null,
+    installationId: scan.installationId ?? null,
   };
+}
+
+/** Flags a valid punch whose phone also scanned for a colleague at about the same time. */
+function flagSharedDevice(punch: NewPunch, colleaguePunches: StoredPunch[]): NewPunch {
+  const isShared = colleaguePunches.some(
+    ({ installationId, atMs }) =>
+      installationId === punch.installationId &&
+      Math.abs(atMs - punch.atMs) <= SHARED_DEVICE_WINDOW_MS,
+  );
+
+  return isShared && !punch.reason ? { ...punch, flags: [...punch.flags, 'shared_device'] } : punch;
 }
