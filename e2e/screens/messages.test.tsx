@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { waitFor } from '@testing-library/react-native';
 
 import { createOutlet, createStaff, inviteStaff, setTime, startPhone } from './test';
@@ -145,7 +143,7 @@ describe('Inbox', () => {
 
   it('drops a selfie request when it expires', async () => {
     const { owner, staff } = await createEmployment();
-    await owner.api.post(`/staff/${staff.staffId}/selfie-requests`, { id: randomUUID() });
+    await owner.api.post(`/staff/${staff.staffId}/selfie-requests`);
     const phone = await openTab(staff, 'Inbox');
     await phone.findByText('By 09:15');
 

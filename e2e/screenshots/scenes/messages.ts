@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { DEMO_OWNER, DEMO_PEOPLE } from '@dinbahi/dev-server/demo/people';
 
 import type { Scene } from '../Scene';
@@ -33,7 +31,7 @@ export const scenes: Scene[] = [
     name: 'inbox',
     loginEmail: arif.email,
     prepare: ({ ownerClient, staff }) =>
-      ownerClient.post(`/staff/${staff.arif.staffId}/selfie-requests`, { id: randomUUID() }),
+      ownerClient.post(`/staff/${staff.arif.staffId}/selfie-requests`),
     async run({ capture, press, t }) {
       await press(t('tabs.Inbox'));
       await capture('tab');

@@ -4,15 +4,16 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import { describe, expect, it, vi } from 'vitest';
 
-import { createOutlet, createOwner, createStaff, startTestServer } from '../../../test';
+import {
+  createOutlet,
+  createOwner,
+  createStaff,
+  createWorkplace,
+  startTestServer,
+} from '../../../test';
 import { BODY, getInbox, postBroadcast, sendBroadcast } from './test/builders';
 
 const server = await startTestServer();
-
-async function createWorkplace() {
-  const owner = await createOwner(server);
-  return { owner, staff: await createStaff(server, owner) };
-}
 
 function listNotifiedStaffIds() {
   return server.pushes.map(({ data }) => data.staffId).sort();
@@ -20,9 +21,9 @@ function listNotifiedStaffIds() {
 
 describe('recipients', () => {
   it('are the staff of every outlet when no outlet is given', async () => {
-    const { owner, staff } = await createWorkplace();
+    const { owner, staff } = await createWorkplace(server);
     const otherOutletStaff = await createStaff(server, await createOutlet(server, owner));
-    await createWorkplace();
+    await createWorkplace(server);
 
     await sendBroadcast(owner);
 
@@ -30,7 +31,7 @@ describe('recipients', () => {
   });
 
   it('are the staff of the given outlet only', async () => {
-    const { owner, staff } = await createWorkplace();
+    const { owner, staff } = await createWorkplace(server);
     await createStaff(server, await createOutlet(server, owner));
 
     await sendBroadcast(owner, { outletId: owner.outletId });
@@ -39,7 +40,7 @@ describe('recipients', () => {
   });
 
   it('exclude the manager who sends it', async () => {
-    const { owner, staff } = await createWorkplace();
+    const { owner, staff } = await createWorkplace(server);
     const manager = await createStaff(server, owner, { role: 'manager' });
 
     await sendBroadcast(manager, { outletId: owner.outletId });
@@ -51,7 +52,7 @@ describe('recipients', () => {
     ['invited', 2],
     ['inactive', 1],
   ])('with one active and one %s record number %i', async (status, expectedCount) => {
-    const { owner } = await createWorkplace();
+    const { owner } = await createWorkplace(server);
     await createStaff(server, owner, { status });
 
     expect((await sendBroadcast(owner)).recipientCount).toBe(expectedCount);
@@ -65,7 +66,7 @@ describe('recipients', () => {
 });
 
 describe('the body', async () => {
-  const { owner } = await createWorkplace();
+  const { owner } = await createWorkplace(server);
 
   it.each(['क', '🙏'])('takes 1,000 characters of %s', async (character) => {
     const body = character.repeat(1000);
@@ -91,7 +92,7 @@ describe('the body', async () => {
 
 describe('a repeated id', () => {
   it('stores and notifies once, also when the requests overlap', async () => {
-    const { owner, staff } = await createWorkplace();
+    const { owner, staff } = await createWorkplace(server);
     const id = randomUUID();
 
     await Promise.all([sendBroadcast(owner, { id }), sendBroadcast(owner, { id })]);
@@ -101,7 +102,7 @@ describe('a repeated id', () => {
   });
 
   it('is refused with another text', async () => {
-    const { owner } = await createWorkplace();
+    const { owner } = await createWorkplace(server);
     const { id } = await sendBroadcast(owner);
 
     const response = await postBroadcast(owner, { id, body: 'We open at 9.' });
@@ -110,16 +111,16 @@ describe('a repeated id', () => {
   });
 
   it('is refused from another business', async () => {
-    const { id } = await sendBroadcast((await createWorkplace()).owner);
+    const { id } = await sendBroadcast((await createWorkplace(server)).owner);
 
-    const response = await postBroadcast((await createWorkplace()).owner, { id });
+    const response = await postBroadcast((await createWorkplace(server)).owner, { id });
 
     expect(response.body.error.fieldErrors).toEqual({ id: 'already_used' });
   });
 });
 
 describe('access', async () => {
-  const { owner, staff } = await createWorkplace();
+  const { owner, staff } = await createWorkplace(server);
   const manager = await createStaff(server, owner, { role: 'manager' });
   const otherOutlet = await createOutlet(server, owner);
   const otherOwner = await createOwner(server);

@@ -1,17 +1,18 @@
-import { randomUUID } from 'node:crypto';
-
 import { describe, expect, it } from 'vitest';
 
-import { createOutlet, createOwner, createStaff, signInUser, startTestServer } from '../../../test';
+import {
+  createOutlet,
+  createOwner,
+  createStaff,
+  createWorkplace,
+  signInUser,
+  startTestServer,
+} from '../../../test';
 import { BODY, getInbox, postRead, sendBroadcast } from '../broadcasts/test/builders';
 import { createPayrollFixture } from '../payroll/test/createPayrollFixture';
+import { createPendingSelfie, sendSelfieRequest, uploadSelfie } from '../selfies/test/builders';
 
 const server = await startTestServer();
-
-async function createWorkplace() {
-  const owner = await createOwner(server);
-  return { owner, staff: await createStaff(server, owner) };
-}
 
 async function createFinalPayslip() {
   const fixture = await createPayrollFixture(server);
@@ -23,15 +24,9 @@ function sendPayslips({ client, outletId }) {
   return client.post(`/outlets/${outletId}/payroll-runs/2026-09/send`).expect(200);
 }
 
-async function requestSelfie({ client }, { staffId }) {
-  const id = randomUUID();
-  await client.post(`/staff/${staffId}/selfie-requests`, { id }).expect(201);
-  return id;
-}
-
 describe('a broadcast', () => {
   it('is listed as unread with its sender and text', async () => {
-    const { owner, staff } = await createWorkplace();
+    const { owner, staff } = await createWorkplace(server);
 
     const { id } = await sendBroadcast(owner);
 
@@ -48,7 +43,7 @@ describe('a broadcast', () => {
   });
 
   it('leaves the unread count once it is read', async () => {
-    const { owner, staff } = await createWorkplace();
+    const { owner, staff } = await createWorkplace(server);
 
     await postRead(staff, await sendBroadcast(owner));
 
@@ -56,7 +51,7 @@ describe('a broadcast', () => {
   });
 
   it('to another outlet cannot be fetched by its id', async () => {
-    const { owner } = await createWorkplace();
+    const { owner } = await createWorkplace(server);
     const { client, staffId } = await createStaff(server, await createOutlet(server, owner));
 
     const { id } = await sendBroadcast(owner, { outletId: owner.outletId });
@@ -88,8 +83,8 @@ describe('a selfie request', () => {
     [14, 1],
     [15, 0],
   ])('after %i minutes adds %i to the unread count', async (elapsedMin, expectedCount) => {
-    const { owner, staff } = await createWorkplace();
-    await requestSelfie(owner, staff);
+    const { owner, staff } = await createWorkplace(server);
+    await sendSelfieRequest(owner, staff);
 
     server.clock.advanceMinutes(elapsedMin);
 
@@ -97,17 +92,11 @@ describe('a selfie request', () => {
   });
 
   it('is not listed once it is answered', async () => {
-    const { owner, staff } = await createWorkplace();
-    const id = await requestSelfie(owner, staff);
-    const now = server.clock.now();
+    const pendingSelfie = await createPendingSelfie(server);
 
-    await server.db
-      .updateTable('selfieRequests')
-      .set({ receivedAt: now, takenAt: now, lat: 22.7, lng: 75.8, accuracyM: 10, isMocked: false })
-      .where('id', '=', id)
-      .execute();
+    await uploadSelfie(server, pendingSelfie);
 
-    expect((await getInbox(staff)).items).toEqual([]);
+    expect((await getInbox(pendingSelfie.staff)).items).toEqual([]);
   });
 });
 
@@ -115,7 +104,7 @@ it('pages all three kinds from the newest, and counts the unread of every page',
   const { owner, staff } = await createFinalPayslip();
   await sendPayslips(owner);
   server.clock.advanceMinutes(1);
-  await requestSelfie(owner, staff);
+  await sendSelfieRequest(owner, staff);
   server.clock.advanceMinutes(1);
   await sendBroadcast(owner);
 
@@ -130,7 +119,7 @@ it('pages all three kinds from the newest, and counts the unread of every page',
 });
 
 describe('access', async () => {
-  const { owner, staff } = await createWorkplace();
+  const { owner, staff } = await createWorkplace(server);
   const otherRecord = await createStaff(server, await createOwner(server), { user: staff });
 
   it.each([

@@ -10,6 +10,7 @@ import {
   startTestServer,
 } from '../../../test';
 import { enqueueJob } from '../../jobs/enqueueJob';
+import { createPendingSelfie } from '../selfies/test/builders';
 import { deleteOldNotificationsJob } from './deleteOldNotificationsJob';
 import { notifyStaff } from './notify';
 
@@ -22,13 +23,6 @@ async function createNotifiedStaff(options = {}) {
   const staff = await createStaff(server, await createOwner(server), options);
   await notifyStaff(server.context, [staff.staffId], EVENT);
   return staff;
-}
-
-async function createSelfieRequest() {
-  const owner = await createOwner(server);
-  const staff = await createStaff(server, owner);
-  await owner.client.post(`/staff/${staff.staffId}/selfie-requests`, { id: randomUUID() });
-  return { owner, staff };
 }
 
 async function listUndelivered({ client }) {
@@ -101,7 +95,7 @@ describe('an acknowledgement', () => {
   });
 
   it('of a selfie request is published to the owner', async () => {
-    const { owner, staff } = await createSelfieRequest();
+    const { owner, staff } = await createPendingSelfie(server);
     const { changes } = await connectSocket(server, owner.token);
 
     await postAcknowledgement(staff, await listUndelivered(staff));
@@ -119,7 +113,7 @@ describe('an acknowledgement', () => {
 });
 
 it("deletes notifications after 7 days, except a stored selfie request's", async () => {
-  const { staff } = await createSelfieRequest();
+  const { staff } = await createPendingSelfie(server);
   await notifyStaff(server.context, [staff.staffId], EVENT);
   server.clock.setTime(ONE_WEEK_LATER);
   await notifyStaff(server.context, [staff.staffId], { ...EVENT, status: 'rejected' });
