@@ -67,7 +67,12 @@ export const scenes: Scene[] = [
 
       await press(t('corrections.register.save', { count: 2 }));
       await capture('saved');
-      await press(t('common.back'));
+    },
+  },
+  {
+    name: 'no-phone',
+    loginEmail: DEMO_OWNER.email,
+    async run({ capture, press, t }) {
       await press(PERSON_WITHOUT_PHONE.name);
       await capture('calendar');
 
