@@ -16,7 +16,7 @@ const auditApi = api.injectEndpoints({
         params: { staffId, cursor: pageParam },
       }),
       // Not `attendance`, which would reload every page on each scan.
-      providesTags: ['advances', 'checkpoints', 'leave', 'staff'],
+      providesTags: ['advances', 'checkpoints', 'documents', 'leave', 'staff'],
     }),
   }),
 });

@@ -4,7 +4,7 @@ import type { RowIssueCode } from './errorCodes';
 import type { ImportColumn, ImportField, ImportIssue } from './responses';
 import { type SheetRow, toExcerpt } from './sheet';
 
-const EMPTY_PLACEHOLDER = /^([-–—]*|n\/a|n\.?a\.?|nil|none|null|no|no phone|नहीं|नहीं है)$/i;
+const EMPTY_PLACEHOLDER = /^([-–—]*|₹ ?-|n\/a|n\.?a\.?|nil|none|null|no|no phone|नहीं|नहीं है)$/i;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?]|#+)$/;
 
 // What is left of Indic text that was saved in, or decoded as, a Windows code page.

@@ -56,6 +56,10 @@ describe('values as owners write them', () => {
     expect(planRow(cells).staff).toMatchObject({ payType: 'daily', ratePaise: 50_000 });
   });
 
+  it("reads the accounting format's zero as no overtime rate", () => {
+    expect(planRow({ 'OT rate': ' ₹ -   ' }).staff.otRatePerHourPaise).toBe(0);
+  });
+
   it('joins a surname to the name', () => {
     expect(planRow({ Name: 'Meena', Surname: 'Joshi' }).staff.name).toBe('Meena Joshi');
   });

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components';
-import { describeIssue, describeValidRow } from './describeImportRow';
+import { describeValidRow, formatRowTitle } from './describeImportRow';
+import { InvalidRow } from './InvalidRow';
 
 interface PreviewRowProps {
   row: ImportRow;
@@ -14,21 +15,13 @@ interface PreviewRowProps {
 
 export function PreviewRow({ row, columns, outlets }: PreviewRowProps): ReactElement {
   const { t } = useTranslation();
-  const rowLabel = t('staffImport.row', { rowNumber: row.rowNumber });
 
   if (row.status === 'skipped') {
-    const reason = t(`staffImport.skipReasons.${row.reason}`);
-    return <Row icon="minus" tone="neutral" title={`${rowLabel} · ${reason}`} detail={row.text} />;
+    const title = formatRowTitle(t, row.rowNumber, t(`staffImport.skipReasons.${row.reason}`));
+    return <Row icon="minus" tone="neutral" title={title} detail={row.text} />;
   }
   if (row.status === 'invalid') {
-    return (
-      <Row
-        icon="danger"
-        tone="error"
-        title={row.name ? `${rowLabel} · ${row.name}` : rowLabel}
-        detail={row.issues.map((issue) => describeIssue(t, issue, columns)).join('\n')}
-      />
-    );
+    return <InvalidRow row={row} columns={columns} />;
   }
 
   const newTone = row.hasNamesake ? 'warning' : 'success';
@@ -36,7 +29,7 @@ export function PreviewRow({ row, columns, outlets }: PreviewRowProps): ReactEle
     <Row
       icon={row.status === 'new' ? 'userAdd' : 'userCheck'}
       tone={row.status === 'new' ? newTone : 'info'}
-      title={`${rowLabel} · ${row.staff.name}`}
+      title={formatRowTitle(t, row.rowNumber, row.staff.name)}
       detail={describeValidRow(t, row, outlets)}
     />
   );

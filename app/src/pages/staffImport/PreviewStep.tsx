@@ -30,7 +30,8 @@ export function PreviewStep({ draft, staffImport }: PreviewStepProps): ReactElem
 
   const countRows = (group: RowGroup): number => rowsByGroup.get(group)?.length ?? 0;
   const invalidCount = countRows('invalid');
-  const newCount = countRows('new') + countRows('namesake');
+  const namesakeCount = countRows('namesake');
+  const newCount = countRows('new') + namesakeCount;
   const canSubmit = invalidCount === 0 && newCount > 0;
   const chooseFileProps = {
     label: t('staffImport.chooseAnotherFile'),
@@ -53,6 +54,12 @@ export function PreviewStep({ draft, staffImport }: PreviewStepProps): ReactElem
       listHeader={
         <>
           <PreviewSummary invalidCount={invalidCount} newCount={newCount} />
+          {canSubmit && namesakeCount > 0 && (
+            <Banner
+              tone="warning"
+              message={t('staffImport.preview.namesakes', { count: namesakeCount })}
+            />
+          )}
           {invalidCount === 0 && settingsList}
           <ChoiceChips
             options={groups.map((group) => ({

@@ -1,10 +1,5 @@
 import type { Outlet } from '@dinbahi/domain/outlets';
-import {
-  isImportIssueCode,
-  type ImportColumn,
-  type ImportIssue,
-  type ValidImportRow,
-} from '@dinbahi/domain/staffImport';
+import type { ImportColumn, ImportIssue, ValidImportRow } from '@dinbahi/domain/staffImport';
 import { formatPhone } from '@dinbahi/domain/text';
 import type { TFunction } from 'i18next';
 
@@ -18,19 +13,20 @@ export function formatColumn(t: TFunction, { letter, header }: ImportColumn): st
   return header ? `${label} (${header})` : label;
 }
 
-/** Returns the column and its text, then on a second line what to do. */
-export function describeIssue(
+/** Formats as `Row 4 · Asha Devi`. */
+export function formatRowTitle(t: TFunction, rowNumber: number, label: string): string {
+  return joinTexts([t('staffImport.row', { rowNumber }), label], ' · ');
+}
+
+/** Formats as `Column C (Salary): “15.000”`. */
+export function formatIssueLocation(
   t: TFunction,
-  { code, columnLetter, text, otherRowNumber }: ImportIssue,
+  { columnLetter, text }: ImportIssue,
   columns: readonly ImportColumn[],
 ): string {
   const column = columns.find(({ letter }) => letter === columnLetter);
-  const message = isImportIssueCode(code)
-    ? t(`staffImport.issues.${code}`, { otherRowNumber })
-    : t(`common.fieldErrors.${code}`);
-  const location = joinTexts([column && formatColumn(t, column), text && `“${text}”`], ': ');
 
-  return joinTexts([location, message], '\n');
+  return joinTexts([column && formatColumn(t, column), text && `“${text}”`], ': ');
 }
 
 /** Lists every value that was read, so that the owner can spot a misreading. */

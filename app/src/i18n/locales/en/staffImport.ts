@@ -44,6 +44,8 @@ export const staffImport = {
     invalidHint: 'Nobody is added yet. Fix the file, save it and choose it again.',
     existingHint: 'Their record and pay stay as they are.',
     existingNameHint: 'If this is someone else, add a surname or phone in the file.',
+    namesakes_one: '{{count}} name is already in your staff. Check it below',
+    namesakes_other: '{{count}} names are already in your staff. Check them below',
     namesakeHint:
       'Someone with this name is already added. This row adds a second person. If it is the same one, remove the row.',
     submit_one: 'Add {{count}} person',

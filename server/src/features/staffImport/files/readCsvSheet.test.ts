@@ -48,6 +48,7 @@ it.each([
   ['5,001 people', 'import_too_many_rows', buildCsv(5001)],
   ['100,000 people', 'import_too_many_rows', buildCsv(100_000)],
   ['a million empty rows', 'import_sheet_too_large', '\n'.repeat(1_000_000)],
+  ['a million stray quotes', 'import_sheet_too_large', '"a'.repeat(1_000_000)],
   ['more than 5 MB', 'payload_too_large', Buffer.alloc(5 * 1024 * 1024 + 1, 'a')],
 ])('refuses %s with %s', async (_case, expectedCode, content) => {
   const response = await previewFile(owner, content);

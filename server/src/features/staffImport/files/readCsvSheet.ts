@@ -19,8 +19,16 @@ const SEPARATOR_DIRECTIVE = /^sep=.\n/;
 const MAX_ROW_NUMBER = 100_000;
 const MAX_CELLS_PER_ROW = 16_384;
 
+/** 5,000 rows of 40 quoted cells. Papa Parse allocates an error object for each stray quote. */
+const MAX_QUOTE_COUNT = 400_000;
+
 export function readCsvSheet(content: Buffer): Sheet {
   const text = decodeUtf8(content).replace(/\r\n?/g, '\n').replace(SEPARATOR_DIRECTIVE, '');
+  if (text.split('"', MAX_QUOTE_COUNT + 1).length > MAX_QUOTE_COUNT) {
+    const message = `CSV reaches quoteCount=${MAX_QUOTE_COUNT}`;
+    throw new ApiError(413, 'import_sheet_too_large', message);
+  }
+
   const delimiter = findDelimiter(text);
   // One row past the limit is enough to refuse the file.
   const rows = parseRows(text, delimiter, MAX_SHEET_ROWS + 1);

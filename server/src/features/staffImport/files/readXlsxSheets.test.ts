@@ -97,6 +97,14 @@ it('refuses a long shared string that is repeated in many cells', async () => {
   expect(response.body.error.code).toBe('import_sheet_too_large');
 });
 
+it('refuses a sheet of 12,000 people', async () => {
+  const rows = Array.from({ length: 12_000 }, () => ['Asha', 15_000]);
+
+  const response = await previewFile(owner, await buildWorkbook({ Staff: [HEADER, ...rows] }));
+
+  expect(response.body.error.code).toBe('import_too_many_rows');
+});
+
 it('refuses a truncated workbook', async () => {
   const workbook = await buildWorkbookWithXml('');
 

@@ -1,3 +1,4 @@
+import { MAX_SHEET_ROWS } from '@dinbahi/domain/staffImport';
 import { type Zippable, zipSync } from 'fflate';
 
 import { ApiError } from '../../../http/ApiError';
@@ -26,10 +27,14 @@ export function sanitiseWorkbook(content: Buffer): Buffer {
   let cellCount = 0;
 
   for (const [path, xml] of inflateXmlParts(content)) {
-    const isSheet = xml.includes('sheetData');
-    const sanitisedXml = isSheet ? sanitiseSheet(xml) : xml;
-    cellCount += isSheet ? countGridCells(sanitisedXml) : 0;
-    parts[path] = Buffer.from(sanitisedXml);
+    if (xml.includes('sheetData')) {
+      const sheetXml = sanitiseSheet(xml);
+      assertRowCount(sheetXml);
+      cellCount += countGridCells(sheetXml);
+      parts[path] = Buffer.from(sheetXml);
+    } else {
+      parts[path] = Buffer.from(xml);
+    }
   }
 
   if (cellCount > MAX_GRID_CELLS) {
@@ -46,6 +51,15 @@ function sanitiseSheet(xml: string): string {
     .replace(EMPTY_CELL_OR_ROW, '')
     .replace(NAMESPACE_DECLARATION, '')
     .replace(ERROR_CELL_TYPE, '$1"str"');
+}
+
+/** Refuses a long sheet without the cost of parsing it. */
+function assertRowCount(xml: string): void {
+  const rowCount = xml.match(/<\/row>/g)?.length ?? 0;
+  if (rowCount > MAX_SHEET_ROWS) {
+    const message = `Sheet has rowCount=${rowCount}, over the limit of ${MAX_SHEET_ROWS}`;
+    throw new ApiError(413, 'import_too_many_rows', message);
+  }
 }
 
 /** Returns an upper bound for the size of the rectangle from A1 to the last row and column. */
