@@ -9,11 +9,13 @@ import {
 import { listDates, type LocalDate } from '@dinbahi/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet, Button, Card, GroupedList, Row, ValueLine } from '../../components';
+import { BottomSheet, Button, Divider, GroupedList, Row, ValueLine } from '../../components';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatDateRange, formatDateWithWeekday } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
+import { spacing } from '../../theme';
 import { formatQuantity } from './formatCells';
 
 interface PersonSheetProps {
@@ -56,7 +58,7 @@ export function PersonSheet({ report, row, onClose }: PersonSheetProps): ReactEl
         />
       }
     >
-      <Card>
+      <View style={styles.columns}>
         {[...attributes, ...figures].map((key) => {
           const value = row[key] ?? null;
           const unit = COLUMN_UNITS[key];
@@ -74,25 +76,34 @@ export function PersonSheet({ report, row, onClose }: PersonSheetProps): ReactEl
             />
           );
         })}
-      </Card>
+      </View>
       {dayUnit && (
-        <GroupedList>
-          {listDates(report.range).map((date, index) => {
-            const value = row.days?.[index];
+        <View style={styles.days}>
+          <Divider />
+          <GroupedList>
+            {listDates(report.range).map((date, index) => {
+              const value = row.days?.[index];
 
-            return (
-              typeof value === 'number' && (
-                <Row
-                  key={date}
-                  title={formatDateWithWeekday(t, date)}
-                  value={formatQuantity(t, value, dayUnit)}
-                  onPress={() => openDay(date)}
-                />
-              )
-            );
-          })}
-        </GroupedList>
+              return (
+                typeof value === 'number' && (
+                  <Row
+                    key={date}
+                    title={formatDateWithWeekday(t, date)}
+                    value={formatQuantity(t, value, dayUnit)}
+                    onPress={() => openDay(date)}
+                  />
+                )
+              );
+            })}
+          </GroupedList>
+        </View>
       )}
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { gap: spacing.gap },
+  // Cancels the rows' own padding, so that their text aligns with the sheet's.
+  days: { marginHorizontal: -spacing.cardPadding },
+});

@@ -45,7 +45,8 @@ export function describeRow(t: TFunction, kind: ReportKind, row: ReportRow): Row
   switch (kind) {
     case 'daily-attendance': {
       const times = [inTime, outTime].filter(Boolean).join('–');
-      return { chip, details: [times, ...describeFigures('lateMin', 'overtimeMin')] };
+      const note = row.note ? t(`reports.terms.${row.note}`) : '';
+      return { chip, details: [times, note, ...describeFigures('lateMin', 'overtimeMin')] };
     }
     case 'muster-roll':
       return { value, details: describeFigures('absentCount', 'leaveCount') };

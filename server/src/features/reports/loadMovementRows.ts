@@ -5,7 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
-import { toEpochMs } from '../../db/expressions';
+import { matchIds, toEpochMs } from '../../db/expressions';
 import { streamRows } from '../../db/streamRows';
 import { buildDayTrails } from '../locations/loadTrails';
 import { getEnclosingSpan, loadWorkingTimes } from '../locations/loadWorkingTimes';
@@ -52,12 +52,15 @@ async function filterTrackedIds(
   staffIds: string[],
   range: DateRange,
 ): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    select id from unnest(${staffIds}::uuid[]) as person (id)
-    cross join lateral (select from location_pings where ${matchPersonPings(range)} limit 1) as ping
-  `.execute(db);
+  const rows = await db
+    .selectFrom('locationPings')
+    .select('staffId')
+    .distinct()
+    .where(matchIds('staffId', staffIds))
+    .where(matchPingTime(range))
+    .execute();
 
-  return rows.map(({ id }) => id);
+  return rows.map(({ staffId }) => staffId);
 }
 
 function selectPings(
@@ -69,14 +72,14 @@ function selectPings(
       select json_build_object(
         'atMs', ${toEpochMs('at')}, 'lat', lat, 'lng', lng, 'accuracyM', accuracy_m, 'source', source
       )
-      from location_pings where ${matchPersonPings(range)}
+      from location_pings where staff_id = person.id and ${matchPingTime(range)} order by at
     )) as pings
     from unnest(${staffIds}::uuid[]) as person (id)
   `;
 }
 
-function matchPersonPings(range: DateRange): RawBuilder<boolean> {
+function matchPingTime(range: DateRange): RawBuilder<boolean> {
   const { startMs, endMs } = getEnclosingSpan(range);
 
-  return sql`staff_id = person.id and at between ${new Date(startMs)} and ${new Date(endMs)}`;
+  return sql`at between ${new Date(startMs)} and ${new Date(endMs)}`;
 }

@@ -32,7 +32,8 @@ export const reports = {
     show: 'Show report',
   },
   chart: {
-    title: '{{figure}}, by day',
+    title: 'Day by day',
+    presentTitle: 'People present each day',
     peak: 'Highest: {{value}} on {{date}}',
   },
   weekly: {

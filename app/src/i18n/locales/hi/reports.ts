@@ -34,7 +34,8 @@ export const reports: typeof en.reports = {
     show: 'रिपोर्ट देखें',
   },
   chart: {
-    title: 'हर दिन: {{figure}}',
+    title: 'हर दिन का हिसाब',
+    presentTitle: 'हर दिन कितने लोग आए',
     peak: 'सबसे ज़्यादा: {{date}} को {{value}}',
   },
   weekly: {

@@ -22,14 +22,14 @@ export function DayChart({ report }: { report: Report }): ReactElement | null {
   const { t } = useTranslation();
   const { colors, tones } = useAppTheme();
   const { kind, range, dayTotals } = report;
-  const { dayUnit, highlights } = REPORT_TABLES[kind];
+  const { dayUnit } = REPORT_TABLES[kind];
   const maxTotal = Math.max(0, ...dayTotals);
   if (!dayUnit || maxTotal === 0) {
     return null;
   }
 
   const slotPercent = 100 / dayTotals.length;
-  const title = t('reports.chart.title', { figure: t(`reports.columns.${highlights[0]}`) });
+  const title = t(dayUnit === 'mark' ? 'reports.chart.presentTitle' : 'reports.chart.title');
   const peak = t('reports.chart.peak', {
     value: formatQuantity(t, maxTotal, dayUnit),
     date: formatDate(t, addDays(range.from, dayTotals.indexOf(maxTotal))),

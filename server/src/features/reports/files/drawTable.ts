@@ -127,12 +127,12 @@ function drawCellText(
   document: PdfDocument,
   column: TableColumn,
   text: string,
-  style: TextStyle & { y: number },
+  { y, size, isBold, color }: TextStyle & { y: number },
 ): number {
   const width = getTextWidth(column);
   const x = column.x + (column.width - width) / 2;
 
-  return drawText(document, text, { ...style, x, width, align: column.align });
+  return drawText(document, text, { x, y, width, size, isBold, color, align: column.align });
 }
 
 /** Returns the largest size up to `style.size` at which `text` fits on one line of `column`. */

@@ -1,7 +1,6 @@
 import type { Language } from '@dinbahi/domain/text';
 
 interface FileTexts {
-  locale: string;
   hoursUnit: string;
   durationLegend: string;
   distanceLegend: string;
@@ -13,7 +12,6 @@ interface FileTexts {
 /** The words that printed and e-mailed reports add to `REPORT_TEXTS`. */
 export const FILE_TEXTS: Record<Language, FileTexts> = {
   en: {
-    locale: 'en-IN',
     hoursUnit: 'h',
     durationLegend: 'Durations in hours:minutes',
     distanceLegend: 'Distances in km',
@@ -22,7 +20,6 @@ export const FILE_TEXTS: Record<Language, FileTexts> = {
     formatStaffCount: (staffCount) => `${staffCount} staff`,
   },
   hi: {
-    locale: 'hi-IN',
     hoursUnit: 'घंटे',
     durationLegend: 'समय घंटे:मिनट में',
     distanceLegend: 'दूरी किमी में',

@@ -83,9 +83,11 @@ describe('PDF', () => {
 
     expect(page).toContain('1 – 30 September 2026');
     expect(page).toContain(
-      'Ravi Kumar Vijay Nagar Draft Monthly ₹30,000 27.25 201:15 0:45 ₹27,250 ₹90 ₹1,000 ₹0 −₹500.50 ₹25,839.50',
+      'Ravi Kumar Vijay Nagar Draft Monthly ₹30,000.00 27.25 201:15 0:45 ₹27,250.00 ₹90.00 ₹1,000.00 ₹0.00 −₹500.50 ₹25,839.50',
     );
-    expect(page).toContain('Total 29.25 220:39 1:55 ₹28,450 ₹90 ₹1,000 ₹0 −₹500.50 ₹27,039.50');
+    expect(page).toContain(
+      'Total 29.25 220:39 1:55 ₹28,450.00 ₹90.00 ₹1,000.00 ₹0.00 −₹500.50 ₹27,039.50',
+    );
   });
 
   it('says so when a report has no rows', async () => {

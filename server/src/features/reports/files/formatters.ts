@@ -1,5 +1,4 @@
 import { METRES_PER_KILOMETRE } from '@dinbahi/domain/geo';
-import { formatRupees } from '@dinbahi/domain/money';
 import {
   type CellUnit,
   type CellValue,
@@ -14,7 +13,11 @@ import {
 import type { Language } from '@dinbahi/domain/text';
 import { type DateRange, type LocalDate, MINUTES_PER_HOUR } from '@dinbahi/domain/time';
 
+import { formatAmount } from '../../payslips/pdf/formatters';
 import { FILE_TEXTS } from './fileTexts';
+
+const DATE_FORMATS = createDateFormats({ dateStyle: 'long' });
+const WEEKDAY_FORMATS = createDateFormats({ weekday: 'narrow' });
 
 /** Formats a printed cell. To fit a narrow column, minutes read `1:05` and metres `2.4`, in km. */
 export function formatCell(value: CellValue, unit: CellUnit, language: Language): string {
@@ -24,7 +27,7 @@ export function formatCell(value: CellValue, unit: CellUnit, language: Language)
 
   switch (unit) {
     case 'paise':
-      return formatRupees(value);
+      return formatAmount(value);
     case 'metres':
       return (value / METRES_PER_KILOMETRE).toFixed(1);
     case 'minutes':
@@ -62,18 +65,21 @@ export function formatScope({ businessName, outletName }: Report, language: Lang
 
 /** Formats as `1 – 30 September 2026`, or as one date if both ends are the same. */
 export function formatRange({ from, to }: DateRange, language: Language): string {
-  return createDateFormat(language, { dateStyle: 'long' })
-    .formatRange(new Date(from), new Date(to))
-    .replace(/\s*–\s*/, ' – ');
+  return DATE_FORMATS[language].formatRange(new Date(from), new Date(to)).replace(/\s*–\s*/, ' – ');
 }
 
 export function formatWeekday(date: LocalDate, language: Language): string {
-  return createDateFormat(language, { weekday: 'narrow' }).format(new Date(date));
+  return WEEKDAY_FORMATS[language].format(new Date(date));
 }
 
-function createDateFormat(
-  language: Language,
+function createDateFormats(
   options: Intl.DateTimeFormatOptions,
-): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat(FILE_TEXTS[language].locale, { ...options, timeZone: 'UTC' });
+): Record<Language, Intl.DateTimeFormat> {
+  // A date with no time parses as midnight UTC.
+  const utcOptions = { ...options, timeZone: 'UTC' };
+
+  return {
+    en: new Intl.DateTimeFormat('en-IN', utcOptions),
+    hi: new Intl.DateTimeFormat('hi-IN', utcOptions),
+  };
 }
