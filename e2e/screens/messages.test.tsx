@@ -141,11 +141,25 @@ describe('Inbox', () => {
     expect(phone.device.speech.isSpeaking()).toBe(false);
   });
 
-  it('drops a selfie request when it expires', async () => {
+  async function openInboxWithSelfieRequest() {
     const { owner, staff } = await createEmployment();
     await owner.api.post(`/staff/${staff.staffId}/selfie-requests`);
     const phone = await openTab(staff, 'Inbox');
     await phone.findByText('By 09:15');
+
+    return phone;
+  }
+
+  it('opens a selfie request with its countdown', async () => {
+    const phone = await openInboxWithSelfieRequest();
+
+    await phone.press('New, Send a selfie, Anil Sharma asked for it, By 09:15, 09:00');
+
+    expect(await phone.findByText(/15:00/)).toBeOnTheScreen();
+  });
+
+  it('drops a selfie request when it expires', async () => {
+    const phone = await openInboxWithSelfieRequest();
 
     await setTime('2026-09-22T09:15:00+05:30');
 

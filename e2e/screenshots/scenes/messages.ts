@@ -9,7 +9,7 @@ export const scenes: Scene[] = [
   {
     name: 'owner',
     loginEmail: DEMO_OWNER.email,
-    async run({ capture, fillField, press, t }) {
+    async run({ capture, fillField, press, t, waitForText }) {
       await press(t('tabs.Messages'));
       await capture('tab');
 
@@ -23,7 +23,8 @@ export const scenes: Scene[] = [
       await capture('form');
 
       await press(t('common.send'));
-      await press(t('messages.readCount', { readCount: 0, recipientCount: 9 }));
+      await waitForText(t('messages.form.sent'));
+      await press(BODY);
       await capture('unread');
     },
   },
@@ -34,7 +35,7 @@ export const scenes: Scene[] = [
       ownerClient.post(`/staff/${staff.arif.staffId}/selfie-requests`),
     async run({ capture, press, t }) {
       await press(t('tabs.Inbox'));
-      await capture('tab');
+      await capture('inbox');
 
       await press(/^The food safety officer/);
       await capture('message');

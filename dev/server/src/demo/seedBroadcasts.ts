@@ -16,7 +16,7 @@ interface DemoBroadcast {
   readers: DemoStaff[];
 }
 
-/** Adds one broadcast that everyone has read, and two that some have not. */
+/** Adds three broadcasts from the last four days, each with fewer readers than the one before. */
 export async function seedBroadcasts(demo: Demo): Promise<void> {
   const { kavita, meena, pooja, ravi, suresh, sunita } = demo.staff;
 
