@@ -50,7 +50,7 @@ async function seedFinalMonth(demo: Demo, month: Month): Promise<void> {
   await ownerClient.post(`${runPath}/finalise`, { expectedTotalNetPaise: totalNetPaise });
 }
 
-/** Sends the payslips, and pays everyone except Suresh and Gopal. */
+/** Sends the payslips, and marks most of them paid. */
 async function seedPayslips({ ownerClient, outlet, staff }: Demo, month: Month): Promise<void> {
   const methodsByStaffId = new Map([
     [staff.kavita.staffId, 'bank'],
