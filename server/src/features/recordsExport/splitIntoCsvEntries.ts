@@ -1,13 +1,32 @@
+import { Readable } from 'node:stream';
+
 import { createCsvStream, type CsvRow } from '../../csv';
 import type { ZipEntry } from './createZipStream';
 
 /** Excel drops every row after number 1,048,576. */
 const MAX_ROWS_PER_FILE = 1_000_000;
+const MIN_CHUNK_BYTES = 64 * 1024;
 
 interface CsvTable {
   name: string;
   header: CsvRow;
   rows: AsyncIterator<CsvRow>;
+}
+
+/** zlib makes a round trip to its thread pool for each chunk, and a CSV stream emits one per row. */
+async function* joinChunks(source: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+  const chunks: Buffer[] = [];
+  let byteCount = 0;
+
+  for await (const chunk of source) {
+    chunks.push(chunk);
+    byteCount += chunk.length;
+    if (byteCount >= MIN_CHUNK_BYTES) {
+      yield Buffer.concat(chunks.splice(0));
+      byteCount = 0;
+    }
+  }
+  yield Buffer.concat(chunks);
 }
 
 /** Yields `<name>.csv`, then `<name>-2.csv` and so on while rows remain. Each has the header. */
@@ -29,7 +48,7 @@ export async function* splitIntoCsvEntries(
     yield {
       path: partNumber === 1 ? `${name}.csv` : `${name}-${partNumber}.csv`,
       shouldCompress: true,
-      openContent: () => createCsvStream(iteratePartRows()),
+      openContent: () => Readable.from(joinChunks(createCsvStream(iteratePartRows()))),
     };
   }
 }
