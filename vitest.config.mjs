@@ -29,6 +29,17 @@ export default defineConfig({
       },
       {
         test: {
+          name: 'faults',
+          include: ['e2e/faults/**/*.test.ts'],
+          globalSetup: ['server/test/globalSetup.ts', 'e2e/faults/test/globalSetup.ts'],
+          // A test starts up to two server processes and can wait for a job's retry backoff.
+          testTimeout: 120_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 45_000 } },
+        },
+      },
+      {
+        test: {
           name: 'web',
           include: ['e2e/web/**/*.test.ts'],
           globalSetup: ['server/test/globalSetup.ts', 'e2e/web/test/globalSetup.ts'],

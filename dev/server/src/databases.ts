@@ -10,6 +10,8 @@ const UNDEFINED_DATABASE_SQLSTATE = '3D000';
 
 export interface TemporaryDatabase {
   url: string;
+  /** Connections that are already open are not affected. */
+  setAllowConnections(isAllowed: boolean): Promise<void>;
   drop(): Promise<void>;
 }
 
@@ -60,6 +62,8 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<Tem
 
   return {
     url: buildDatabaseUrl(name),
+    setAllowConnections: (isAllowed) =>
+      runAdminStatement(`alter database ${name} allow_connections ${isAllowed}`),
     drop: () => runAdminStatement(`drop database if exists ${name} with (force)`),
   };
 }
