@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { matchIds } from '../../db/expressions';
 import type { StaffDaysFilter } from '../attendance/loadStaffCalendars';
-import { getEnclosingSpan, loadWorkingTimes } from './loadWorkingTimes';
+import { getEnclosingSpan, loadWorkingTimes, type WorkingTime } from './loadWorkingTimes';
 
 /**
  * Deletes the pings that a late punch, a correction or a new schedule has put outside working
@@ -19,6 +19,14 @@ export async function deleteOffDutyPings(
   }
 
   const workingTimes = await loadWorkingTimes(transaction, { ...filter, staffIds });
+  await deletePingsOutside(transaction, workingTimes);
+}
+
+export async function deletePingsOutside(
+  transaction: Database,
+  workingTimes: readonly WorkingTime[],
+): Promise<void> {
+  const staffIds = workingTimes.map(({ staffId }) => staffId);
   const offDutySpans = workingTimes.flatMap(({ staffId, bounds, days }) => {
     const spans = days.flatMap((day) => day.spans);
 
@@ -29,11 +37,13 @@ export async function deleteOffDutyPings(
     }));
   });
 
+  // Without the list of ids, PostgreSQL joins the spans to a scan of the whole table.
   await sql`
     delete from location_pings
     using json_to_recordset(${JSON.stringify(offDutySpans)})
       as span("staffId" uuid, start timestamptz, "end" timestamptz)
-    where staff_id = span."staffId" and at >= span.start and at < span."end"
+    where ${matchIds('staffId', staffIds)}
+      and staff_id = span."staffId" and at >= span.start and at < span."end"
   `.execute(transaction);
 }
 

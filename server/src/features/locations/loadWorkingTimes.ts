@@ -1,12 +1,16 @@
-import { assignPunchKinds } from '@dinbahi/domain/attendance';
+import { assignPunchKinds, type TimedPunch } from '@dinbahi/domain/attendance';
 import { groupBy } from '@dinbahi/domain/collections';
 import { listWorkingSpans } from '@dinbahi/domain/locations';
 import { getWorkdayDate, getWorkdaySpan, type TimeSpan } from '@dinbahi/domain/schedule';
 import { type DateRange, isDateInRange, type LocalDate, padRange } from '@dinbahi/domain/time';
 
 import type { Database } from '../../db/database';
-import { formatDayKey, listCorrectionRecords } from '../attendance/dayRecordQueries';
-import { loadStaffCalendars, type StaffDaysFilter } from '../attendance/loadStaffCalendars';
+import { type CorrectionRecord, listCorrectionRecords } from '../attendance/dayRecordQueries';
+import {
+  loadStaffCalendars,
+  type StaffCalendar,
+  type StaffDaysFilter,
+} from '../attendance/loadStaffCalendars';
 import { listValidPunches } from '../attendance/summaryQueries';
 
 /** Covers any time zone's offset plus a workday that runs into the next date. */
@@ -37,28 +41,36 @@ export async function loadWorkingTimes(
   const corrections = await listCorrectionRecords(db, filter);
 
   const punchesByStaffId = groupBy(punches, ({ staffId }) => staffId);
-  const correctionByDayKey = new Map(
-    corrections.map((record) => [formatDayKey(record), record.correction]),
+  const correctionsByStaffId = groupBy(corrections, ({ staffId }) => staffId);
+
+  return calendars.map((calendar) =>
+    buildWorkingTime(
+      calendar,
+      punchesByStaffId.get(calendar.staffId) ?? [],
+      correctionsByStaffId.get(calendar.staffId) ?? [],
+      filter.range,
+    ),
   );
+}
 
-  return calendars.map((calendar) => {
-    const { staffId } = calendar;
-    const punchesByDate = groupBy(punchesByStaffId.get(staffId) ?? [], ({ atMs }) =>
-      getWorkdayDate(calendar, atMs),
-    );
+/** `punches` and `corrections` are one person's, and must cover the workdays of `range`. */
+export function buildWorkingTime(
+  calendar: StaffCalendar,
+  punches: readonly TimedPunch[],
+  corrections: readonly CorrectionRecord[],
+  range: DateRange,
+): WorkingTime {
+  const days = [...groupBy(punches, ({ atMs }) => getWorkdayDate(calendar, atMs))]
+    .filter(([date]) => isDateInRange(date, range))
+    .map(([date, dayPunches]) => ({
+      date,
+      spans: listWorkingSpans({
+        punches: assignPunchKinds(dayPunches),
+        workdayEndMs: getWorkdaySpan(calendar, { from: date, to: date }).endMs,
+        correction: corrections.find((record) => record.date === date)?.correction ?? null,
+      }),
+    }))
+    .sort((a, b) => a.date.localeCompare(b.date));
 
-    const days = [...punchesByDate]
-      .filter(([date]) => isDateInRange(date, filter.range))
-      .map(([date, dayPunches]) => ({
-        date,
-        spans: listWorkingSpans({
-          punches: assignPunchKinds(dayPunches),
-          workdayEndMs: getWorkdaySpan(calendar, { from: date, to: date }).endMs,
-          correction: correctionByDayKey.get(formatDayKey({ staffId, date })) ?? null,
-        }),
-      }))
-      .sort((a, b) => a.date.localeCompare(b.date));
-
-    return { staffId, bounds: getWorkdaySpan(calendar, filter.range), days };
-  });
+  return { staffId: calendar.staffId, bounds: getWorkdaySpan(calendar, range), days };
 }

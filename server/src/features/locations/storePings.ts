@@ -5,7 +5,7 @@ import type { Tables } from '../../db/tables';
 import type { ActorMembership } from '../access';
 import { lockStaff } from '../attendance/lockStaff';
 import { getWorkdayRange } from './getWorkdayRange';
-import { loadWorkingTimes } from './loadWorkingTimes';
+import { loadWorkingTimes, type WorkingTime } from './loadWorkingTimes';
 
 export type NewPing = Omit<Tables['locationPings'], 'staffId'>;
 export type PingOwner = Pick<ActorMembership, 'businessId' | 'staffId' | 'timeZone' | 'isField'>;
@@ -26,7 +26,16 @@ export async function storePings(
 
   const filter = { businessId, staffIds: [staffId], range: getWorkdayRange(pings, timeZone) };
   const [workingTime] = await loadWorkingTimes(transaction, filter);
-  const spans = workingTime?.days.flatMap((day) => day.spans) ?? [];
+
+  return workingTime ? insertPingsInside(transaction, workingTime, pings) : 0;
+}
+
+export async function insertPingsInside(
+  transaction: Database,
+  { staffId, days }: WorkingTime,
+  pings: readonly NewPing[],
+): Promise<number> {
+  const spans = days.flatMap((day) => day.spans);
 
   const rows = pings
     .filter(({ at }) => spans.some((span) => isInSpan(at.getTime(), span)))

@@ -24,14 +24,16 @@ export async function storePunches(transaction: Database, batch: PunchBatch): Pr
   const state = await loadSyncState(transaction, batch);
   const { newPunches, relocations } = await validateNewPunches(transaction, batch, state);
   const newValidPunches = newPunches.filter(({ reason }) => !reason);
+  const { calendarSource, nearbyPunches } = state;
+  const validPunches = [...nearbyPunches, ...newValidPunches];
 
   // An id that belongs to another person gets no result here, so its status is not revealed.
   const ownPunches = [...state.knownPunches, ...newPunches].filter(
     ({ staffId }) => staffId === membership.staffId,
   );
   const { summaries, kindByPunchId } = deriveBatchWorkdays(
-    state.calendarSource,
-    [...state.nearbyPunches, ...newValidPunches],
+    calendarSource,
+    validPunches,
     ownPunches.filter(({ reason }) => !reason).map(({ atMs }) => atMs),
   );
 
@@ -40,11 +42,11 @@ export async function storePunches(transaction: Database, batch: PunchBatch): Pr
   }
   // A person who is no longer field staff can still have pings.
   if (membership.isField || state.hasNearbyPings) {
-    await applyPunchesToTrail(
-      transaction,
-      membership,
-      newValidPunches.map((punch) => ({ ...punch, at: new Date(punch.atMs) })),
-    );
+    await applyPunchesToTrail(transaction, membership, {
+      calendarSource,
+      validPunches,
+      newValidPunches,
+    });
   }
 
   return {
