@@ -7,5 +7,5 @@ export function matchIds(column: string, ids: readonly string[]): RawBuilder<Sql
 
 /** Reads a timestamp as epoch milliseconds, which pg parses much faster than a Date. */
 export function toEpochMs<Value extends number | null = number>(column: string): RawBuilder<Value> {
-  return sql<Value>`round(date_part('epoch', ${sql.ref(column)}) * 1000)`;
+  return sql<Value>`(date_part('epoch', ${sql.ref(column)}) * 1000)::bigint`;
 }

@@ -1,6 +1,5 @@
 import type { DayCorrection, DayLeave, PunchFlag, PunchSummary } from '@dinbahi/domain/attendance';
 import type { DateRange, LocalDate } from '@dinbahi/domain/time';
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../db/database';
 import { matchIds, toEpochMs } from '../../db/expressions';
@@ -36,34 +35,6 @@ export interface HolidayRecord {
 
 export function formatDayKey({ staffId, date }: DayKey): string {
   return `${staffId}/${date}`;
-}
-
-function matchDayKeys(dayKeys: readonly DayKey[]): RawBuilder<SqlBool> {
-  const staffIds = dayKeys.map(({ staffId }) => staffId);
-  const dates = dayKeys.map(({ date }) => date);
-
-  return sql`(staff_id, date) in (select * from unnest(${staffIds}::uuid[], ${dates}::date[]))`;
-}
-
-export function listSummaryRecords(
-  db: Database,
-  { staffIds, range, dayKeys }: AttendanceFilter,
-): Promise<SummaryRecord[]> {
-  return db
-    .selectFrom('attendanceDays')
-    .select([
-      'staffId',
-      'date',
-      toEpochMs('firstIn').as('firstInMs'),
-      toEpochMs<number | null>('lastOut').as('lastOutMs'),
-      toEpochMs<number | null>('openIn').as('openInMs'),
-      'workedMin',
-      'gapMin',
-      'flags',
-    ])
-    .where(dayKeys ? matchDayKeys(dayKeys) : matchIds('staffId', staffIds))
-    .where((eb) => eb.between('date', range.from, range.to))
-    .execute();
 }
 
 export async function listCorrectionRecords(

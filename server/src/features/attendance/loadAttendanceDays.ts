@@ -22,53 +22,55 @@ import {
   listApprovedLeaveRecords,
   listCorrectionRecords,
   listHolidayRecords,
-  listSummaryRecords,
-  type SummaryRecord,
 } from './dayRecordQueries';
 import { loadStaffCalendars, type StaffCalendar } from './loadStaffCalendars';
+import { loadSummaryReader, type SummaryByDate } from './loadSummaryReader';
 
 interface StaffRecords {
   calendar: StaffCalendar;
-  summaries: SummaryRecord[];
+  summaries: SummaryByDate;
   corrections: CorrectionRecord[];
   leaves: LeaveRecord[];
   holidays: HolidayRecord[];
 }
 
 /**
- * Returns each person's employed days of `range` in date order, keyed by staff id. Every screen,
- * report and payslip reads attendance through this function, so they cannot disagree.
+ * Returns a function that classifies one person's employed days of `range`, in date order. Every
+ * screen, report and payslip reads attendance through it, so they cannot disagree.
  */
 export async function loadAttendanceDays(
   db: Database,
   { nowMs, ...filter }: AttendanceFilter & { nowMs: number },
-): Promise<Map<string, AttendanceDay[]>> {
+): Promise<(staffId: string) => AttendanceDay[]> {
   const calendars = await loadStaffCalendars(db, filter);
-  const summaries = groupBy(await listSummaryRecords(db, filter), (row) => row.staffId);
+  const readSummaries = await loadSummaryReader(db, filter);
   const corrections = groupBy(await listCorrectionRecords(db, filter), (row) => row.staffId);
   const leaves = groupBy(await listApprovedLeaveRecords(db, filter), (row) => row.staffId);
   const holidays = await listHolidayRecords(db, filter);
 
+  const calendarByStaffId = new Map(calendars.map((calendar) => [calendar.staffId, calendar]));
   const dayKeys = filter.dayKeys && groupBy(filter.dayKeys, (key) => key.staffId);
   const getWorkdays = createWorkdayCache(filter.range);
-  const daysByStaffId = new Map<string, AttendanceDay[]>();
 
-  for (const calendar of calendars) {
+  return (staffId) => {
+    const calendar = calendarByStaffId.get(staffId);
+    if (!calendar) {
+      return [];
+    }
+
     const records = {
       calendar,
-      summaries: summaries.get(calendar.staffId) ?? [],
-      corrections: corrections.get(calendar.staffId) ?? [],
-      leaves: leaves.get(calendar.staffId) ?? [],
+      summaries: readSummaries(staffId),
+      corrections: corrections.get(staffId) ?? [],
+      leaves: leaves.get(staffId) ?? [],
       holidays,
     };
     const workdays = dayKeys
-      ? pickWorkdays(getWorkdays(calendar), dayKeys.get(calendar.staffId) ?? [])
+      ? pickWorkdays(getWorkdays(calendar), dayKeys.get(staffId) ?? [])
       : getWorkdays(calendar);
 
-    daysByStaffId.set(calendar.staffId, classifyWorkdays(workdays, records, nowMs));
-  }
-
-  return daysByStaffId;
+    return classifyWorkdays(workdays, records, nowMs);
+  };
 }
 
 /** Most people share a schedule, so workdays are resolved once for each distinct history. */
@@ -93,13 +95,12 @@ function classifyWorkdays(
   records: StaffRecords,
   nowMs: number,
 ): AttendanceDay[] {
-  const summaryByDate = new Map(records.summaries.map((row) => [row.date, row]));
   const correctionByDate = new Map(records.corrections.map((row) => [row.date, row.correction]));
 
   return workdays
     .filter(({ date }) => isEmployedOnDate(records.calendar.employment, date))
     .map((workday) => {
-      const summary = summaryByDate.get(workday.date);
+      const summary = records.summaries.get(workday.date);
 
       return classifyAttendanceDay({
         workday,

@@ -17,7 +17,7 @@ export async function loadCalendarDays(
   const { businessId, staffId } = calendar;
   const nowMs = clock.now().getTime();
 
-  const daysByStaffId = await loadAttendanceDays(db, {
+  const getDays = await loadAttendanceDays(db, {
     businessId,
     staffIds: [staffId],
     range,
@@ -26,7 +26,7 @@ export async function loadCalendarDays(
   const punchesByDate = await loadPunchViews(db, calendar, range);
   const noteByDate = await loadCorrectionNotes(db, staffId, range);
 
-  const startedDays = (daysByStaffId.get(staffId) ?? []).filter(({ phase }) => phase !== 'future');
+  const startedDays = getDays(staffId).filter(({ phase }) => phase !== 'future');
 
   return startedDays.map(({ phase, isCorrected, firstInMs, lastOutMs, openInMs, ...day }) => {
     const { shiftStart, shiftEnd } = getEffectiveEntry(calendar.schedules, day.date).schedule;

@@ -34,7 +34,7 @@ export async function loadOutletToday(
   const date = toLocalDate(nowMs, outlet.timeZone);
 
   const staff = await listOutletStaff(db, outlet, date);
-  const daysByStaffId = await loadAttendanceDays(db, {
+  const getDays = await loadAttendanceDays(db, {
     businessId: outlet.businessId,
     staffIds: staff.map(({ staffId }) => staffId),
     range: padRange({ from: date, to: date }, 1),
@@ -43,7 +43,7 @@ export async function loadOutletToday(
 
   const runningDays = staff
     .flatMap((person) => {
-      const day = daysByStaffId.get(person.staffId)?.find(({ phase }) => phase === 'running');
+      const day = getDays(person.staffId).find(({ phase }) => phase === 'running');
       return day ? [{ ...person, day }] : [];
     })
     .sort((a, b) => (b.day.firstInMs ?? 0) - (a.day.firstInMs ?? 0));

@@ -23,7 +23,7 @@ export async function loadDayRegister(
   date: LocalDate,
 ): Promise<DayRegister> {
   const staff = await listSupervisedStaff(context, access);
-  const daysByStaffId = await loadAttendanceDays(context.db, {
+  const getDays = await loadAttendanceDays(context.db, {
     businessId: access.outlet.businessId,
     staffIds: staff.map(({ staffId }) => staffId),
     range: { from: date, to: date },
@@ -31,7 +31,7 @@ export async function loadDayRegister(
   });
 
   const entries = staff.flatMap((person) =>
-    (daysByStaffId.get(person.staffId) ?? [])
+    getDays(person.staffId)
       .filter(({ phase }) => phase !== 'future')
       .map((day) => ({
         ...person,
@@ -85,14 +85,14 @@ export async function markRange(
 
   const dayCount = await context.db.transaction().execute(async (transaction) => {
     await lockStaff(transaction, [staff.id]);
-    const daysByStaffId = await loadAttendanceDays(transaction, {
+    const getDays = await loadAttendanceDays(transaction, {
       businessId: staff.businessId,
       staffIds: [staff.id],
       range,
       nowMs: now.getTime(),
     });
 
-    const days = daysByStaffId.get(staff.id) ?? [];
+    const days = getDays(staff.id);
     if (days.some(({ phase }) => phase === 'future')) {
       throw createInvalidInputError({ to: 'date_in_future' });
     }

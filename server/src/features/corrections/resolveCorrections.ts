@@ -39,13 +39,13 @@ export async function resolveCorrections(
   await assertPeriodOpen(transaction, { staffIds, from: range.from });
 
   const filter = { businessId, staffIds, range };
-  const daysByStaffId = await loadAttendanceDays(transaction, { ...filter, nowMs: now.getTime() });
+  const getDays = await loadAttendanceDays(transaction, { ...filter, nowMs: now.getTime() });
   const calendars = await loadStaffCalendars(transaction, filter);
   const calendarByStaffId = new Map(calendars.map((calendar) => [calendar.staffId, calendar]));
 
   return changes.map((dayChange) => {
     const { staffId, date } = dayChange;
-    const day = daysByStaffId.get(staffId)?.find((candidate) => candidate.date === date);
+    const day = getDays(staffId).find((candidate) => candidate.date === date);
     const calendar = calendarByStaffId.get(staffId);
     if (!day || !calendar || day.phase === 'future') {
       const message = `date=${date} is in the future or outside the employment of staffId=${staffId}`;

@@ -37,7 +37,7 @@ export async function loadFieldStaff(
     .orderBy('staff.id')
     .execute();
 
-  const daysByStaffId = await loadAttendanceDays(db, {
+  const getDays = await loadAttendanceDays(db, {
     businessId,
     staffIds: rows.map(({ staffId }) => staffId),
     range: padRange({ from: today, to: today }, 1),
@@ -45,7 +45,7 @@ export async function loadFieldStaff(
   });
 
   return rows.map((row) => {
-    const day = daysByStaffId.get(row.staffId)?.find(({ phase }) => phase === 'running');
+    const day = getDays(row.staffId).find(({ phase }) => phase === 'running');
 
     return { ...row, date: day?.date ?? today, isCheckedIn: Boolean(day?.openInMs) };
   });

@@ -92,7 +92,10 @@ export function setAdvanceRecovery(
   amountPaise: number | null,
 ): Promise<PayslipDetail> {
   return changeDraft(context, target, async (transaction, draft) => {
-    const balancePaise = sumBy(draft.input.advances, (advance) => advance.balancePaise);
+    const balancePaise = sumBy(
+      draft.buildSource().input.advances,
+      (advance) => advance.balancePaise,
+    );
     if (amountPaise !== null && amountPaise > balancePaise) {
       throw createInvalidInputError({ amountPaise: 'amount_over_balance' });
     }

@@ -34,7 +34,7 @@ export async function listPayrollWarnings(
       ({ staff }) => new Set(daysToReview.get(staff.id)?.map(({ date }) => date)).size,
     ),
     buildWarning('pending_leave', drafts, ({ staff }) => pendingLeave.get(staff.id)?.length ?? 0),
-    buildWarning('days_before_added', drafts, countDaysBeforeAdded),
+    buildWarning('days_before_added', drafts, (draft) => draft.absenceCountBeforeAdded),
   ].filter((warning) => warning.itemCount > 0);
 }
 
@@ -51,13 +51,6 @@ function buildWarning(
     staffCount: affectedDrafts.length,
     staffNames: affectedDrafts.slice(0, MAX_LISTED_NAMES).map(({ staff }) => staff.name),
   };
-}
-
-/** Nobody could scan before they were added, so these days are absences until they are corrected. */
-function countDaysBeforeAdded({ attendanceDays, staff }: DraftPayslip): number {
-  return attendanceDays.filter(
-    (day) => day.class === 'absent' && !day.isCorrected && day.date < staff.addedDate,
-  ).length;
 }
 
 /** A day with both an open review and a pending correction request is listed twice. */

@@ -9,6 +9,7 @@ import {
 } from '@dinbahi/domain/payroll';
 
 import type { Database } from '../../db/database';
+import { mapInTimeSlices } from '../../mapInTimeSlices';
 import { loadOpenAdvances } from '../advances/queries';
 import { loadAttendanceDays } from '../attendance/loadAttendanceDays';
 import {
@@ -21,14 +22,19 @@ import { loadPeriodDifferences } from './loadPeriodDifferences';
 import type { PayrollScope } from './payrollScope';
 
 interface DraftSource {
-  staff: DraftStaff;
   attendanceDays: AttendanceDay[];
   input: PayslipInput;
   dismissedDifference: AutomaticAdjustment | null;
 }
 
-export interface DraftPayslip extends DraftSource {
+export interface DraftPayslip {
+  staff: DraftStaff;
   payslip: Payslip;
+  hasRemainingDays: boolean;
+  /** Nobody could scan before they were added, so these days are absences until they are corrected. */
+  absenceCountBeforeAdded: number;
+  /** Builds the days again on each call, because a large outlet's would not fit in memory together. */
+  buildSource(): DraftSource;
 }
 
 /** Computes an outlet's draft payslips, or one person's, in a fixed number of queries. */
@@ -37,38 +43,56 @@ export async function loadDraftPayslips(
   scope: PayrollScope,
   filter: DraftFilter,
 ): Promise<DraftPayslip[]> {
-  const sources = await loadDraftSources(db, scope, await listDraftStaff(db, scope, filter));
+  const draftStaff = await listDraftStaff(db, scope, filter);
+  const buildSource = await loadSourceBuilder(db, scope, draftStaff);
+  const drafts = await mapInTimeSlices(draftStaff, (staff) =>
+    calculateDraft(staff, () => buildSource(staff)),
+  );
 
-  return sources.filter(needsPayslip).map((source) => ({
-    ...source,
-    payslip: {
-      id: null,
-      staffId: source.staff.id,
-      staffName: source.staff.name,
-      ...calculatePayslip(source.input),
-    },
-  }));
+  return drafts.filter((draft) => draft !== null);
 }
 
-async function loadDraftSources(
+function calculateDraft(staff: DraftStaff, buildSource: () => DraftSource): DraftPayslip | null {
+  const source = buildSource();
+  if (!needsPayslip(source)) {
+    return null;
+  }
+
+  return {
+    staff,
+    payslip: {
+      id: null,
+      staffId: staff.id,
+      staffName: staff.name,
+      ...calculatePayslip(source.input),
+    },
+    hasRemainingDays: source.attendanceDays.some((day) => day.phase !== 'ended'),
+    absenceCountBeforeAdded: source.attendanceDays.filter(
+      (day) => day.class === 'absent' && !day.isCorrected && day.date < staff.addedDate,
+    ).length,
+    buildSource,
+  };
+}
+
+async function loadSourceBuilder(
   db: Database,
   scope: PayrollScope,
   draftStaff: readonly DraftStaff[],
-): Promise<DraftSource[]> {
+): Promise<(staff: DraftStaff) => DraftSource> {
   const { month, nowMs } = scope;
   const { businessId, payCycleDay } = scope.business;
   const period = getPayPeriod(month, payCycleDay);
   const staffIds = draftStaff.map((staff) => staff.id);
 
   const differences = await loadPeriodDifferences(db, scope, draftStaff);
-  const attendance = await loadAttendanceDays(db, { businessId, staffIds, range: period, nowMs });
+  const getDays = await loadAttendanceDays(db, { businessId, staffIds, range: period, nowMs });
   const manualAdjustments = await loadManualAdjustments(db, staffIds, month);
   const carriedDeductions = await loadCarriedDeductions(db, staffIds, month);
   const overridesByStaffId = await loadPayslipOverrides(db, staffIds, month);
   const advances = await loadOpenAdvances(db, staffIds, period.to);
 
-  return draftStaff.map((staff) => {
-    const attendanceDays = attendance.get(staff.id) ?? [];
+  return (staff) => {
+    const attendanceDays = getDays(staff.id);
     const overrides = overridesByStaffId.get(staff.id);
     const difference = differences.get(staff.id) ?? null;
     const isDismissed = difference?.amountPaise === overrides?.dismissedDifferencePaise;
@@ -86,8 +110,8 @@ async function loadDraftSources(
       recoveryOverridePaise: overrides?.recoveryOverridePaise ?? null,
     };
 
-    return { staff, attendanceDays, input, dismissedDifference: isDismissed ? difference : null };
-  });
+    return { attendanceDays, input, dismissedDifference: isDismissed ? difference : null };
+  };
 }
 
 /** A carried deduction alone does not keep someone who has left in every later run. */

@@ -21,7 +21,7 @@ export async function loadEarnings(
   const month = getMonthAtInstant(business, nowMs);
   const period = getPayPeriod(month, business.payCycleDay);
 
-  const attendance = await loadAttendanceDays(db, {
+  const getDays = await loadAttendanceDays(db, {
     businessId: business.businessId,
     staffIds: [staffId],
     range: period,
@@ -34,7 +34,7 @@ export async function loadEarnings(
     .orderBy('effectiveFrom')
     .execute();
 
-  const days = attendance.get(staffId)?.map((day) => toPayDay(day, false)) ?? [];
+  const days = getDays(staffId).map((day) => toPayDay(day, false));
   const { lines, totals, rates } = calculateWages({ period, days, payTerms });
 
   return {

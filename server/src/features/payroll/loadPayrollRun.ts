@@ -43,9 +43,7 @@ async function loadDraftRun(
     ...buildDraftHeader(scope, outlet),
     totalNetPaise: getTotalNetPaise(payslips),
     payslips,
-    hasRemainingDays: drafts.some(({ attendanceDays }) =>
-      attendanceDays.some((day) => day.phase !== 'ended'),
-    ),
+    hasRemainingDays: drafts.some((draft) => draft.hasRemainingDays),
     warnings: await listPayrollWarnings(db, scope, drafts),
   };
 }

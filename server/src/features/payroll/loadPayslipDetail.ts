@@ -18,13 +18,14 @@ export async function loadPayslipDetail(
   }
 
   const draft = await requireDraftPayslip(db, scope, staffId);
+  const { input, dismissedDifference } = draft.buildSource();
 
   return {
     ...buildDraftHeader(scope, draft.staff.outlet),
     ...draft.payslip,
-    days: listPayslipDays(draft.input),
-    recoveryOverridePaise: draft.input.recoveryOverridePaise,
-    dismissedDifference: draft.dismissedDifference,
+    days: listPayslipDays(input),
+    recoveryOverridePaise: input.recoveryOverridePaise,
+    dismissedDifference,
   };
 }
 

@@ -2,12 +2,13 @@ import {
   type AutomaticAdjustment,
   calculatePeriodDifference,
   getPayPeriod,
-  type PayDay,
 } from '@dinbahi/domain/payroll';
-import { addMonths, type Month } from '@dinbahi/domain/time';
+import { addDays, addMonths, type Month, toLocalDate } from '@dinbahi/domain/time';
+import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 import { matchIds } from '../../db/expressions';
+import { mapInTimeSlices } from '../../mapInTimeSlices';
 import { loadAttendanceDays } from '../attendance/loadAttendanceDays';
 import { loadManualAdjustments } from './adjustmentQueries';
 import type { DraftStaff } from './listDraftStaff';
@@ -25,39 +26,43 @@ export async function loadPeriodDifferences(
   const staffIds = finalStaff.map((staff) => staff.id);
 
   const { businessId } = business;
-  const attendance = await loadAttendanceDays(db, { businessId, staffIds, range: period, nowMs });
+  const getDays = await loadAttendanceDays(db, { businessId, staffIds, range: period, nowMs });
   const adjustments = await loadManualAdjustments(db, staffIds, sourceMonth);
-  const idsWithRemainingDays = staffIds.filter((staffId) =>
-    attendance.get(staffId)?.some((day) => day.phase !== 'ended'),
-  );
-  const paidDays = await loadPaidDays(db, idsWithRemainingDays, sourceMonth);
+  // A workday ends on the date after its own at the latest.
+  const mayHaveRemainingDays = toLocalDate(nowMs, business.timeZone) <= addDays(period.to, 1);
+  const paidDays = await loadPaidDays(db, mayHaveRemainingDays ? staffIds : [], sourceMonth);
 
-  const differences = new Map<string, AutomaticAdjustment>();
-  for (const { id, payTerms, previousLines } of finalStaff) {
-    const amountPaise = calculatePeriodDifference({
+  const amounts = await mapInTimeSlices(finalStaff, ({ id, payTerms, previousLines }) => ({
+    staffId: id,
+    amountPaise: calculatePeriodDifference({
       period,
       payTerms,
-      attendanceDays: attendance.get(id) ?? [],
+      attendanceDays: getDays(id),
       recurringAdjustments: adjustments.get(id)?.filter(({ kind }) => kind === 'recurring') ?? [],
       paidLines: previousLines,
-      paidDays: paidDays.get(id) ?? [],
-    });
-    if (amountPaise !== 0) {
-      differences.set(id, { kind: 'period_difference', sourceMonth, amountPaise });
-    }
-  }
+      paidDays: JSON.parse(paidDays.get(id) ?? '[]'),
+    }),
+  }));
 
-  return differences;
+  return new Map(
+    amounts
+      .filter(({ amountPaise }) => amountPaise !== 0)
+      .map(({ staffId, amountPaise }) => [
+        staffId,
+        { kind: 'period_difference', sourceMonth, amountPaise },
+      ]),
+  );
 }
 
+/** Returns each person's days as unparsed JSON, which takes less memory. */
 async function loadPaidDays(
   db: Database,
   staffIds: readonly string[],
   month: Month,
-): Promise<Map<string, PayDay[]>> {
+): Promise<Map<string, string>> {
   const rows = await db
     .selectFrom('payslips')
-    .select(['staffId', 'days'])
+    .select(['staffId', sql<string>`days::text`.as('days')])
     .where(matchIds('staffId', staffIds))
     .where('month', '=', month)
     .execute();

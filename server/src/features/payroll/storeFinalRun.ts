@@ -1,18 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import { listPayslipDays, type Payslip, type PayslipDay } from '@dinbahi/domain/payroll';
+import { listPayslipDays, type Payslip } from '@dinbahi/domain/payroll';
 import { type Month, toLocalDate } from '@dinbahi/domain/time';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 import { matchIds } from '../../db/expressions';
+import { mapInTimeSlices } from '../../mapInTimeSlices';
 import { insertAdvanceEntries } from '../advances/queries';
 import type { DraftPayslip } from './loadDraftPayslips';
 import { buildDraftHeader, type NamedOutlet, type PayrollScope } from './payrollScope';
 
-interface NewPayslip extends Payslip {
+/** Bounds memory: a payslip with its days is about 7 kB of JSON. */
+const PAYSLIPS_PER_INSERT = 1000;
+
+interface NewPayslip extends Payslip, Pick<DraftPayslip, 'buildSource'> {
   id: string;
-  days: PayslipDay[];
 }
 
 /** Stores the run and its payslips, with their effects on advances and carried deductions. */
@@ -22,10 +25,10 @@ export async function storeFinalRun(
   outlet: NamedOutlet,
   drafts: readonly DraftPayslip[],
 ): Promise<void> {
-  const payslips = drafts.map(({ payslip, input }) => ({
+  const payslips = drafts.map(({ payslip, buildSource }) => ({
     ...payslip,
     id: randomUUID(),
-    days: listPayslipDays(input),
+    buildSource,
   }));
   const date = toLocalDate(scope.nowMs, scope.business.timeZone);
   const recoveries = payslips.flatMap(({ id: payslipId, breakdown }) =>
@@ -33,7 +36,10 @@ export async function storeFinalRun(
   );
 
   const runId = await insertRun(transaction, scope, outlet);
-  await insertPayslips(transaction, runId, scope.month, payslips);
+  for (let offset = 0; offset < payslips.length; offset += PAYSLIPS_PER_INSERT) {
+    const batch = payslips.slice(offset, offset + PAYSLIPS_PER_INSERT);
+    await insertPayslips(transaction, runId, scope.month, batch);
+  }
   await insertAdvanceEntries(transaction, recoveries);
   await replaceCarriedDeductions(transaction, scope.month, payslips);
 }
@@ -65,6 +71,11 @@ async function insertPayslips(
   month: Month,
   payslips: readonly NewPayslip[],
 ): Promise<void> {
+  const jsonItems = await mapInTimeSlices(payslips, ({ buildSource, ...payslip }) =>
+    JSON.stringify({ ...payslip, days: listPayslipDays(buildSource().input) }),
+  );
+  const json = `[${jsonItems.join()}]`;
+
   await sql`
     insert into payslips (
       run_id, month,
@@ -74,7 +85,7 @@ async function insertPayslips(
       breakdown, days
     )
     select ${runId}, ${month}, payslip.*
-    from json_to_recordset(${JSON.stringify(payslips)}) as payslip(
+    from json_to_recordset(${json}) as payslip(
       "id" uuid, "staffId" uuid, "staffName" text,
       "grossPaise" bigint, "otPayPaise" bigint, "unpaidLeaveDeductionPaise" bigint,
       "advanceDeductionPaise" bigint, "adjustmentsPaise" bigint, "netPaise" bigint,

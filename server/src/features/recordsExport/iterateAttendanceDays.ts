@@ -67,7 +67,7 @@ export async function* iterateAttendanceDays(scope: ExportScope): AsyncGenerator
       }
 
       const staffIds = staff.map(({ staffId }) => staffId);
-      const daysByStaffId = await loadAttendanceDays(scope.db, {
+      const getDays = await loadAttendanceDays(scope.db, {
         businessId: scope.businessId,
         staffIds,
         range,
@@ -75,7 +75,7 @@ export async function* iterateAttendanceDays(scope: ExportScope): AsyncGenerator
       });
 
       yield* staff.flatMap(({ staffId, staffName, firstDate }) =>
-        (daysByStaffId.get(staffId) ?? [])
+        getDays(staffId)
           .filter(({ date }) => date >= firstDate && date <= today)
           .map((day) => ({ staffId, staffName, day })),
       );

@@ -3,6 +3,7 @@ import type { RangeDays, ReportRow, RowCells } from '@dinbahi/domain/reports';
 import { listDates, type LocalDate } from '@dinbahi/domain/time';
 
 import type { Database } from '../../db/database';
+import { mapInTimeSlices } from '../../mapInTimeSlices';
 import { loadAttendanceDays } from '../attendance/loadAttendanceDays';
 import { listReportStaff } from './listReportStaff';
 import type { ReportScope } from './reportScope';
@@ -15,7 +16,7 @@ export async function loadAttendanceRows(
 ): Promise<ReportRow[]> {
   const { business, range, nowMs } = scope;
   const staff = await listReportStaff(db, scope);
-  const daysByStaffId = await loadAttendanceDays(db, {
+  const getDays = await loadAttendanceDays(db, {
     businessId: business.businessId,
     staffIds: staff.map(({ staffId }) => staffId),
     range,
@@ -23,12 +24,14 @@ export async function loadAttendanceRows(
   });
   const dates = listDates(range);
 
-  return staff.flatMap(({ staffId, name, outletName }) => {
-    const days = alignDays(daysByStaffId.get(staffId) ?? [], dates);
+  const rows = await mapInTimeSlices(staff, ({ staffId, name, outletName }) => {
+    const days = alignDays(getDays(staffId), dates);
     const cells = buildCells(days, business.timeZone);
 
-    return cells ? { staffId, name, outletName, ...cells } : [];
+    return cells ? { staffId, name, outletName, ...cells } : null;
   });
+
+  return rows.filter((row) => row !== null);
 }
 
 function alignDays(employedDays: AttendanceDay[], dates: LocalDate[]): RangeDays {

@@ -47,7 +47,7 @@ export async function listOpenReviews(db: Database, filter: ReviewFilter): Promi
   const calendars = await loadStaffCalendars(db, candidateFilter);
   const datedPunches = assignWorkdayDates(rejectedPunches, calendars);
 
-  const daysByStaffId = await loadAttendanceDays(db, {
+  const getDays = await loadAttendanceDays(db, {
     ...candidateFilter,
     dayKeys: [...candidates, ...datedPunches],
   });
@@ -78,7 +78,7 @@ export async function listOpenReviews(db: Database, filter: ReviewFilter): Promi
   }
 
   const reviews = calendars.flatMap((calendar) =>
-    (daysByStaffId.get(calendar.staffId) ?? [])
+    getDays(calendar.staffId)
       .filter((day) => day.phase !== 'future')
       .map((day) => buildReview(calendar, day)),
   );
