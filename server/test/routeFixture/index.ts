@@ -1,0 +1,2 @@
+export * from './createRouteFixture';
+export * from './routeRequests';
