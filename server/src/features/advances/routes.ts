@@ -11,6 +11,7 @@ import { getPathId } from '../../http/getPathId';
 import { parseInput } from '../../http/parseInput';
 import {
   type Actor,
+  requireRecordInOwnBusiness,
   requireStaffSelfOrSupervisor,
   requireStaffSupervisor,
   type StaffAccess,
@@ -70,7 +71,8 @@ async function requireAdvanceSupervisor(
   actor: Actor,
   advanceId: string,
 ): Promise<StaffAccess> {
-  const { staffId } = await requireAdvance(context.db, advanceId);
+  const advance = await requireAdvance(context.db, advanceId);
+  await requireRecordInOwnBusiness(context, actor, 'advanceId', advance);
 
-  return requireStaffSupervisor(context, actor, staffId);
+  return requireStaffSupervisor(context, actor, advance.staffId);
 }

@@ -2,6 +2,7 @@ import { auditQuerySchema } from '@dinbahi/domain/audit';
 import { Router } from 'express';
 
 import type { ServerContext } from '../../context';
+import { createNotFoundError } from '../../http/ApiError';
 import { getPathId } from '../../http/getPathId';
 import { parseInput } from '../../http/parseInput';
 import { requireBusinessOwner, requireStaffOwner } from '../access';
@@ -14,7 +15,10 @@ export function createAuditRouter(context: ServerContext): Router {
     const { businessId } = requireBusinessOwner(request.actor, getPathId(request, 'businessId'));
     const query = parseInput(auditQuerySchema, request.query);
     if (query.staffId) {
-      await requireStaffOwner(context, request.actor, query.staffId);
+      const { staff } = await requireStaffOwner(context, request.actor, query.staffId);
+      if (staff.businessId !== businessId) {
+        throw createNotFoundError('staffId', staff.id);
+      }
     }
 
     response.json(await listAuditEntries(context.db, businessId, query));

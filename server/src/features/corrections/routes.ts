@@ -14,6 +14,7 @@ import { getPathId } from '../../http/getPathId';
 import { parseInput } from '../../http/parseInput';
 import {
   requireOutletSupervisor,
+  requireRecordInOwnBusiness,
   requireStaffSelf,
   requireStaffSelfOrSupervisor,
   requireStaffSupervisor,
@@ -96,7 +97,9 @@ export function createCorrectionsRouter(context: ServerContext): Router {
   router.post('/correction-requests/:correctionRequestId/decision', async (request, response) => {
     const correctionRequestId = getPathId(request, 'correctionRequestId');
     const correctionRequest = await loadCorrectionRequest(context.db, correctionRequestId);
-    const access = await requireStaffSupervisor(context, request.actor, correctionRequest.staffId);
+    const { actor } = request;
+    await requireRecordInOwnBusiness(context, actor, 'correctionRequestId', correctionRequest);
+    const access = await requireStaffSupervisor(context, actor, correctionRequest.staffId);
     const input = parseInput(correctionDecisionSchema, request.body);
 
     await decideCorrectionRequest(context, access, correctionRequest, input);

@@ -7,7 +7,7 @@ import {
   updateLeaveTypeSchema,
 } from '@dinbahi/domain/leave';
 import { toLocalDate } from '@dinbahi/domain/time';
-import { Router } from 'express';
+import { Router, type Request } from 'express';
 
 import type { ServerContext } from '../../context';
 import { getPathId } from '../../http/getPathId';
@@ -16,9 +16,11 @@ import {
   requireBusinessMember,
   requireBusinessOwner,
   requireBusinessSupervisor,
-  requireOutletSupervisor,
+  requireRecordInOwnBusiness,
+  requireScopeSupervisor,
   requireStaffSelfOrSupervisor,
   requireStaffSupervisor,
+  type PersonalRecord,
 } from '../access';
 import { cancelLeaveRequest, decideLeaveRequest } from './changeLeaveStatus';
 import { recordLeave, requestLeave } from './createLeaveRequest';
@@ -52,7 +54,8 @@ export function createLeaveRouter(context: ServerContext): Router {
     const membership = requireBusinessSupervisor(request.actor, getPathId(request, 'businessId'));
     const query = parseInput(pendingLeaveQuerySchema, request.query);
     if (query.outletId) {
-      await requireOutletSupervisor(context, request.actor, query.outletId);
+      const scope = { businessId: membership.businessId, outletId: query.outletId };
+      await requireScopeSupervisor(context, request.actor, scope);
     }
 
     response.json(await listPendingLeave(context, membership, query));
@@ -91,8 +94,7 @@ export function createLeaveRouter(context: ServerContext): Router {
   });
 
   router.post('/leave-requests/:leaveRequestId/decision', async (request, response) => {
-    const leaveRequestId = getPathId(request, 'leaveRequestId');
-    const { staffId } = await requireLeaveRequestRow(context.db, leaveRequestId);
+    const { id: leaveRequestId, staffId } = await loadPathLeaveRequest(context, request);
     const access = await requireStaffSupervisor(context, request.actor, staffId);
     const input = parseInput(leaveDecisionSchema, request.body);
 
@@ -102,8 +104,7 @@ export function createLeaveRouter(context: ServerContext): Router {
   });
 
   router.post('/leave-requests/:leaveRequestId/cancel', async (request, response) => {
-    const leaveRequestId = getPathId(request, 'leaveRequestId');
-    const { staffId } = await requireLeaveRequestRow(context.db, leaveRequestId);
+    const { id: leaveRequestId, staffId } = await loadPathLeaveRequest(context, request);
     const access = await requireStaffSelfOrSupervisor(context, request.actor, staffId);
 
     await cancelLeaveRequest(context, access, leaveRequestId);
@@ -112,4 +113,14 @@ export function createLeaveRouter(context: ServerContext): Router {
   });
 
   return router;
+}
+
+async function loadPathLeaveRequest(
+  context: ServerContext,
+  request: Request,
+): Promise<PersonalRecord> {
+  const row = await requireLeaveRequestRow(context.db, getPathId(request, 'leaveRequestId'));
+  await requireRecordInOwnBusiness(context, request.actor, 'leaveRequestId', row);
+
+  return row;
 }

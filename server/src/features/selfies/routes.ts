@@ -6,7 +6,12 @@ import type { ServerContext } from '../../context';
 import { getPathId } from '../../http/getPathId';
 import { parseInput } from '../../http/parseInput';
 import { sendFile } from '../../http/sendFile';
-import { requireStaffSelf, requireStaffSelfOrSupervisor, requireStaffSupervisor } from '../access';
+import {
+  requireRecordInOwnBusiness,
+  requireStaffSelf,
+  requireStaffSelfOrSupervisor,
+  requireStaffSupervisor,
+} from '../access';
 import { markSelfieRequestOpened } from './markSelfieRequestOpened';
 import { listSelfieRequests, loadSelfiePhoto, loadSelfieRequest } from './queries';
 import { receiveSelfieUpload } from './receiveSelfieUpload';
@@ -16,8 +21,11 @@ import { submitSelfie } from './submitSelfie';
 export function createSelfiesRouter(context: ServerContext): Router {
   const router = Router();
 
-  function loadPathSelfieRequest(request: Request): Promise<SelfieRequestDetail> {
-    return loadSelfieRequest(context, getPathId(request, 'selfieRequestId'));
+  async function loadPathSelfieRequest(request: Request): Promise<SelfieRequestDetail> {
+    const selfieRequest = await loadSelfieRequest(context, getPathId(request, 'selfieRequestId'));
+    await requireRecordInOwnBusiness(context, request.actor, 'selfieRequestId', selfieRequest);
+
+    return selfieRequest;
   }
 
   router.post('/staff/:staffId/selfie-requests', async (request, response) => {

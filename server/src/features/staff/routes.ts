@@ -20,6 +20,7 @@ import {
   createForbiddenError,
   requireBusinessSupervisor,
   requireOutletSupervisor,
+  requireScopeSupervisor,
   requireStaffOwner,
   requireStaffSelfOrSupervisor,
   requireStaffSupervisor,
@@ -64,7 +65,10 @@ export function createStaffRouter(context: ServerContext): Router {
     const membership = requireBusinessSupervisor(request.actor, businessId);
     const query = parseInput(staffQuerySchema, request.query);
     if (query.outletId) {
-      await requireOutletSupervisor(context, request.actor, query.outletId);
+      await requireScopeSupervisor(context, request.actor, {
+        businessId,
+        outletId: query.outletId,
+      });
     }
 
     const outletId = membership.outletId ?? query.outletId;
