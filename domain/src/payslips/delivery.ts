@@ -6,6 +6,7 @@ export interface PayslipDelivery {
   isRead: boolean;
   /** False for a person who has not joined or is deactivated, and so has no Inbox. */
   hasApp: boolean;
+  /** Masked unless it is the address on the staff record. */
   email: string | null;
   /** Null until an e-mail is enqueued. */
   emailStatus: EmailStatus | null;

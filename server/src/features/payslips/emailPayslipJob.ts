@@ -4,8 +4,8 @@ import type { ServerContext } from '../../context';
 import { BULK_PRIORITY, type Job } from '../../jobs/Job';
 import { isPermanentSmtpError } from '../../mail/isPermanentSmtpError';
 import { buildPayslipMail } from './buildPayslipMail';
+import { RECIPIENT_EMAIL, selectPayslips } from './expressions';
 import { loadPrintablePayslip } from './printableQueries';
-import { findPayslipState } from './stateQueries';
 
 /** With the queue's exponential backoff, the attempts span about half an hour. */
 const MAX_ATTEMPTS = 8;
@@ -20,7 +20,10 @@ export const emailPayslipJob: Job<EmailPayload> = {
   priority: BULK_PRIORITY,
   maxAttempts: MAX_ATTEMPTS,
   async run(context, payload, attempt) {
-    const state = await findPayslipState(context.db, payload.payslipId);
+    const state = await selectPayslips(context.db)
+      .select(['emailStatus', RECIPIENT_EMAIL.as('email')])
+      .where('payslips.id', '=', payload.payslipId)
+      .executeTakeFirst();
     if (state?.emailStatus !== 'queued') {
       return;
     }

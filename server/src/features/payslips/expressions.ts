@@ -18,6 +18,15 @@ export const RECIPIENT_EMAIL = sql<string | null>`
   coalesce((select email from users where users.id = staff.user_id), staff.email)
 `;
 
+/**
+ * The owner and a shared-code session may read the record's address but not the account's, so any
+ * other address than the record's is masked, as in `r•••@example.com`.
+ */
+export const DISPLAYED_EMAIL = sql<string | null>`
+  case when ${RECIPIENT_EMAIL} = staff.email then staff.email
+  else regexp_replace(${RECIPIENT_EMAIL}, '(?<=.).*@', '•••@') end
+`;
+
 export const IS_SENT = sql<boolean>`(payslips.sent_at is not null)`;
 
 export const IS_READ = sql<boolean>`(payslips.read_at is not null)`;

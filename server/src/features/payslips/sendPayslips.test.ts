@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { startTestServer } from '../../../test';
+import { createUser, startTestServer } from '../../../test';
 import { readPdfPages } from '../../../test/readPdf';
 import { createPayslipFixture } from './test/createPayslipFixture';
 
@@ -54,6 +54,19 @@ describe('sending', () => {
 
     expect(listRecipients()).toEqual([staff.email]);
   });
+
+  it.each([
+    ['ravi@example.com', 'ravi@example.com', 'ravi@example.com'],
+    ['kumar@example.com', null, 'k•••@example.com'],
+  ])(
+    'shows the sign-in address %s beside the record address %s as %s',
+    async (signInEmail, email, expectedEmail) => {
+      const user = await createUser(server, { email: signInEmail });
+      const { getFinalPayslip } = await createPayslipFixture(server, { user, email });
+
+      expect((await getFinalPayslip()).email).toBe(expectedEmail);
+    },
+  );
 
   it('e-mails a deactivated person, who has no Inbox', async () => {
     const { sendPayslips, getFinalPayslip } = await createPayslipFixture(server, {

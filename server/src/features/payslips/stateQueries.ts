@@ -12,13 +12,13 @@ import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { fetchPage, type RowPage } from '../../http/fetchPage';
 import {
+  DISPLAYED_EMAIL,
   HAS_APP,
   HAS_FAILED_EMAIL,
   IS_READ,
   IS_SENT,
   IS_UNPAID,
   IS_UNREACHABLE,
-  RECIPIENT_EMAIL,
   selectPayslips,
 } from './expressions';
 
@@ -83,7 +83,7 @@ function selectStates(
     IS_READ.as('isRead'),
     HAS_APP.as('hasApp'),
     IS_UNREACHABLE.as('isUnreachable'),
-    RECIPIENT_EMAIL.as('email'),
+    DISPLAYED_EMAIL.as('email'),
   ]);
 }
 
