@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
 import { createForbiddenError, type StaffAccess } from '../access';
 import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { enforceLockout } from './lockout';
 import { issueSignInCode } from './signInCodes';
 import { deleteSignInRequest } from './signInRequests';
 
@@ -20,7 +21,10 @@ export async function shareSignInCode(
     throw new ApiError(409, 'staff_has_no_phone', `staffId=${staffId} has no phone number`);
   }
 
+  // A new code does not end a lockout and could expire during it, so the owner is told instead.
   const now = clock.now();
+  await enforceLockout(db, phone, now);
+
   const { code, expiresAt } = await db.transaction().execute(async (transaction) => {
     const issuedCode = await issueSignInCode(transaction, { authId: phone, staffId }, now);
     await deleteSignInRequest(transaction, staffId);

@@ -209,6 +209,50 @@ describe('a shared-code session', () => {
   });
 });
 
+describe('a number that a stranger locks with five wrong codes', () => {
+  function lockNumber(phone, validCode = '') {
+    const code = validCode === '000000' ? '000001' : '000000';
+    return Promise.all(Array.from({ length: 5 }, () => verifyCode({ phone, code })));
+  }
+
+  it("keeps the person's existing sign-in", async () => {
+    const employment = await createEmployment();
+    const { client } = await signInWithSharedCode(employment);
+
+    await lockNumber(employment.staff.phone);
+
+    expect((await client.get(`/staff/${employment.staff.staffId}/scan-context`)).status).toBe(200);
+  });
+
+  it('refuses a code that was shared before', async () => {
+    const credentials = await shareCode(await createEmployment());
+
+    await lockNumber(credentials.phone, credentials.code);
+
+    expect((await verifyCode(credentials)).status).toBe(429);
+  });
+
+  it('tells the owner instead of issuing a code that would be refused', async () => {
+    const { owner, staff } = await createEmployment();
+    await lockNumber(staff.phone);
+
+    const response = await owner.client.post(`/staff/${staff.staffId}/sign-in-code`).expect(429);
+
+    expect(response.body.error.code).toBe('sign_in_locked');
+  });
+
+  it('is unlocked after 15 minutes, also if the wrong codes continue', async () => {
+    const employment = await createEmployment();
+    await lockNumber(employment.staff.phone);
+    server.clock.advanceMinutes(14);
+    await lockNumber(employment.staff.phone);
+
+    server.clock.advanceMinutes(1);
+
+    expect((await verifyCode(await shareCode(employment))).status).toBe(200);
+  });
+});
+
 describe('two businesses with the same number', () => {
   async function createEmployments() {
     const staffOptions = { phone: generatePhone(), status: 'invited' };
