@@ -2,6 +2,9 @@ import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 
 
 import { isInvalidValueError } from './db/errors';
 
+/** nodemailer's codes for a refused sender, recipient or message. */
+const SMTP_REFUSAL_CODES: unknown[] = ['EENVELOPE', 'EMESSAGE'];
+
 /**
  * Keeps an allowlist of fields. Libraries attach request data to their errors, such as pg's
  * `detail` with the whole row and body-parser's `body`.
@@ -12,6 +15,11 @@ function serializeError(error: unknown): object {
   }
 
   const summary = { type: error.constructor.name, code: 'code' in error ? error.code : undefined };
+  // An SMTP reply can quote the recipient or the subject, which holds the sign-in code.
+  if (SMTP_REFUSAL_CODES.includes(summary.code) && 'command' in error && 'responseCode' in error) {
+    return { ...summary, command: error.command, responseCode: error.responseCode };
+  }
+
   // PostgreSQL quotes the invalid value in the message, and the stack repeats the message.
   return isInvalidValueError(error)
     ? summary
