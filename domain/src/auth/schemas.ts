@@ -29,9 +29,17 @@ export const verifyCodeSchema = requestCodeSchema.safeExtend({ code: signInCodeS
 
 export const updateProfileSchema = z.object({ name: nameSchema });
 
+const MAX_CONFIRMATION_NAMES = 1000;
+
+// A record schema has no `max`, and would validate each entry of an oversized object.
+const confirmationNamesSchema = z
+  .record(z.string(), z.unknown())
+  .refine((names) => Object.keys(names).length <= MAX_CONFIRMATION_NAMES, 'too_long')
+  .pipe(z.record(idSchema, createTextSchema(MAX_NAME_LENGTH)));
+
 export const deleteAccountSchema = z.object({
   /** The typed name of each business that the user owns, keyed by business id. */
-  confirmationNames: z.record(idSchema, createTextSchema(MAX_NAME_LENGTH)).default({}),
+  confirmationNames: confirmationNamesSchema.default({}),
 });
 
 export const deleteAccountWithCodeSchema = z.object({ email: emailSchema, code: signInCodeSchema });
