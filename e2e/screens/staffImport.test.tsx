@@ -32,7 +32,8 @@ it('shows an error by row and column, then accepts the corrected file', async ()
   await chooseFile(phone, 'Staff list\n\nName,Mobile,Salary\nAsha,9.87654E+09,15000');
 
   expect(await phone.findByText('Row 4 · Asha')).toBeOnTheScreen();
-  expect(phone.getByText(/^Column B \(Mobile\): “9.87654E\+09” Excel shortened/)).toBeOnTheScreen();
+  expect(phone.getByText('Column B (Mobile): “9.87654E+09”')).toBeOnTheScreen();
+  expect(phone.getByText(/^Excel shortened this number/)).toBeOnTheScreen();
   expect(phone.queryByText('Add 1 person')).toBeNull();
 
   await chooseFile(phone, 'Name,Mobile,Salary\nAsha,9876543210,15000');

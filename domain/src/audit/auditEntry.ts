@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { idSchema, pageQuerySchema, type Paged } from '../api';
 import type { AuditEvent } from './auditEvent';
