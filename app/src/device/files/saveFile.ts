@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { hasErrorCode } from '../hasErrorCode';
+import { allocateCacheFile } from './cacheDirectory';
 import type { LocalFile } from './LocalFile';
 
 /** Android's code, then iOS's. */
@@ -30,13 +31,17 @@ function findUnusedName(directory: Directory, fileName: string): string {
   return candidateName;
 }
 
-export async function saveFile({ uri, name, mimeType }: LocalFile): Promise<boolean> {
+export async function saveFile({ uri, name }: LocalFile): Promise<boolean> {
   const directory = await pickDirectory();
   if (!directory) {
     return false;
   }
 
-  const bytes = await new File(uri).bytes();
-  directory.createFile(findUnusedName(directory, name), mimeType).write(bytes);
+  // An export can be too large for memory. Android copies into a picked directory only under the
+  // source's own name, so the file gets its final name in the cache first.
+  const namedCopy = allocateCacheFile(findUnusedName(directory, name));
+  await new File(uri).copy(namedCopy);
+  await namedCopy.copy(directory);
+  namedCopy.delete();
   return true;
 }
