@@ -4,6 +4,7 @@ export const accountDeletion = {
   account: 'Your Dinbahi account',
   accountDetail: 'You are signed out on every phone.',
   kept: 'What your employer keeps',
+  keptByOthers: 'If you also work for someone, they keep',
   wages: 'Your attendance and wage records',
   wagesDetail: 'You can no longer see them here. Save your payslips first.',
   staffRecord: 'Your name, contact details and documents',

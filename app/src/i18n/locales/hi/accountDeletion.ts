@@ -6,6 +6,7 @@ export const accountDeletion: typeof en.accountDeletion = {
   account: 'आपका दिनबही खाता',
   accountDetail: 'आप हर फ़ोन से साइन आउट हो जाएँगे।',
   kept: 'मालिक के पास क्या रहेगा',
+  keptByOthers: 'कहीं नौकरी भी करते हैं, तो वहाँ यह रहेगा',
   wages: 'आपकी हाज़िरी और पगार का हिसाब',
   wagesDetail: 'आप इन्हें यहाँ नहीं देख पाएँगे। पहले पगार की पर्चियाँ सेव कर लें।',
   staffRecord: 'आपका नाम, नंबर, ई-मेल और कागज़',

@@ -27,7 +27,8 @@ export function DeleteAccountScreen(): ReactElement {
   const form = useApiForm({
     schema: deleteAccountSchema.superRefine(({ confirmationNames }, context) => {
       for (const businessId of listUnconfirmedBusinessIds(ownerMemberships, confirmationNames)) {
-        context.addIssue({ code: 'custom', path: ['confirmationNames', businessId] });
+        const message = confirmationNames[businessId] ? 'invalid' : 'required';
+        context.addIssue({ code: 'custom', path: ['confirmationNames', businessId], message });
       }
     }),
     initialValues: { confirmationNames: {} },
@@ -53,7 +54,7 @@ export function DeleteAccountScreen(): ReactElement {
       {ownerMemberships.map((owner) => (
         <OwnedBusinessFields key={owner.businessId} owner={owner} />
       ))}
-      <DeletionSummary />
+      <DeletionSummary isOwner={ownerMemberships.length > 0} />
     </FormScreen>
   );
 }

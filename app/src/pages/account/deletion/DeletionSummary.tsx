@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupedList, Row } from '../../../components';
 
-export function DeletionSummary(): ReactElement {
+/** An owner must not read the second list as a promise about their own business's records. */
+export function DeletionSummary({ isOwner = false }: { isOwner?: boolean }): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -16,7 +17,7 @@ export function DeletionSummary(): ReactElement {
           detail={t('accountDeletion.accountDetail')}
         />
       </GroupedList>
-      <GroupedList title={t('accountDeletion.kept')}>
+      <GroupedList title={t(isOwner ? 'accountDeletion.keptByOthers' : 'accountDeletion.kept')}>
         <Row
           icon="calendarCheck"
           tone="info"
