@@ -14,6 +14,7 @@ import {
 } from './test';
 import { BODY, sendBroadcast, waitForNotification } from './test/broadcasts';
 import { createEmployment, sendCasualLeave } from './test/leave';
+import { takePhoto } from './test/selfies';
 import { syncScan } from './test/syncScan';
 
 async function listUndelivered({ api }) {
@@ -198,6 +199,19 @@ describe('a tap', () => {
 
     expect(await findHeading(ownerPhone, 'To review')).toBeOnTheScreen();
     expect(await staffPhone.findByText(/Monday, 31 August/)).toBeOnTheScreen();
+  });
+
+  it('opens the camera for the staff member, and the selfie for the owner', async () => {
+    const { owner, staff } = await createEmployment();
+    await owner.api.post(`/staff/${staff.staffId}/selfie-requests`);
+    const [ownerPhone, staffPhone] = [await startPhone(owner), await startPhone(staff)];
+    await tapNotification(staffPhone, 'selfie_requested');
+    await takePhoto(staffPhone);
+    await staffPhone.press('Send');
+
+    await tapNotification(ownerPhone, 'selfie_submitted');
+
+    expect(await ownerPhone.findByLabelText('Selfie of Ravi Kumar')).toBeOnTheScreen();
   });
 
   it('opens the sign-in requests', async () => {
