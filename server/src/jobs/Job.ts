@@ -10,7 +10,6 @@ export interface Job<Payload = unknown> {
   cron?: string;
   /** Of the runs that are due, the one with the lowest number starts first. The default is 0. */
   priority?: number;
-  /** The default is 25, which spans four days. */
-  maxAttempts?: number;
-  run(context: ServerContext, payload: Payload, attempt: { isLast: boolean }): Promise<void>;
+  /** `attemptNumber` starts at 1. The queue makes 25 attempts, which span four days. */
+  run(context: ServerContext, payload: Payload, attemptNumber: number): Promise<void>;
 }

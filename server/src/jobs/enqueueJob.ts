@@ -12,7 +12,6 @@ export async function enqueueJobs<Payload>(
   const jobSpecs = payloads.map((payload) => ({
     identifier: job.name,
     priority: job.priority,
-    max_attempts: job.maxAttempts,
     payload,
   }));
 

@@ -1,45 +1,85 @@
-import { parseCronItems, run, type CronItem, type TaskList } from 'graphile-worker';
+import { setTimeout } from 'node:timers/promises';
+
+import { parseCronItems, run, type CronItem, type Runner, type TaskList } from 'graphile-worker';
+import type { Pool } from 'pg';
 
 import type { ServerContext } from '../context';
 import { createPool } from '../db/pool';
 import { createWorkerLogger } from './createWorkerLogger';
 import type { Job } from './Job';
+import { unlockAbandonedJobs } from './unlockAbandonedJobs';
 
 const CONCURRENT_JOB_COUNT = 3;
+const RECOVERY_INTERVAL_MS = 5_000;
 
 export interface JobRunner {
   /** Waits for the running jobs to finish. */
   stop(): Promise<void>;
 }
 
-export async function startJobRunner(
-  context: ServerContext,
-  databaseUrl: string,
-  jobs: Job[],
-): Promise<JobRunner> {
+function startWorkers(context: ServerContext, pool: Pool, jobs: Job[]): Promise<Runner> {
   const taskList: TaskList = {};
   const cronItems: CronItem[] = [];
   for (const job of jobs) {
-    taskList[job.name] = (payload, { job: row }) =>
-      job.run(context, payload, { isLast: row.attempts >= row.max_attempts });
+    taskList[job.name] = (payload, helpers) => job.run(context, payload, helpers.job.attempts);
     if (job.cron) {
       cronItems.push({ task: job.name, match: job.cron });
     }
   }
 
-  const pool = createPool(databaseUrl, CONCURRENT_JOB_COUNT, context.logger);
-  const runner = await run({
+  return run({
     pgPool: pool,
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
     logger: createWorkerLogger(context.logger),
     taskList,
     parsedCronItems: parseCronItems(cronItems),
+    // Without batching, nothing awaits the query that records a job's outcome: shutdown loses it,
+    // and its failure ends the process. With batching, its failure only stops the runner.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+}
+
+/** Runs `jobs` until it is stopped, and resumes them after a database outage or a crash. */
+export async function startJobRunner(
+  context: ServerContext,
+  databaseUrl: string,
+  jobs: Job[],
+): Promise<JobRunner> {
+  const pool = createPool(databaseUrl, CONCURRENT_JOB_COUNT, context.logger);
+  let runner: Runner | undefined;
+
+  async function ensureWorkersRunning(): Promise<void> {
+    if (!runner) {
+      runner = await startWorkers(context, pool, jobs);
+      runner.events.once('stop', () => {
+        runner = undefined;
+      });
+    }
+  }
+
+  async function runRecoveryLoop(signal: AbortSignal): Promise<void> {
+    while (!signal.aborted) {
+      try {
+        await unlockAbandonedJobs(pool);
+        await ensureWorkersRunning();
+      } catch (err) {
+        context.logger.warn({ err }, 'Job recovery failed');
+      }
+      // The timer rejects when `signal` aborts.
+      await setTimeout(RECOVERY_INTERVAL_MS, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  await ensureWorkersRunning();
+  const stopController = new AbortController();
+  const recoveryLoop = runRecoveryLoop(stopController.signal);
 
   return {
     async stop() {
-      await runner.stop();
+      stopController.abort();
+      await recoveryLoop;
+      await runner?.stop();
       await pool.end();
     },
   };

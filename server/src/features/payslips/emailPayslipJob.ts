@@ -7,8 +7,11 @@ import { buildPayslipMail } from './buildPayslipMail';
 import { RECIPIENT_EMAIL, selectPayslips } from './expressions';
 import { loadPrintablePayslip } from './printableQueries';
 
-/** With the queue's exponential backoff, the attempts span about half an hour. */
-const MAX_ATTEMPTS = 8;
+/**
+ * With the queue's exponential backoff, the attempts span about half an hour. The queue's own limit
+ * is higher, so that a crash in the last of them does not leave the e-mail queued permanently.
+ */
+const MAX_SEND_ATTEMPTS = 8;
 
 interface EmailPayload {
   businessId: string;
@@ -18,8 +21,7 @@ interface EmailPayload {
 export const emailPayslipJob: Job<EmailPayload> = {
   name: 'email_payslip',
   priority: BULK_PRIORITY,
-  maxAttempts: MAX_ATTEMPTS,
-  async run(context, payload, attempt) {
+  async run(context, payload, attemptNumber) {
     const state = await selectPayslips(context.db)
       .select(['emailStatus', RECIPIENT_EMAIL.as('email')])
       .where('payslips.id', '=', payload.payslipId)
@@ -34,7 +36,7 @@ export const emailPayslipJob: Job<EmailPayload> = {
     try {
       await sendEmail(context, payload.payslipId, state.email);
     } catch (err) {
-      if (!attempt.isLast && !isPermanentSmtpError(err)) {
+      if (attemptNumber < MAX_SEND_ATTEMPTS && !isPermanentSmtpError(err)) {
         throw err;
       }
       context.logger.warn({ err, ...payload }, 'Payslip e-mail failed');
