@@ -53,7 +53,10 @@ export function createHttpApp(context: ServerContext, settings: HttpSettings): E
 
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   app.use(createPublicRouters(context));
-  app.use(authenticateRequests(context), limitSessionRequests(settings.sessionRequestsPerMinute));
+  app.use(
+    authenticateRequests(context),
+    limitSessionRequests(context, settings.sessionRequestsPerMinute),
+  );
   app.use(createAuthenticatedRouters(context));
 
   app.use((request) => {

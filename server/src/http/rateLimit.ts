@@ -7,6 +7,8 @@ import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-lim
 
 import { ApiError } from './ApiError';
 
+const LOCAL_ALLOWANCE_FRACTION = 0.1;
+
 export class RateLimitError extends ApiError {
   constructor(
     code: ErrorCode,
@@ -26,9 +28,9 @@ export interface RateLimit {
 async function consumePoint(
   limiter: RateLimiterMemory | RateLimiterPostgres,
   key: string,
-): Promise<void> {
+): Promise<RateLimiterRes> {
   try {
-    await limiter.consume(key);
+    return await limiter.consume(key);
   } catch (rejection) {
     if (rejection instanceof RateLimiterRes) {
       const message = `Rate limit ${limiter.keyPrefix} exceeded`;
@@ -39,7 +41,7 @@ async function consumePoint(
 }
 
 /** Counts one request for `key` across all server processes, and throws a 429 past the limit. */
-export function enforceRateLimit(
+export async function enforceRateLimit(
   { pool }: { pool: Pool },
   rateLimit: RateLimit,
   key: string,
@@ -56,19 +58,34 @@ export function enforceRateLimit(
   });
 
   // Hashing bounds the key's length and keeps addresses out of the table.
-  return consumePoint(limiter, createHash('sha256').update(key).digest('base64url'));
+  await consumePoint(limiter, createHash('sha256').update(key).digest('base64url'));
 }
 
-/** Protects this process from a runaway client. It counts in memory, so it costs no query. */
-export function limitSessionRequests(requestsPerMinute: number): RequestHandler {
-  const limiter = new RateLimiterMemory({
-    keyPrefix: 'session',
+/**
+ * Limits a session across all processes. Each process counts its first requests of a minute in
+ * memory alone, so ordinary use costs no query, and each further process adds that allowance.
+ */
+export function limitSessionRequests(
+  context: { pool: Pool },
+  requestsPerMinute: number,
+): RequestHandler {
+  const localAllowance = Math.floor(requestsPerMinute * LOCAL_ALLOWANCE_FRACTION);
+  const sharedLimit: RateLimit = {
+    name: 'session',
+    maxRequests: requestsPerMinute - localAllowance,
+    windowSeconds: 60,
+  };
+  const localLimiter = new RateLimiterMemory({
+    keyPrefix: sharedLimit.name,
     points: requestsPerMinute,
-    duration: 60,
+    duration: sharedLimit.windowSeconds,
   });
 
-  return async (request, _response, next) => {
-    await consumePoint(limiter, request.actor.sessionId);
+  return async ({ actor }, _response, next) => {
+    const { consumedPoints } = await consumePoint(localLimiter, actor.sessionId);
+    if (consumedPoints > localAllowance) {
+      await enforceRateLimit(context, sharedLimit, actor.sessionId);
+    }
     next();
   };
 }
