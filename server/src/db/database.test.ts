@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 
 import { startTestServer } from '../../test';
 import { PREPARE } from './preparedStatements';
+import { readSnapshot } from './readSnapshot';
 
 const { db } = await startTestServer();
 
@@ -23,4 +24,24 @@ it('prepares a marked query once, and no other query', async () => {
   });
 
   expect(rows).toEqual([{ statement: 'select $1::int as sample /* prepare */' }]);
+});
+
+async function getSetting(connection, name) {
+  const { rows } = await sql`select current_setting(${name}) as value`.execute(connection);
+  return rows[0].value;
+}
+
+it.each([
+  ['idle_in_transaction_session_timeout', '1min'],
+  ['lock_timeout', '15s'],
+])('sets %s to %s', async (name, expectedValue) => {
+  expect(await getSetting(db, name)).toBe(expectedValue);
+});
+
+it('does not time out an idle snapshot', async () => {
+  const timeout = await readSnapshot(db, (snapshot) =>
+    getSetting(snapshot, 'idle_in_transaction_session_timeout'),
+  );
+
+  expect(timeout).toBe('0');
 });

@@ -6,6 +6,9 @@ const INVALID_VALUE_SQLSTATE = /^22(001|003|007|008|009|021|P02|P05)$/;
 /** SQLSTATEs for connection failure, exhausted resources, shutdown and a closed database. */
 const UNAVAILABLE_SQLSTATE = /^(08|53|57P|55000)/;
 
+/** SQLSTATEs for `lock_timeout` and `idle_in_transaction_session_timeout`. */
+const TIMEOUT_SQLSTATE = /^(55P03|25P03)$/;
+
 const NETWORK_ERROR_CODE =
   /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/;
 
@@ -28,7 +31,12 @@ export function isDatabaseUnavailableError(error: unknown): boolean {
   }
 
   const code = 'code' in error ? String(error.code) : '';
-  return error instanceof pg.DatabaseError
-    ? UNAVAILABLE_SQLSTATE.test(code)
-    : NETWORK_ERROR_CODE.test(code) || CONNECTION_ERROR_MESSAGE.test(error.message);
+  if (error instanceof pg.DatabaseError) {
+    return UNAVAILABLE_SQLSTATE.test(code) || TIMEOUT_SQLSTATE.test(code);
+  }
+
+  const isConnectError = 'syscall' in error && error.syscall === 'connect';
+  return (
+    isConnectError || NETWORK_ERROR_CODE.test(code) || CONNECTION_ERROR_MESSAGE.test(error.message)
+  );
 }

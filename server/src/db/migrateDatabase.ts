@@ -17,6 +17,8 @@ export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void>
   // graphile-worker fails when two processes create its schema at the same time.
   const lockClient = await pool.connect();
   try {
+    // Another process's migration can take longer than the pool's lock timeout.
+    await lockClient.query('set lock_timeout = 0');
     await lockClient.query(`select pg_advisory_lock(hashtext('dinbahi_migrations'))`);
     await runMigrations({ pgPool: pool, logger: createWorkerLogger(logger) });
 

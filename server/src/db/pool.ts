@@ -2,6 +2,16 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** The system's default is two hours, during which a vanished database host goes unnoticed. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
+/** PostgreSQL then ends the transaction of a hung or unreachable process, freeing its locks. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
+/** The app abandons a request after this long, so a longer wait only occupies a connection. */
+const LOCK_TIMEOUT_MS = 15_000;
+
 const TEXT_ARRAY_OID: number = 1009;
 const DATE_ARRAY_OID: number = 1182;
 
@@ -20,6 +30,9 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    lock_timeout: LOCK_TIMEOUT_MS,
     types: createTypeParsers(),
   });
 

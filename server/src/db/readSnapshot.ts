@@ -1,4 +1,4 @@
-import type { KyselyPlugin } from 'kysely';
+import { type KyselyPlugin, sql } from 'kysely';
 
 import type { Database } from './database';
 
@@ -26,6 +26,9 @@ export function readSnapshot<Result>(
     .setIsolationLevel('repeatable read')
     .setAccessMode('read only')
     .execute(async (transaction) => {
+      // A snapshot locks no rows, and is idle for as long as a slow client takes to download.
+      await sql`set local idle_in_transaction_session_timeout = 0`.execute(transaction);
+
       try {
         return await read(transaction.withPlugin(closedGuard));
       } finally {
