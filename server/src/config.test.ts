@@ -21,3 +21,19 @@ it('names an invalid variable without printing its value', () => {
     new Error('DATABASE_URL is invalid (expected a postgres:// URL)'),
   );
 });
+
+it.each(['Dinbahi', 'Dinbahi <no-reply@>', 'a@example.com, b@example.com'])(
+  'rejects MAIL_FROM=%s',
+  (value) => {
+    expect(() => parseConfig({ ...ENVIRONMENT, MAIL_FROM: value })).toThrow(
+      /^MAIL_FROM is invalid/,
+    );
+  },
+);
+
+it.each(['dinbahi@localhost', '"Agrawal, Anil" <anil@example.com>', 'दिनबही <a@example.com>'])(
+  'accepts MAIL_FROM=%s',
+  (value) => {
+    expect(parseConfig({ ...ENVIRONMENT, MAIL_FROM: value }).MAIL_FROM).toBe(value);
+  },
+);

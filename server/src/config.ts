@@ -1,11 +1,20 @@
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 
 export const DEFAULT_SESSION_REQUESTS_PER_MINUTE = 3000;
 
+/** Accepts `user@host` and `Name <user@host>`. */
+function isSingleMailbox(text: string): boolean {
+  const mailboxes = parseAddresses(text, { flatten: true });
+  return (
+    mailboxes.length === 1 && mailboxes.every(({ address }) => z.regexes.html5Email.test(address))
+  );
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
-  MAIL_FROM: z.string().regex(/\S@\S/, 'expected an e-mail address'),
+  MAIL_FROM: z.string().refine(isSingleMailbox, 'expected one e-mail address'),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   SESSION_REQUESTS_PER_MINUTE: z.coerce

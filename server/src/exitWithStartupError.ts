@@ -7,7 +7,10 @@ function describeError(error: unknown): string {
   if (error instanceof AggregateError) {
     return describeError(error.errors[0]);
   }
-  return error instanceof Error ? error.message : String(error);
+  if (!(error instanceof Error)) {
+    return String(error);
+  }
+  return error.cause ? `${error.message} (${describeError(error.cause)})` : error.message;
 }
 
 /** Prints one line that says why the server did not start, and exits. */
@@ -15,6 +18,6 @@ export function exitWithStartupError(error: unknown): never {
   const isDatabaseError = error instanceof pg.DatabaseError || isDatabaseUnavailableError(error);
   const prefix = isDatabaseError ? 'Cannot use PostgreSQL at DATABASE_URL' : 'Cannot start';
 
-  console.error(`${prefix}: ${describeError(error)}`);
+  console.error(`${prefix}: ${describeError(error).replace(/\s+/g, ' ')}`);
   process.exit(1);
 }

@@ -1,9 +1,11 @@
 import { fileURLToPath } from 'node:url';
 
 import { parseConfig } from './config';
+import { verifyDatabaseUrl } from './db/verifyDatabaseUrl';
 import { exitWithStartupError } from './exitWithStartupError';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
+import { verifySmtpUrl } from './mail/verifySmtpUrl';
 import { createSocketPushGateway } from './push/createSocketPushGateway';
 import { startServer } from './startServer';
 import { stopOnSignals } from './stopOnSignals';
@@ -11,6 +13,8 @@ import { stopOnSignals } from './stopOnSignals';
 try {
   const config = parseConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
+  await verifyDatabaseUrl(config.DATABASE_URL, logger);
+  await verifySmtpUrl(config.SMTP_URL, logger);
 
   const server = await startServer({
     databaseUrl: config.DATABASE_URL,

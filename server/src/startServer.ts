@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 
 import type { Clock } from '@dinbahi/domain/time';
 import type { Logger } from 'pino';
@@ -12,6 +10,7 @@ import { createPool } from './db/pool';
 import { jobs } from './features/tasks';
 import { createHttpApp, type HttpSettings } from './http/createHttpApp';
 import { drainHttpServer } from './http/drainHttpServer';
+import { listenOnPort } from './http/listenOnPort';
 import { startJobRunner } from './jobs/startJobRunner';
 import type { Mailer } from './mail/mailer';
 import { createPdfRenderer } from './pdf/createPdfRenderer';
@@ -72,17 +71,19 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   };
   acceptConnections(io, context);
 
-  const jobRunner = await startJobRunner(context, databaseUrl, jobs);
-
   const httpServer = createServer(createHttpApp(context, dependencies));
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   io.attach(httpServer);
-  await once(httpServer.listen(dependencies.port, dependencies.host), 'listening');
+  const port = await listenOnPort(httpServer, dependencies.port, dependencies.host);
+
+  // Last, so that a process that fails to start has locked no job.
+  const jobRunner = await startJobRunner(context, databaseUrl, jobs);
 
   return {
-    url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
+    url: `http://127.0.0.1:${port}`,
     context,
     async stop() {
+      logger.info('Server stopping');
       await Promise.all([drainHttpServer(httpServer), io.close(), jobRunner.stop()]);
       realtime.flush();
       await pdfRenderer.stop();

@@ -1,7 +1,4 @@
-import { createTransport } from 'nodemailer';
-
-const CONNECTION_TIMEOUT_MS = 10_000;
-const SOCKET_TIMEOUT_MS = 60_000;
+import { createSmtpTransport } from './createSmtpTransport';
 
 export interface MailMessage {
   to: string;
@@ -17,12 +14,7 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport({
-    url: smtpUrl,
-    connectionTimeout: CONNECTION_TIMEOUT_MS,
-    greetingTimeout: CONNECTION_TIMEOUT_MS,
-    socketTimeout: SOCKET_TIMEOUT_MS,
-  });
+  const transport = createSmtpTransport(smtpUrl);
 
   return {
     async send(message) {

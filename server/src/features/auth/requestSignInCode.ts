@@ -14,7 +14,10 @@ const RECIPIENT_RATE_LIMIT: RateLimit = {
   windowSeconds: 600,
 };
 
-/** Sends within the request: a job would have to store the code, and a late code is of no use. */
+/**
+ * Unlike other mail, this is sent within the request. The user is waiting and must be told of a
+ * failure, a retry could arrive after the code expires, and a job would store the code unhashed.
+ */
 async function mailSignInCode(context: ServerContext, email: string): Promise<void> {
   const recipient = { authId: email, staffId: null };
   const { code } = await context.db
