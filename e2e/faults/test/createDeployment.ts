@@ -41,14 +41,16 @@ export async function createDeployment({ isMigrated = true } = {}) {
   async function startProcess(envOverrides = {}, command?: string[]) {
     const serverProcess = spawnServer({ ...env, ...envOverrides }, command);
     const { url } = await serverProcess.waitForLogEntry('Server listening');
+    const anonymousClient = createApiClient({ url });
 
     return {
       ...serverProcess,
       url,
       db,
       clock: { now: () => new Date() },
+      anonymousClient,
       createClient: ({ token }) => createApiClient({ url }, token),
-      getHealthStatus: async () => (await createApiClient({ url }).get('/health')).status,
+      getHealthStatus: async () => (await anonymousClient.get('/health')).status,
     };
   }
 
