@@ -1,10 +1,10 @@
 import { createAdvanceSchema } from '@dinbahi/domain/advances';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField, FormSheet, MoneyField, showToast, TextField } from '../../components';
-import { useDevice } from '../../device/DeviceProvider';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useNewId } from '../../hooks/useNewId';
 import { useToday } from '../../hooks/useToday';
 import { useRecordAdvanceMutation } from '../../services/advancesApi';
 
@@ -15,9 +15,8 @@ interface AdvanceSheetProps {
 
 export function AdvanceSheet({ staffId, onClose }: AdvanceSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { identity } = useDevice();
   const today = useToday();
-  const [id] = useState(() => identity.createUuid());
+  const id = useNewId();
   const [recordAdvance] = useRecordAdvanceMutation();
 
   const form = useApiForm({

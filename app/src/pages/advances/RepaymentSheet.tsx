@@ -1,11 +1,11 @@
 import { type Advance, createRepaymentSchema } from '@dinbahi/domain/advances';
 import { formatRupees } from '@dinbahi/domain/money';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField, FormSheet, MoneyField, showToast } from '../../components';
-import { useDevice } from '../../device/DeviceProvider';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useNewId } from '../../hooks/useNewId';
 import { useToday } from '../../hooks/useToday';
 import { useRecordRepaymentMutation } from '../../services/advancesApi';
 
@@ -16,9 +16,8 @@ interface RepaymentSheetProps {
 
 export function RepaymentSheet({ advance, onClose }: RepaymentSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { identity } = useDevice();
   const today = useToday();
-  const [id] = useState(() => identity.createUuid());
+  const id = useNewId();
   const [recordRepayment] = useRecordRepaymentMutation();
 
   const form = useApiForm({

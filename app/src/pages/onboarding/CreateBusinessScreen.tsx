@@ -1,10 +1,10 @@
 import { createBusinessSchema } from '@dinbahi/domain/businesses';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, FormScreen, IntegerField, TextField } from '../../components';
-import { useDevice } from '../../device/DeviceProvider';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useNewId } from '../../hooks/useNewId';
 import { selectAccount } from '../../redux/authSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { useCreateBusinessMutation } from '../../services/onboardingApi';
@@ -12,9 +12,7 @@ import { useAddMembership } from './useAddMembership';
 
 export function CreateBusinessScreen(): ReactElement {
   const { t } = useTranslation();
-  const { identity } = useDevice();
-  // A retry sends the same id, so that a lost response does not create a second business.
-  const [id] = useState(() => identity.createUuid());
+  const id = useNewId();
   const userName = useAppSelector(selectAccount)?.user.name ?? '';
   const [createBusiness] = useCreateBusinessMutation();
   const addMembership = useAddMembership();

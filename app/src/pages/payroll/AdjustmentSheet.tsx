@@ -1,12 +1,12 @@
 import { positivePaiseSchema } from '@dinbahi/domain/money';
 import { createAdjustmentSchema, type PayslipDetail } from '@dinbahi/domain/payroll';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ChoiceField, FormSheet, MoneyField, SwitchField, TextField } from '../../components';
-import { useDevice } from '../../device/DeviceProvider';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useNewId } from '../../hooks/useNewId';
 import { useAddAdjustmentMutation } from '../../services/payrollApi';
 
 const DIRECTIONS = ['addition', 'deduction'] as const;
@@ -26,8 +26,7 @@ interface AdjustmentSheetProps {
 
 export function AdjustmentSheet({ payslip, onClose }: AdjustmentSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { identity } = useDevice();
-  const [id] = useState(() => identity.createUuid());
+  const id = useNewId();
   const [addAdjustment] = useAddAdjustmentMutation();
 
   const form = useApiForm({

@@ -1,12 +1,12 @@
 import type { CalendarDay } from '@dinbahi/domain/attendance';
 import { createCorrectionRequestSchema } from '@dinbahi/domain/corrections';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, showToast } from '../../../components';
-import { useDevice } from '../../../device/DeviceProvider';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useMembership } from '../../../hooks/useMembership';
+import { useNewId } from '../../../hooks/useNewId';
 import { formatDateWithWeekday } from '../../../i18n';
 import { useRequestCorrectionMutation } from '../../../services/correctionsApi';
 import { getInitialTimes } from '../getInitialTimes';
@@ -20,9 +20,8 @@ interface ForgotScanSheetProps {
 
 export function ForgotScanSheet({ day, onClose }: ForgotScanSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { identity } = useDevice();
   const { staffId, timeZone } = useMembership();
-  const [id] = useState(() => identity.createUuid());
+  const id = useNewId();
   const [requestCorrection] = useRequestCorrectionMutation();
 
   const form = useApiForm({

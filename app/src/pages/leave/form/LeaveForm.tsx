@@ -9,8 +9,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, FormScreen, TextField } from '../../../components';
-import { useDevice } from '../../../device/DeviceProvider';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useNewId } from '../../../hooks/useNewId';
 import { useToday } from '../../../hooks/useToday';
 import { translateErrorCode } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
@@ -37,9 +37,8 @@ export function LeaveForm({
 }: LeaveFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { identity } = useDevice();
   const today = useToday();
-  const [id] = useState(() => identity.createUuid());
+  const id = useNewId();
   const [date] = useState(() => getDefaultLeaveDate(context, today));
 
   // Once submitted, this request is among the reservations, where it would overlap itself.

@@ -1,11 +1,11 @@
 import { idSchema } from '@dinbahi/domain/api';
 import { createStaffSchema, type PayType } from '@dinbahi/domain/staff';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, FormScreen } from '../../../components';
-import { useDevice } from '../../../device/DeviceProvider';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useNewId } from '../../../hooks/useNewId';
 import { useSelectedOutlet } from '../../../hooks/useSelectedOutlet';
 import { useToday } from '../../../hooks/useToday';
 import { useAppNavigation, type AppScreenProps } from '../../../navigation';
@@ -42,11 +42,9 @@ interface AddStaffFormProps {
 function AddStaffForm({ outletId, hasOutletChoice }: AddStaffFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { identity } = useDevice();
   const joinDate = useToday();
   const [createStaff] = useCreateStaffMutation();
-  // Every attempt sends one id, so that a retry after a lost response adds no second record.
-  const [staffId] = useState(() => identity.createUuid());
+  const staffId = useNewId();
 
   const form = useApiForm({
     schema: formSchema,
