@@ -61,8 +61,8 @@ import Messages2 from 'iconsax-react-native/dist/cjs/Messages2';
 import Minus from 'iconsax-react-native/dist/cjs/Minus';
 import Mobile from 'iconsax-react-native/dist/cjs/Mobile';
 import Money from 'iconsax-react-native/dist/cjs/Money';
-import MoneyRecive from 'iconsax-react-native/dist/cjs/MoneyRecive';
-import MoneySend from 'iconsax-react-native/dist/cjs/MoneySend';
+import MoneyTick from 'iconsax-react-native/dist/cjs/MoneyTick';
+import MoneyTime from 'iconsax-react-native/dist/cjs/MoneyTime';
 import Moon from 'iconsax-react-native/dist/cjs/Moon';
 import Notification from 'iconsax-react-native/dist/cjs/Notification';
 import People from 'iconsax-react-native/dist/cjs/People';
@@ -102,7 +102,7 @@ import Warning2 from 'iconsax-react-native/dist/cjs/Warning2';
 export const icons = {
   add: Add,
   addCircle: AddCircle,
-  advance: MoneySend,
+  advance: MoneyTime,
   back: ArrowLeft2,
   bank: Bank,
   break: Coffee,
@@ -163,7 +163,7 @@ export const icons = {
   qrCode: ScanBarcode,
   recurring: Repeat,
   refresh: Refresh,
-  repayment: MoneyRecive,
+  repayment: MoneyTick,
   report: Chart2,
   revoke: Slash,
   scan: Scan,
