@@ -51,6 +51,7 @@ export { StatCard } from './layout/StatCard';
 export { Divider } from './lists/Divider';
 export { GroupedList } from './lists/GroupedList';
 export { ListScreen, type ListScreenProps } from './lists/ListScreen';
+export { PickerRow } from './lists/PickerRow';
 export { Row, type RowProps } from './lists/Row';
 export { SectionListScreen, type ListSection } from './lists/SectionListScreen';
 export { SectionTitle } from './lists/SectionTitle';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GroupedList, SwitchRow, type Option } from '../../components';
+import { GroupedList, PickerRow, SwitchRow, type Option } from '../../components';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useMembership } from '../../hooks/useMembership';
 import { LANGUAGE_OPTIONS } from '../../i18n';
@@ -13,7 +13,6 @@ import {
   themeSelected,
 } from '../../redux/preferencesSlice';
 import type { ThemePreference } from '../../theme';
-import { PickerRow } from './PickerRow';
 
 export function SettingsMenu(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { OptionSheet, Row, type Option } from '../../components';
 import type { IconName } from '../../theme';
+import type { Option } from '../controls/Option';
+import { OptionSheet } from '../overlays/OptionSheet';
+import { Row } from './Row';
 
 interface PickerRowProps<Value extends string> {
   icon: IconName;
