@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, type ButtonProps } from '../../components';
 import { useDevice } from '../../device/DeviceProvider';
+import type { AccessProblem } from '../../hooks/useCameraAccess';
 import type { IconName } from '../../theme';
 import { useAnnouncement } from './useAnnouncement';
-import type { AccessProblem } from './useScanAccess';
 import type { ScanFailure } from './useScanAttempt';
 
 type ScanProblem = AccessProblem | ScanFailure;

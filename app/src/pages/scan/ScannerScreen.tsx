@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingState, Screen } from '../../components';
+import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { ScanAttemptView } from './ScanAttemptView';
 import { ScanProblemState } from './ScanProblemState';
-import { useScanAccess } from './useScanAccess';
 import type { ScanFailure } from './useScanAttempt';
 
 export function ScannerScreen(): ReactElement {
@@ -18,7 +18,7 @@ export function ScannerScreen(): ReactElement {
 }
 
 function ScannerContent(): ReactElement {
-  const { access, requestAccess } = useScanAccess();
+  const { access, requestAccess } = useCameraAccess({ needsLocation: true });
   const [failure, setFailure] = useState<ScanFailure | null>(null);
 
   if (access === 'checking') {

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, EmptyState, LoadingState, Screen } from '../../../components';
+import { useCameraAccess } from '../../../hooks/useCameraAccess';
 import { describeActionError } from '../../../services/describeError';
 import { hasErrorCode } from '../../../services/requestError';
 import { ScanProblemState } from '../../scan/ScanProblemState';
 import { Viewfinder } from '../../scan/Viewfinder';
-import { useCameraPermission } from './useCameraPermission';
 import { useJoinScanner } from './useJoinScanner';
 
 function SignInFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
@@ -28,14 +28,14 @@ function SignInFailure({ error, onRetry }: { error: unknown; onRetry: () => void
 
 function JoinScanner(): ReactElement {
   const { t } = useTranslation();
-  const permission = useCameraPermission();
+  const { access, requestAccess } = useCameraAccess({ needsLocation: false });
   const { state, handleScan, handleCameraError, restartScan } = useJoinScanner();
 
-  if (permission === 'undetermined') {
+  if (access === 'checking') {
     return <LoadingState />;
   }
-  if (permission !== 'granted') {
-    return <ScanProblemState problem="camera_denied" onRetry={restartScan} />;
+  if (access !== 'granted') {
+    return <ScanProblemState problem={access} onRetry={requestAccess} />;
   }
 
   switch (state.step) {

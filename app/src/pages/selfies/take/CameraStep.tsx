@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingState, Screen, type ScreenProps } from '../../../components';
+import { useCameraAccess } from '../../../hooks/useCameraAccess';
 import { ScanProblemState } from '../../scan/ScanProblemState';
-import { useScanAccess } from '../../scan/useScanAccess';
 import { CaptureAttempt, type CaptureFailure } from './CaptureAttempt';
 import type { SelfieDraft } from './SelfieDraft';
 
@@ -16,7 +16,7 @@ interface CameraStepProps extends ScreenProps {
 export function CameraStep({ onCapture, children, ...screenProps }: CameraStepProps): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const { access, requestAccess } = useScanAccess();
+  const { access, requestAccess } = useCameraAccess({ needsLocation: true });
   const [failure, setFailure] = useState<CaptureFailure | null>(null);
 
   // A screen that covers this one may need the camera.
