@@ -1,1 +1,1 @@
-export type ReportErrorCode = 'report_email_missing';
+export type ReportErrorCode = 'report_email_missing' | 'report_too_long_for_pdf';

@@ -7,6 +7,9 @@ import { countDays } from '../time';
 /** The longest pay period, and as many date columns as fit across an A4 page. */
 export const MAX_REPORT_DAYS = 31;
 
+/** About 75 pages. A longer PDF would delay the payslips that wait for the same worker. */
+export const MAX_PDF_ROW_COUNT = 2000;
+
 /** On Monday, in the business's time zone. Sunday's night shift has checked out by then. */
 export const WEEKLY_REPORT_HOUR = 8;
 

@@ -68,4 +68,32 @@ export const scenes: Scene[] = [
       await capture('person');
     },
   },
+  {
+    name: 'outlets',
+    loginEmail: DEMO_OWNER.email,
+    prepare: ({ ownerClient, businessId }) =>
+      ownerClient.post(`/businesses/${businessId}/outlets`, {
+        name: 'Palasia',
+        lat: 22.7244,
+        lng: 75.8839,
+        shiftStart: '09:00',
+        shiftEnd: '18:00',
+        weeklyOff: [0],
+      }),
+    async run(context) {
+      const { capture, press, t } = context;
+      await openReports(context);
+      await capture('menu-outlets');
+
+      await press(t('reports.titles.muster-roll'));
+      await press(t('reports.period.modes.week'));
+      await capture('all-outlets', { isFullHeight: true });
+
+      await press(t('common.back'));
+      await press(t('outlets.outlet'));
+      await press('Palasia');
+      await press(t('reports.titles.late-arrivals'));
+      await capture('empty');
+    },
+  },
 ];

@@ -44,5 +44,6 @@ export const reports = {
   },
   errors: {
     report_email_missing: 'There is no e-mail address on your record. Ask the owner to add one.',
+    report_too_long_for_pdf: 'A PDF holds up to 2,000 people. Choose one outlet, or share the CSV.',
   } satisfies Record<ReportErrorCode, string>,
 };

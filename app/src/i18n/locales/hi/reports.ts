@@ -46,5 +46,6 @@ export const reports: typeof en.reports = {
   },
   errors: {
     report_email_missing: 'आपके रिकॉर्ड में ई-मेल नहीं है। मालिक से जुड़वाएँ।',
+    report_too_long_for_pdf: 'PDF में 2,000 लोग तक आते हैं। एक आउटलेट चुनें, या CSV भेजें।',
   },
 };

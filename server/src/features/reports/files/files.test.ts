@@ -1,9 +1,10 @@
 import { REPORT_KINDS } from '@dinbahi/domain/reports';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { createOwner, createStaff, createWorkplace, startTestServer } from '../../../../test';
+import { createWorkplace, startTestServer } from '../../../../test';
 import { readPdfPages } from '../../../../test/readPdf';
 import {
+  createLargeBusiness,
   createReportFixture,
   OCTOBER_FIRST,
   requestReport,
@@ -96,6 +97,15 @@ describe('PDF', () => {
     expect(page).toContain('Nobody came late');
   });
 
+  it('refuses more than 2,000 people', async () => {
+    const largeOwner = await createLargeBusiness(server, 2001);
+    const query = { date: '2026-09-28', format: 'pdf' };
+
+    const { body } = await requestReport(largeOwner, 'daily-attendance', query).expect(400);
+
+    expect(body.error.code).toBe('report_too_long_for_pdf');
+  });
+
   it.each(REPORT_KINDS)('prints %s in Hindi', async (kind) => {
     const query = { ...SEPTEMBER, date: '2026-09-28', language: 'hi' };
 
@@ -104,10 +114,8 @@ describe('PDF', () => {
 });
 
 describe('PDF of 60 people', async () => {
-  const largeOwner = await createOwner(server);
-  const names = Array.from({ length: 60 }, (_, index) => `Worker ${index + 101}`);
-  await Promise.all(names.map((name) => createStaff(server, largeOwner, { name })));
-  const pages = await getPdfPages(largeOwner, 'muster-roll', SEPTEMBER);
+  const names = Array.from({ length: 60 }, (_, index) => `Worker ${index + 1001}`);
+  const pages = await getPdfPages(await createLargeBusiness(server, 60), 'muster-roll', SEPTEMBER);
 
   it('numbers its pages', () => {
     expect(pages.map((page) => page.match(/Page \d+ of \d+/)[0])).toEqual([

@@ -1,4 +1,12 @@
-import { createCheckpoint, createStaff, scanCheckpoint, type TestServer } from '../../../../test';
+import { sql } from 'kysely';
+
+import {
+  createCheckpoint,
+  createOwner,
+  createStaff,
+  scanCheckpoint,
+  type TestServer,
+} from '../../../../test';
 import { createPayrollFixture, insertUnpaidLeave } from '../../payroll/test/createPayrollFixture';
 
 export const OCTOBER_FIRST = '2026-10-01T10:00:00+05:30';
@@ -64,4 +72,22 @@ export async function createReportFixture(server: TestServer, { business } = {})
   server.clock.setTime(OCTOBER_FIRST);
 
   return { ...payroll, ravi, meena, checkpoint };
+}
+
+/** Creates an owner whose outlet has `staffCount` people, named from `Worker 1001` upwards. */
+export async function createLargeBusiness(server: TestServer, staffCount: number) {
+  const owner = await createOwner(server);
+
+  await sql`
+    with worker as (
+      insert into staff (business_id, name, role, status, join_date, created_at)
+      select ${owner.businessId}, 'Worker ' || 1000 + number, 'staff', 'invited', '2025-01-01', '2025-01-01'
+      from generate_series(1, ${staffCount}::integer) as number
+      returning id, join_date
+    )
+    insert into outlet_assignments (staff_id, effective_from, outlet_id)
+    select id, join_date, ${owner.outletId} from worker
+  `.execute(server.db);
+
+  return owner;
 }

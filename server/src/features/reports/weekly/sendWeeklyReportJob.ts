@@ -1,4 +1,6 @@
-import { getReportFileName, type Report, type ReportKind } from '@dinbahi/domain/reports';
+import { buffer } from 'node:stream/consumers';
+
+import { MAX_PDF_ROW_COUNT, type Report, type ReportKind } from '@dinbahi/domain/reports';
 import type { Language } from '@dinbahi/domain/text';
 import { addDays, type LocalDate } from '@dinbahi/domain/time';
 
@@ -6,6 +8,7 @@ import type { ServerContext } from '../../../context';
 import { BULK_PRIORITY, type Job } from '../../../jobs/Job';
 import type { MailMessage } from '../../../mail/mailer';
 import { selectCurrentOutletId } from '../../access';
+import { createReportFile } from '../files/createReportFile';
 import { loadReport } from '../loadReport';
 import type { ReportScope } from '../reportScope';
 import { buildWeeklyMail } from './buildWeeklyMail';
@@ -86,16 +89,26 @@ async function findRecipient(
   return { email, language, business, outlet };
 }
 
+/** A report that is too long for a PDF is attached as CSV. */
 function renderAttachments(
-  { pdfRenderer }: ServerContext,
+  context: ServerContext,
   reports: Report[],
   language: Language,
 ): Promise<MailMessage['attachments']> {
   return Promise.all(
-    reports.map(async (report) => ({
-      filename: getReportFileName(report, 'pdf'),
-      contentType: 'application/pdf',
-      content: await pdfRenderer.render('report', { report, language }),
-    })),
+    reports.map(async (report) => {
+      const format = report.rows.length > MAX_PDF_ROW_COUNT ? 'csv' : 'pdf';
+      const { fileName, mimeType, content } = await createReportFile(
+        context,
+        { report, language },
+        format,
+      );
+
+      return {
+        filename: fileName,
+        contentType: mimeType,
+        content: content instanceof Uint8Array ? Buffer.from(content) : await buffer(content),
+      };
+    }),
   );
 }

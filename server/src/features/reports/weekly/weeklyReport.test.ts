@@ -10,7 +10,7 @@ import {
   startTestServer,
 } from '../../../../test';
 import { readPdfPages } from '../../../../test/readPdf';
-import { createReportFixture } from '../test/createReportFixture';
+import { createLargeBusiness, createReportFixture } from '../test/createReportFixture';
 import { enqueueWeeklyReportsJob } from './enqueueWeeklyReportsJob';
 
 const MONDAY_MORNING = '2026-09-14T08:00:00+05:30';
@@ -172,6 +172,14 @@ describe('content', () => {
       'muster-roll 2026-09-07_2026-09-13 Agrawal Namkeen.pdf',
       'late-arrivals 2026-09-07_2026-09-13 Agrawal Namkeen.pdf',
     ]);
+  });
+
+  it('attaches a report of more than 2,000 people as CSV', async () => {
+    await subscribeUser(await createLargeBusiness(server, 2001));
+
+    const [{ attachments }] = await runScheduler(MONDAY_MORNING);
+
+    expect(attachments[0].content.toString()).toContain('Worker 3001,Vijay Nagar,A,A,A,A,A,A,Off');
   });
 
   it('covers only the outlet of a manager', async () => {
