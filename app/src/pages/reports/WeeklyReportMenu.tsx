@@ -2,13 +2,12 @@ import type { WeeklyReportInput, WeeklyReportSetting } from '@dinbahi/domain/rep
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GroupedList, SwitchRow } from '../../components';
+import { GroupedList, PickerRow, SwitchRow } from '../../components';
 import { useApiAction } from '../../hooks/useApiAction';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useMembership } from '../../hooks/useMembership';
 import { LANGUAGE_OPTIONS } from '../../i18n';
 import { useSetWeeklyReportMutation } from '../../services/reportsApi';
-import { PickerRow } from '../account/PickerRow';
 
 export function WeeklyReportMenu({ setting }: { setting: WeeklyReportSetting }): ReactElement {
   const { t } = useTranslation();

@@ -4,8 +4,7 @@ import type { DefaultedField } from '@dinbahi/domain/staffImport';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GroupedList, Row } from '../../components';
-import { PickerRow } from '../account/PickerRow';
+import { GroupedList, PickerRow, Row } from '../../components';
 import { ColumnsRow } from './ColumnsRow';
 import type { ImportDraft, ImportSettings } from './useStaffImport';
 
