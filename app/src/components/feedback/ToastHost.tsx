@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 
 import { createStyleHook, floatingShadow, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../display/AppText';
@@ -23,6 +23,33 @@ export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
 
   return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+}
+
+/**
+ * Displays toasts inside a native modal, which covers `ToastHost`. The library uses the host that
+ * mounted last. A toast that is visible when the modal closes moves to the previous host.
+ */
+export function ModalToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const visibleToast = useRef<ToastShowParams | undefined>(undefined);
+
+  useEffect(
+    () => () => {
+      if (visibleToast.current) {
+        Toast.show(visibleToast.current);
+      }
+    },
+    [],
+  );
+
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={top + spacing.gap}
+      onShow={(toast) => (visibleToast.current = toast)}
+      onHide={() => (visibleToast.current = undefined)}
+    />
+  );
 }
 
 interface ToastCardProps {

@@ -14,6 +14,7 @@ import {
 } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
+import { ModalToastHost } from '../feedback/ToastHost';
 import { ConfirmDialogHost, useCancelOpenDialog } from './ConfirmProvider';
 
 const SLIDE_DISTANCE = 80;
@@ -53,6 +54,7 @@ export function SheetFrame(props: SheetFrameProps): ReactElement | null {
         <SheetPanel {...props} />
       </KeyboardAvoidingView>
       <ConfirmDialogHost />
+      <ModalToastHost />
     </Modal>
   );
 }
