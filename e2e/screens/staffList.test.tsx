@@ -58,3 +58,26 @@ describe('Staff tab', () => {
     expect(await phone.findByText('Invite staff')).toBeOnTheScreen();
   });
 });
+
+describe('a person with no phone or e-mail', () => {
+  async function openListWithPerson() {
+    const owner = await createOwner();
+    await inviteStaff(owner, { phone: undefined });
+    return openStaffTab(owner);
+  }
+
+  it('is labelled "No phone" instead of "Invited"', async () => {
+    const phone = await openListWithPerson();
+
+    expect(await phone.findByLabelText(/^Ravi Kumar.*, No phone$/s)).toBeOnTheScreen();
+  });
+
+  it('has no reminder to send the invite', async () => {
+    const phone = await openListWithPerson();
+
+    await phone.press(/^Ravi Kumar/);
+    await phone.findByLabelText('Edit and manage');
+
+    expect(phone.queryByText('Not using the app yet')).not.toBeOnTheScreen();
+  });
+});

@@ -8,6 +8,7 @@ export const staff = {
   fromDate: 'From {{date}}',
   roles: { owner: 'Owner', manager: 'Manager', staff: 'Staff' },
   statuses: { invited: 'Invited', active: 'Active', inactive: 'Left' },
+  noPhone: 'No phone',
   payRates: {
     monthly: '{{amount}} a month',
     daily: '{{amount}} a day',

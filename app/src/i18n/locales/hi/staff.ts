@@ -8,6 +8,7 @@ export const staff: typeof en.staff = {
   fromDate: '{{date}} से',
   roles: { owner: 'मालिक', manager: 'मैनेजर', staff: 'स्टाफ़' },
   statuses: { invited: 'जुड़ना बाकी', active: 'जुड़े हैं', inactive: 'छोड़ चुके' },
+  noPhone: 'फ़ोन नहीं',
   payRates: { monthly: '{{amount}} महीना', daily: '{{amount}} रोज़', hourly: '{{amount}} घंटा' },
   list: {
     search: 'नाम या नंबर से खोजें',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { formatDateWithYear } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
+import { isWithoutPhone } from '../isWithoutPhone';
 
 export function StaffStatusBanner({ staff }: { staff: Staff }): ReactElement | null {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function StaffStatusBanner({ staff }: { staff: Staff }): ReactElement | n
     const date = formatDateWithYear(t, staff.endDate);
     return <Banner tone="info" icon="userRemove" message={t('staff.detail.leftOn', { date })} />;
   }
-  if (staff.status === 'invited') {
+  if (staff.status === 'invited' && !isWithoutPhone(staff)) {
     return (
       <Banner
         tone="warning"

@@ -2,10 +2,11 @@ import type { Staff, StaffStatus } from '@dinbahi/domain/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '../../../components';
+import { Row, type StatusChipProps } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import type { Tone } from '../../../theme';
 import { formatPayRate } from '../formatPayRate';
+import { isWithoutPhone } from '../isWithoutPhone';
 
 const STATUS_TONES: Record<StaffStatus, Tone> = {
   invited: 'warning',
@@ -21,13 +22,16 @@ export function StaffRow({ staff }: { staff: Staff }): ReactElement {
     staff.isField && t('staff.fieldWorker'),
     staff.outletName,
   ];
+  const chip: StatusChipProps = isWithoutPhone(staff)
+    ? { label: t('staff.noPhone'), tone: 'info' }
+    : { label: t(`staff.statuses.${staff.status}`), tone: STATUS_TONES[staff.status] };
 
   return (
     <Row
       avatarName={staff.name}
       title={staff.name}
       detail={`${labels.filter(Boolean).join(' · ')}\n${formatPayRate(t, staff)}`}
-      chip={{ label: t(`staff.statuses.${staff.status}`), tone: STATUS_TONES[staff.status] }}
+      chip={chip}
       onPress={() => navigation.navigate('StaffDetail', { staffId: staff.id })}
     />
   );
