@@ -14,6 +14,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'manager',
+    loginEmail: DEMO_PEOPLE.kavita.email,
+    async run({ capture, press, t }) {
+      await press(t('tabs.More'));
+      await capture('manager-more', { isFullHeight: true });
+    },
+  },
+  {
     name: 'staff',
     loginEmail: DEMO_PEOPLE.ravi.email,
     async run({ capture, press, t }) {

@@ -41,8 +41,8 @@ export function MenuScreen(): ReactElement {
             ))}
         </GroupedList>
       ))}
-      <AccountMenu />
       <SettingsMenu />
+      <AccountMenu />
       <SignOutMenu />
     </Screen>
   );

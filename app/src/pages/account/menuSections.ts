@@ -12,60 +12,58 @@ interface MenuItem {
   roles: Role[];
 }
 
-const BUSINESS_ITEMS: MenuItem[] = [
-  { route: 'Reports', icon: 'report', titleKey: 'reports.title', roles: ['owner', 'manager'] },
-  { route: 'FieldMap', icon: 'map', titleKey: 'locations.map.title', roles: ['owner', 'manager'] },
-  { route: 'Outlets', icon: 'outlet', titleKey: 'outlets.title', roles: ['owner', 'manager'] },
-  {
-    route: 'Checkpoints',
-    icon: 'qrCode',
-    titleKey: 'checkpoints.title',
-    roles: ['owner', 'manager'],
-  },
-  { route: 'Holidays', icon: 'holiday', titleKey: 'holidays.title', roles: ['owner', 'manager'] },
-  {
-    route: 'LeaveRequests',
-    icon: 'calendar',
-    titleKey: 'leave.pending.title',
-    roles: ['owner', 'manager'],
-  },
-  { route: 'LeaveTypes', icon: 'calendarEdit', titleKey: 'leave.types.title', roles: ['owner'] },
-  { route: 'AuditLog', icon: 'log', titleKey: 'audit.title', roles: ['owner'] },
-  { route: 'BusinessSettings', icon: 'settings', titleKey: 'business.title', roles: ['owner'] },
-];
+const OWNER: Role[] = ['owner'];
+const MANAGER: Role[] = ['manager'];
+const SUPERVISORS: Role[] = ['owner', 'manager'];
+const EMPLOYEES: Role[] = ['manager', 'staff'];
 
-const OWN_WORK_ITEMS: MenuItem[] = [
-  { route: 'ManagerHome', icon: 'scan', titleKey: 'home.menuTitle', roles: ['manager'] },
-  { route: 'ManagerInbox', icon: 'inbox', titleKey: 'tabs.Inbox', roles: ['manager'] },
-  {
-    route: 'MyAttendance',
-    icon: 'calendarCheck',
-    titleKey: 'attendance.myTitle',
-    roles: ['manager', 'staff'],
-  },
-  { route: 'MyLeave', icon: 'calendar', titleKey: 'leave.myTitle', roles: ['manager'] },
-  {
-    route: 'MyPayslips',
-    icon: 'payslip',
-    titleKey: 'payslips.myTitle',
-    roles: ['manager', 'staff'],
-  },
-  {
-    route: 'MyAdvances',
-    icon: 'advance',
-    titleKey: 'advances.myTitle',
-    roles: ['manager', 'staff'],
-  },
-  { route: 'Selfies', icon: 'camera', titleKey: 'selfies.myTitle', roles: ['manager', 'staff'] },
-  {
-    route: 'MyDocuments',
-    icon: 'document',
-    titleKey: 'documents.myTitle',
-    roles: ['manager', 'staff'],
-  },
-];
-
+/** In order of use: a manager opens this tab to scan twice a day. */
 export const MENU_SECTIONS: { titleKey: ParseKeys; items: MenuItem[] }[] = [
-  { titleKey: 'account.manage', items: BUSINESS_ITEMS },
-  { titleKey: 'account.myWork', items: OWN_WORK_ITEMS },
+  {
+    titleKey: 'account.myWork',
+    items: [
+      { route: 'ManagerHome', icon: 'scan', titleKey: 'home.menuTitle', roles: MANAGER },
+      { route: 'ManagerInbox', icon: 'inbox', titleKey: 'tabs.Inbox', roles: MANAGER },
+      {
+        route: 'MyAttendance',
+        icon: 'calendarCheck',
+        titleKey: 'attendance.myTitle',
+        roles: EMPLOYEES,
+      },
+      { route: 'MyLeave', icon: 'calendar', titleKey: 'leave.myTitle', roles: MANAGER },
+      { route: 'Selfies', icon: 'camera', titleKey: 'selfies.myTitle', roles: EMPLOYEES },
+    ],
+  },
+  {
+    titleKey: 'account.team',
+    items: [
+      {
+        route: 'LeaveRequests',
+        icon: 'calendar',
+        titleKey: 'leave.pending.title',
+        roles: SUPERVISORS,
+      },
+      { route: 'FieldMap', icon: 'map', titleKey: 'locations.map.title', roles: SUPERVISORS },
+      { route: 'Reports', icon: 'report', titleKey: 'reports.title', roles: SUPERVISORS },
+      { route: 'AuditLog', icon: 'log', titleKey: 'audit.title', roles: OWNER },
+    ],
+  },
+  {
+    titleKey: 'account.setup',
+    items: [
+      { route: 'Outlets', icon: 'outlet', titleKey: 'outlets.title', roles: SUPERVISORS },
+      { route: 'Checkpoints', icon: 'qrCode', titleKey: 'checkpoints.title', roles: SUPERVISORS },
+      { route: 'Holidays', icon: 'holiday', titleKey: 'holidays.title', roles: SUPERVISORS },
+      { route: 'LeaveTypes', icon: 'calendarEdit', titleKey: 'leave.types.title', roles: OWNER },
+      { route: 'BusinessSettings', icon: 'settings', titleKey: 'business.title', roles: OWNER },
+    ],
+  },
+  {
+    titleKey: 'account.myRecords',
+    items: [
+      { route: 'MyPayslips', icon: 'payslip', titleKey: 'payslips.myTitle', roles: EMPLOYEES },
+      { route: 'MyAdvances', icon: 'advance', titleKey: 'advances.myTitle', roles: EMPLOYEES },
+      { route: 'MyDocuments', icon: 'document', titleKey: 'documents.myTitle', roles: EMPLOYEES },
+    ],
+  },
 ];
