@@ -3,7 +3,7 @@ import { stopOnSignals } from '@dinbahi/server/stopOnSignals';
 
 import { startCheckpointListServer } from './checkpointListServer';
 import { createDevelopmentDatabaseIfMissing, DEVELOPMENT_DATABASE_URL } from './databases';
-import { isDemoSeeded, seedDemo } from './demo/seedDemo';
+import { seedDemoOnce } from './demo/seedDemoOnce';
 import { API_PORT, CHECKPOINT_LIST_PORT } from './devAddresses';
 import { printInstructions } from './printInstructions';
 import { startDevServer, type DevServer } from './startDevServer';
@@ -24,10 +24,7 @@ async function startSeededServer(): Promise<DevServer> {
     },
   });
 
-  if (!(await isDemoSeeded(server))) {
-    console.log('Creating the demo business...');
-    await seedDemo(server, Date.now());
-  }
+  await seedDemoOnce(server, Date.now(), () => console.log('Creating the demo business...'));
   isSeeding = false;
 
   server.clock.followSystemTime();

@@ -2,7 +2,7 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import { startTestServer } from '../../../../server/test';
 import { startCheckpointListServer } from '../checkpointListServer';
-import { isDemoSeeded, seedDemo } from './seedDemo';
+import { seedDemo } from './seedDemo';
 
 const server = await startTestServer();
 const demo = await seedDemo(server, server.clock.now().getTime());
@@ -11,10 +11,6 @@ async function listDays({ staffId }, from, to) {
   const { days } = await demo.ownerClient.get(`/staff/${staffId}/attendance?from=${from}&to=${to}`);
   return days;
 }
-
-it('is detected, so that it runs once', async () => {
-  expect(await isDemoSeeded(server)).toBe(true);
-});
 
 it.each(['ravi', 'gopal'])('gives %s full days from the month before last', async (key) => {
   const days = await listDays(demo.staff[key], '2026-07-01', '2026-07-04');

@@ -9,7 +9,7 @@ import {
 
 import type { DevServer } from '../startDevServer';
 import type { Demo } from './Demo';
-import { DEMO_OWNER, INVITED_PERSON } from './people';
+import { INVITED_PERSON } from './people';
 import { seedBroadcasts } from './seedBroadcasts';
 import { seedBusiness } from './seedBusiness';
 import { seedCorrections } from './seedCorrections';
@@ -33,15 +33,6 @@ const FEATURE_SEEDS: ((demo: Demo) => Promise<unknown>)[] = [
   seedDocuments,
   (demo) => invitePerson(demo, INVITED_PERSON),
 ];
-
-export async function isDemoSeeded(server: DevServer): Promise<boolean> {
-  const owner = await server.context.db
-    .selectFrom('users')
-    .select('id')
-    .where('authId', '=', DEMO_OWNER.email)
-    .executeTakeFirst();
-  return owner !== undefined;
-}
 
 /** Creates the demo business through the API, and leaves the server's clock frozen at `nowMs`. */
 export async function seedDemo(server: DevServer, nowMs: number): Promise<Demo> {
