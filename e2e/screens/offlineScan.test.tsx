@@ -9,7 +9,7 @@ import {
 } from './test/scanning';
 
 describe('confirming a scan without the server', () => {
-  it('shows a pending badge of 1, which clears after reconnecting', async () => {
+  it('acceptance check 6: shows a pending badge of 1, which clears after reconnecting', async () => {
     const { phone, qrPayload, staff } = await startStaffPhone();
     await phone.setNetwork('offline');
     await completeScanAt(phone, qrPayload, '2026-09-22T09:02:00+05:30');

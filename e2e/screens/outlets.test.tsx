@@ -1,15 +1,15 @@
 import { readFileText } from '@dinbahi/dev-app/src/fakes/memoryFile';
-import { act } from '@testing-library/react-native';
 
 import {
   createBusiness,
   createOwner,
   createStaff,
-  generateEmail,
   inviteStaff,
   OUTLET_POSITION,
   startPhone,
 } from './test';
+import { addFirstCheckpoint, addFirstOutlet, signUpOwner } from './test/setupSteps';
+import { pickDateOrTime } from './test/staffSteps';
 
 async function openOutlets(user) {
   const phone = await startPhone(user);
@@ -31,29 +31,12 @@ async function openNewOutletForm(owner) {
   return phone;
 }
 
-async function pickValue(phone, label, value) {
-  await phone.press(label);
-  await act(async () => phone.device.dateTimePicker.pick(value));
-}
-
 it('acceptance check 1: a new owner creates an outlet and a checkpoint, and prints its QR code to PDF', async () => {
   const phone = await startPhone();
-  await phone.signIn(generateEmail());
-  await phone.press(/^I own a business/);
-  await phone.fillField('Business name', 'Sharma Sweets');
-  await phone.fillField('Your name', 'Anil Sharma');
-  await phone.press('Create business');
+  await signUpOwner(phone);
 
-  await phone.findByText('Create your first outlet');
-  await phone.press('Add outlet');
-  await phone.fillField('Outlet name', 'Vijay Nagar');
-  await phone.press('Use my current location');
-  await phone.findByText('Location set');
-  await phone.press('Save outlet');
-
-  await phone.press('Add checkpoint');
-  await phone.fillField('Checkpoint name', 'Front door');
-  await phone.press('Create QR code');
+  await addFirstOutlet(phone);
+  await addFirstCheckpoint(phone);
   expect(await phone.findByLabelText('QR code for Front door')).toBeOnTheScreen();
 
   await phone.press(/^Share PDF/);
@@ -135,8 +118,8 @@ describe('editing an outlet', () => {
     const phone = await openOutlet(await createOwner());
 
     await phone.press('Edit outlet');
-    await pickValue(phone, 'Shift starts', '10:00');
-    await pickValue(phone, 'New shift applies from', '2026-10-01');
+    await pickDateOrTime(phone, 'Shift starts', '10:00');
+    await pickDateOrTime(phone, 'New shift applies from', '2026-10-01');
     await phone.press('Save outlet');
 
     expect(await phone.findByText('Shift changes on 1 October')).toBeOnTheScreen();

@@ -41,7 +41,7 @@ describe('Home', () => {
 });
 
 describe('scanning online', () => {
-  it('records a scan at 09:05 as a check-in that is not late', async () => {
+  it('acceptance check 3: records a scan at 09:05 as a check-in that is not late', async () => {
     const { phone, qrPayload, staff } = await startStaffPhone();
     await setTime('2026-09-22T09:05:00+05:30');
 
@@ -65,7 +65,7 @@ describe('scanning online', () => {
     expect(await phone.findByText('Late by 16 min')).toBeVisible();
   });
 
-  it('classes 09:00 to 13:45 as a half day', async () => {
+  it('acceptance check 5: classifies 09:00 to 13:45 as a half day', async () => {
     const { phone, qrPayload, staff } = await startStaffPhone();
     await completeScanAt(phone, qrPayload, '2026-09-22T09:00:00+05:30');
     await setTime('2026-09-22T13:45:00+05:30');
@@ -89,7 +89,7 @@ describe('scanning online', () => {
     expect(phone.getByText('You came in at 09:00')).toBeVisible();
   });
 
-  it('rejects a scan 2 km from the checkpoint as moved', async () => {
+  it('acceptance check 4: rejects a scan 2 km from the checkpoint as moved', async () => {
     const { phone, qrPayload, staff } = await startStaffPhone();
     phone.device.location.setPosition(POSITION_2_KM_AWAY);
 
@@ -109,17 +109,24 @@ describe('scanning online', () => {
     expect(await phone.findByText('Your location signal is weak')).toBeVisible();
   });
 
-  it('accepts a scan 2 km away after Allow relocation, and fixes the checkpoint there', async () => {
-    const { phone, qrPayload, owner, checkpoint } = await startStaffPhone();
+  it('acceptance check 4: accepts a scan 2 km away after Allow relocation, and fixes the checkpoint there', async () => {
+    const { phone, qrPayload, owner } = await startStaffPhone();
     phone.device.location.setPosition(POSITION_2_KM_AWAY);
     await scanCode(phone, qrPayload);
     await phone.findByText('Scan not accepted');
-    await owner.api.post(`/checkpoints/${checkpoint.id}/allow-relocation`);
+    const ownerPhone = await startPhone(owner);
+    await ownerPhone.openTab('More');
+    await ownerPhone.press('Checkpoints');
+    await ownerPhone.press(/^Front door/);
+    await ownerPhone.press(/^Allow relocation/);
+    await ownerPhone.press('Allow for 30 minutes');
+    await ownerPhone.findByText('Unlocked for 30:00');
 
     await phone.press('Scan again');
     await phone.scanQrCode(qrPayload);
 
     expect(await phone.findByText('Received')).toBeVisible();
+    expect(await ownerPhone.findByText('Fixed where it was last moved')).toBeVisible();
     expect(await owner.api.get(`/outlets/${owner.outletId}/checkpoints`)).toMatchObject({
       checkpoints: [{ ...POSITION_2_KM_AWAY, relocateUntil: null }],
     });

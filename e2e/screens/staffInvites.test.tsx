@@ -2,9 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createOwner, createStaff, generateEmail, inviteStaff, setTime, startPhone } from './test';
 import { createApiClient } from './test/server';
-import { openManageStaff, openStaffTab } from './test/staffSteps';
-
-const INVITE_CODE = /^[2-9A-HJ-NP-Z]{6}$/;
+import { joinWithInvite } from './test/setupSteps';
+import { INVITE_CODE, openManageStaff, openStaffTab, readInviteCode } from './test/staffSteps';
 
 async function fillNewStaff(phone) {
   await phone.press('Add staff');
@@ -32,16 +31,15 @@ describe('acceptance check 2: invite', () => {
   it('shows a staff member as active under the outlet once they enter the invite code', async () => {
     const ownerPhone = await openStaffTab(await createOwner());
     await fillNewStaff(ownerPhone);
+    await ownerPhone.fillField('Phone number', '98260 12345');
     await ownerPhone.press('Save');
-    const inviteCode = (await ownerPhone.findByText(INVITE_CODE)).props.children;
+    const inviteCode = await readInviteCode(ownerPhone);
     await ownerPhone.press('Done');
     await ownerPhone.findByText('Invited');
 
     const staffPhone = await startPhone();
     await staffPhone.signIn(generateEmail());
-    await staffPhone.press(/^I was invited/);
-    await staffPhone.fillField('Invite code', inviteCode);
-    await staffPhone.press('Join');
+    await joinWithInvite(staffPhone, inviteCode);
 
     expect(await staffPhone.findByRole('tab', { name: 'Me' })).toBeOnTheScreen();
     expect(

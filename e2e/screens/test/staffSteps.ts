@@ -2,6 +2,12 @@ import { act } from '@testing-library/react-native';
 
 import { startPhone } from '.';
 
+export const INVITE_CODE = /^[2-9A-HJ-NP-Z]{6}$/;
+
+export async function readInviteCode(phone) {
+  return (await phone.findByText(INVITE_CODE)).props.children;
+}
+
 export async function openStaffTab(user) {
   const phone = await startPhone(user);
   await phone.openTab('Staff');
