@@ -88,9 +88,16 @@ export interface PayslipCalculation extends PayslipAmounts {
   breakdown: PayslipBreakdown;
 }
 
-export interface Payslip extends PayslipCalculation {
-  /** Null in a draft. */
+/** The fields that only a stored payslip has. All are null in a draft. */
+export interface StoredPayslipFields {
   id: string | null;
+  runId: string | null;
+  /** A path on the API, which needs the same Bearer token as any other call. */
+  pdfUrl: string | null;
+  sentAt: string | null;
+}
+
+export interface Payslip extends PayslipCalculation, StoredPayslipFields {
   staffId: string;
   staffName: string;
 }

@@ -7,6 +7,7 @@ import type {
   PayslipAmounts,
   PayslipDay,
   PayslipRate,
+  StoredPayslipFields,
   WageLines,
 } from './payslip';
 
@@ -21,8 +22,7 @@ export interface PayrollRunHeader {
 }
 
 /** A payslip without its breakdown. */
-export interface PayslipSummary extends PayslipAmounts {
-  id: string | null;
+export interface PayslipSummary extends PayslipAmounts, StoredPayslipFields {
   staffId: string;
   staffName: string;
   /** The latest rate of the period, or null for someone who was not employed in it. */
@@ -46,6 +46,8 @@ export interface PayrollWarning {
 }
 
 export interface PayrollRun extends PayrollRunHeader {
+  /** Null for a draft. */
+  id: string | null;
   totalNetPaise: number;
   /** In name order. */
   payslips: Payslip[];

@@ -2,7 +2,7 @@
 export type EmailStatus = 'queued' | 'sent' | 'failed';
 
 export interface PayslipDelivery {
-  isSent: boolean;
+  sentAt: string | null;
   isRead: boolean;
   /** False for a person who has not joined or is deactivated, and so has no Inbox. */
   hasApp: boolean;

@@ -12,6 +12,7 @@ export interface PayslipState extends PayslipDelivery {
   month: Month;
   period: DateRange;
   netPaise: number;
+  pdfUrl: string;
   payment: Payment | null;
 }
 

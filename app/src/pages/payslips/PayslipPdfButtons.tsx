@@ -13,7 +13,7 @@ export function PayslipPdfButtons({ payslip }: { payslip: PayslipState }): React
   const { role } = useMembership();
   const dispatch = useAppDispatch();
   const request = {
-    path: `/payslips/${payslip.id}/pdf`,
+    path: payslip.pdfUrl,
     fileName: getPayslipFileName(payslip.month, payslip.staffName),
     mimeType: 'application/pdf',
   };

@@ -4,9 +4,12 @@ import type { Selectable } from 'kysely';
 
 import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
+import { serialisePayslipRow } from '../payslips/serialisePayslipRow';
 
 const PAYSLIP_COLUMNS = [
   'id',
+  'runId',
+  'sentAt',
   'staffId',
   'staffName',
   'grossPaise',
@@ -37,7 +40,7 @@ export async function findFinalRun(
   db: Database,
   outletId: string,
   month: Month,
-): Promise<{ header: PayrollRunHeader; payslips: Payslip[] } | undefined> {
+): Promise<{ id: string; header: PayrollRunHeader; payslips: Payslip[] } | undefined> {
   const run = await findRunRow(db, outletId, month);
   if (!run) {
     return undefined;
@@ -51,7 +54,7 @@ export async function findFinalRun(
     .orderBy('staffId')
     .execute();
 
-  return { header: toRunHeader(run), payslips };
+  return { id: run.id, header: toRunHeader(run), payslips: payslips.map(serialisePayslipRow) };
 }
 
 /** Returns a stored payslip with its run's names and its days: all that a printed payslip shows. */
@@ -62,7 +65,7 @@ export async function findFinalPayslip(
 ): Promise<PayslipDetail | undefined> {
   const row = await db
     .selectFrom('payslips')
-    .select([...PAYSLIP_COLUMNS, 'runId', 'days'])
+    .select([...PAYSLIP_COLUMNS, 'days'])
     .where('staffId', '=', staffId)
     .where('month', '=', month)
     .executeTakeFirst();
@@ -70,16 +73,15 @@ export async function findFinalPayslip(
     return undefined;
   }
 
-  const { runId, ...payslip } = row;
   const run = await db
     .selectFrom('payrollRuns')
     .selectAll()
-    .where('id', '=', runId)
+    .where('id', '=', row.runId)
     .executeTakeFirstOrThrow();
 
   return {
     ...toRunHeader(run),
-    ...payslip,
+    ...serialisePayslipRow(row),
     recoveryOverridePaise: null,
     dismissedDifference: null,
   };

@@ -12,11 +12,13 @@ describe('Finalise', () => {
     await payroll.postAdjustment('2026-09', { label: 'दिवाली "bonus" \\' }).expect(201);
     const draft = await payroll.getPayslip('2026-09');
 
-    await payroll.finaliseRun('2026-09');
+    const run = await payroll.finaliseRun('2026-09');
 
     expect(await payroll.getPayslip('2026-09')).toEqual({
       ...draft,
       id: expect.any(String),
+      runId: run.id,
+      pdfUrl: expect.any(String),
       status: 'final',
     });
   });

@@ -62,6 +62,9 @@ function calculateDraft(staff: DraftStaff, buildSource: () => DraftSource): Draf
     staff,
     payslip: {
       id: null,
+      runId: null,
+      pdfUrl: null,
+      sentAt: null,
       staffId: staff.id,
       staffName: staff.name,
       ...calculatePayslip(source.input),

@@ -19,6 +19,7 @@ export async function loadPayrollRun(
   }
 
   return {
+    id: finalRun.id,
     ...finalRun.header,
     totalNetPaise: getTotalNetPaise(finalRun.payslips),
     payslips: finalRun.payslips,
@@ -40,6 +41,7 @@ async function loadDraftRun(
   const payslips = drafts.map((draft) => draft.payslip);
 
   return {
+    id: null,
     ...buildDraftHeader(scope, outlet),
     totalNetPaise: getTotalNetPaise(payslips),
     payslips,

@@ -22,6 +22,18 @@ describe('sending', () => {
     expect(body.payslips).toMatchObject([{ month: '2026-09', netPaise: 30_000_00, isRead: false }]);
   });
 
+  it('reports sentAt and pdfUrl wherever the payslip is read', async () => {
+    const fixture = await createPayslipFixture(server);
+    const expected = { sentAt: '2026-12-01T03:30:00.000Z', pdfUrl: `${fixture.payslipPath}/pdf` };
+
+    await fixture.sendPayslips();
+
+    expect(await fixture.getRun('2026-09')).toMatchObject({ payslips: [expected] });
+    expect(await fixture.getRunPage()).toMatchObject({ payslips: [expected] });
+    expect(await fixture.getPayslip('2026-09')).toMatchObject(expected);
+    expect(await fixture.getFinalPayslip()).toMatchObject(expected);
+  });
+
   it('notifies each person of their own payslip', async () => {
     const { staff, payslipId, sendPayslips } = await createPayslipFixture(server, {
       colleagueOptions: [{}],

@@ -21,6 +21,7 @@ import {
   IS_UNREACHABLE,
   selectPayslips,
 } from './expressions';
+import { serialisePayslipRow } from './serialisePayslipRow';
 
 /** False sorts first, so these put the payslips that need the owner at the top. */
 const VIEW_SORT_KEYS = {
@@ -28,7 +29,9 @@ const VIEW_SORT_KEYS = {
   payments: sql`not ${IS_UNPAID}`,
 };
 
-interface StateRow extends Omit<PayslipState, 'period' | 'payment'>, DateRange {
+interface StateRow
+  extends Omit<PayslipState, 'period' | 'payment' | 'pdfUrl' | 'sentAt'>, DateRange {
+  sentAt: Date | null;
   paidAt: Date | null;
   paymentMethod: PaymentMethod | null;
 }
@@ -79,7 +82,7 @@ function selectStates(
     'emailStatus',
     'paidAt',
     'paymentMethod',
-    IS_SENT.as('isSent'),
+    'sentAt',
     IS_READ.as('isRead'),
     HAS_APP.as('hasApp'),
     IS_UNREACHABLE.as('isUnreachable'),
@@ -89,7 +92,7 @@ function selectStates(
 
 function toPayslipState({ from, to, paidAt, paymentMethod, ...row }: StateRow): PayslipState {
   return {
-    ...row,
+    ...serialisePayslipRow(row),
     period: { from, to },
     payment: paidAt && paymentMethod && { method: paymentMethod, paidAt: paidAt.toISOString() },
   };

@@ -5,7 +5,7 @@ import type { Tone } from '../../../theme';
 
 /** Formats as `In Inbox · E-mailed`. */
 export function describeDelivery(t: TFunction, delivery: PayslipDelivery): string {
-  if (!delivery.isSent) {
+  if (delivery.sentAt === null) {
     return t('payslips.delivery.unsent');
   }
 
