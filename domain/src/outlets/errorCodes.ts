@@ -1,1 +1,1 @@
-export type OutletErrorCode = 'holiday_exists' | 'outlet_has_staff';
+export type OutletErrorCode = 'holiday_exists' | 'outlet_has_staff' | 'outlet_has_draft_pay';

@@ -11,7 +11,8 @@ export interface PeriodDifferenceInput {
   payTerms: readonly DatedPayTerms[];
   /** The period's attendance as it is now. */
   attendanceDays: readonly AttendanceDay[];
-  recurringAdjustments: readonly Adjustment[];
+  /** The owner's adjustments for the period. Those that its payslip included cancel out. */
+  adjustments: readonly Adjustment[];
   /** Null for someone who was added after the period became final. */
   paidLines: WageLines | null;
   /** The final payslip's days. They stand for the workdays that have not ended. */
@@ -20,7 +21,7 @@ export interface PeriodDifferenceInput {
 
 /** Returns the paise by which a final period underpaid (positive) or overpaid its ended workdays. */
 export function calculatePeriodDifference(input: PeriodDifferenceInput): number {
-  const { period, payTerms, recurringAdjustments, paidLines, paidDays } = input;
+  const { period, payTerms, adjustments, paidLines, paidDays } = input;
 
   const days = input.attendanceDays
     .map((day) =>
@@ -29,9 +30,9 @@ export function calculatePeriodDifference(input: PeriodDifferenceInput): number 
     .filter((day) => day !== undefined);
   const { lines } = calculateWages({ period, payTerms, days });
 
-  const paidPaise = paidLines ? getEntitlementPaise(paidLines, recurringAdjustments) : 0;
+  const paidPaise = paidLines ? getEntitlementPaise(paidLines, adjustments) : 0;
 
-  return getEntitlementPaise(lines, recurringAdjustments) - paidPaise;
+  return getEntitlementPaise(lines, adjustments) - paidPaise;
 }
 
 function getEntitlementPaise(lines: WageLines, adjustments: readonly Adjustment[]): number {

@@ -1,5 +1,5 @@
 import type { OutletAssignment } from '../staff';
-import { type DateRange, getEffectiveEntry, isDateInRange, type Month } from '../time';
+import { addDays, type DateRange, getEffectiveEntry, isDateInRange, type Month } from '../time';
 
 /** An outlet that has not been deleted. Its final months are consecutive. */
 export interface PayrollOutlet {
@@ -11,7 +11,8 @@ export interface PayrollOutlet {
 
 /**
  * Lists the outlets that may pay a person for `period`, in order of preference: those they were
- * assigned to in it, latest first. If all of those are deleted, it is the one they moved to next.
+ * assigned to in it or on the day before, latest first. So a transfer into a final run leaves the
+ * draft at the old outlet. If all of those are deleted, it is the one they moved to next.
  */
 export function listPayingOutlets(
   assignments: readonly OutletAssignment[],
@@ -22,7 +23,7 @@ export function listPayingOutlets(
     entries.flatMap(({ outletId }) => outletsById.get(outletId) ?? []);
 
   const outletsInPeriod = listOutlets([
-    getEffectiveEntry(assignments, period.from),
+    getEffectiveEntry(assignments, addDays(period.from, -1)),
     ...assignments.filter(({ effectiveFrom }) => isDateInRange(effectiveFrom, period)),
   ]);
 

@@ -4,13 +4,15 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
 import { type ActorMembership, selectOutletIdOnDate } from '../access';
+import { findUnfinalisedPayMonth } from '../payroll/findUnfinalisedPayMonth';
 
-/** Soft-deletes an outlet that has no staff, and deactivates its checkpoints. */
+/** Soft-deletes an outlet with no staff and no pay to finalise, and deactivates its checkpoints. */
 export async function deleteOutlet(
   { db, clock, realtime }: ServerContext,
-  { businessId, timeZone }: ActorMembership,
+  membership: ActorMembership,
   outletId: string,
 ): Promise<void> {
+  const { businessId, timeZone } = membership;
   const now = clock.now();
 
   await db.transaction().execute(async (transaction) => {
@@ -23,6 +25,13 @@ export async function deleteOutlet(
       .execute();
     if (await hasStaff(transaction, outletId, toLocalDate(now.getTime(), timeZone))) {
       throw new ApiError(409, 'outlet_has_staff', `outletId=${outletId} has staff records`);
+    }
+
+    // Another outlet may already have closed that month, and could then never pay it.
+    const month = await findUnfinalisedPayMonth(transaction, membership, outletId, now.getTime());
+    if (month) {
+      const message = `outletId=${outletId} has pay in the draft for month=${month}`;
+      throw new ApiError(409, 'outlet_has_draft_pay', message);
     }
 
     await transaction

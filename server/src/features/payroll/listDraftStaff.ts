@@ -67,7 +67,10 @@ function createOutletFinder(
     findDraftOutlet(listPayingOutlets(assignments, period, outletsById), month);
 }
 
-/** Includes those who left in the previous period, because a change to it may still be owed. */
+/**
+ * Includes those who left in the previous period, because a change to it may still be owed.
+ * Excludes those whose next payslip has already paid the month as a period difference.
+ */
 async function listCandidates(
   db: Database,
   { business, month }: PayrollScope,
@@ -115,6 +118,12 @@ async function listCandidates(
         or (staff.join_date <= ${to} and (staff.end_date is null or staff.end_date >= ${from}))
       )
       and not exists (select from payslips where staff_id = staff.id and month = ${month})
+      and not exists (
+        select from payslips
+        where staff_id = staff.id
+          and month = ${addMonths(month, 1)}
+          and breakdown @> '{"adjustments": [{"kind": "period_difference"}]}'
+      )
     order by staff.name, staff.id
   `.execute(db);
 

@@ -38,7 +38,7 @@ export async function loadPeriodDifferences(
       period,
       payTerms,
       attendanceDays: getDays(id),
-      recurringAdjustments: adjustments.get(id)?.filter(({ kind }) => kind === 'recurring') ?? [],
+      adjustments: adjustments.get(id) ?? [],
       paidLines: previousLines,
       paidDays: JSON.parse(paidDays.get(id) ?? '[]'),
     }),

@@ -1,12 +1,14 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createOutlet, startTestServer } from '../../../test';
 import { createPayrollFixture } from './test/createPayrollFixture';
 
 const server = await startTestServer();
 
+const JOIN_DATE = '2026-09-01';
+
 async function createTransferFixture() {
-  const payroll = await createPayrollFixture(server);
+  const payroll = await createPayrollFixture(server, { joinDate: JOIN_DATE });
   const { owner, staffPath } = payroll;
   const { outletId } = await createOutlet(server, owner, { name: 'Palasia' });
 
@@ -14,8 +16,9 @@ async function createTransferFixture() {
     ...payroll,
     oldOutlet: { outletId: owner.outletId },
     newOutlet: { outletId },
-    transferStaff: (effectiveFrom) =>
-      owner.client.post(`${staffPath}/transfer`, { outletId, effectiveFrom }).expect(200),
+    transferStaff: (effectiveFrom, outlet = { outletId }) =>
+      owner.client.post(`${staffPath}/transfer`, { ...outlet, effectiveFrom }).expect(200),
+    deleteOutlet: (outlet) => owner.client.delete(`/outlets/${outlet.outletId}`),
   };
 }
 
@@ -54,14 +57,67 @@ it('pays at the old outlet after a transfer into a final run', async () => {
   expect(await payroll.getRun('2026-10', newOutlet)).toMatchObject({ totalNetPaise: 30_000_00 });
 });
 
-it('pays with the next month after a transfer into a final run for the whole period', async () => {
+it('keeps a proposed adjustment after a transfer into a final run for the whole period', async () => {
   const { oldOutlet, newOutlet, ...payroll } = await createTransferFixture();
-  await payroll.finaliseRun('2026-09', newOutlet);
+  await payroll.finaliseRun('2026-09', oldOutlet);
+  await payroll.putRaise('2026-09-16').expect(200);
+  await payroll.finaliseRun('2026-10', newOutlet);
 
-  await payroll.transferStaff('2026-09-01');
+  await payroll.transferStaff('2026-10-01');
 
-  expect(await payroll.getRun('2026-09', oldOutlet)).toMatchObject({ payslips: [] });
-  expect(await payroll.getRun('2026-10', newOutlet)).toMatchObject({ totalNetPaise: 60_000_00 });
+  expect(await payroll.getRun('2026-10', oldOutlet)).toMatchObject({ totalNetPaise: 39_000_00 });
+  expect(await payroll.getRun('2026-11', newOutlet)).toMatchObject({ totalNetPaise: 36_000_00 });
+});
+
+describe('a transfer into a final run from the join date', () => {
+  it('pays that month with the next one, including its bonus', async () => {
+    const { oldOutlet, newOutlet, ...payroll } = await createTransferFixture();
+    await payroll.postAdjustment('2026-09', { amountPaise: 500_00 }).expect(201);
+    await payroll.finaliseRun('2026-09', newOutlet);
+
+    await payroll.transferStaff(JOIN_DATE);
+
+    expect(await payroll.getRun('2026-09', oldOutlet)).toMatchObject({ payslips: [] });
+    expect(await payroll.getRun('2026-10', newOutlet)).toMatchObject({ totalNetPaise: 60_500_00 });
+  });
+
+  it('does not pay that month again after its outlet is deleted', async () => {
+    const { oldOutlet, newOutlet, ...payroll } = await createTransferFixture();
+    await payroll.finaliseRun('2026-09', newOutlet);
+    await payroll.transferStaff(JOIN_DATE);
+    await payroll.finaliseRun('2026-10', newOutlet);
+    await payroll.transferStaff('2026-11-01', oldOutlet);
+
+    await payroll.deleteOutlet(newOutlet).expect(204);
+
+    expect(await payroll.getRun('2026-09', oldOutlet)).toMatchObject({ payslips: [] });
+  });
+});
+
+describe("deleting the old outlet after the new one's next month is final", () => {
+  async function createFinalOctoberFixture() {
+    const payroll = await createTransferFixture();
+    await payroll.transferStaff('2026-10-01');
+    await payroll.finaliseRun('2026-09', payroll.newOutlet);
+    await payroll.finaliseRun('2026-10', payroll.newOutlet);
+
+    return payroll;
+  }
+
+  it('is refused while its draft has pay', async () => {
+    const { oldOutlet, deleteOutlet } = await createFinalOctoberFixture();
+
+    const { body } = await deleteOutlet(oldOutlet).expect(409);
+
+    expect(body.error.code).toBe('outlet_has_draft_pay');
+  });
+
+  it('is accepted once that month is final', async () => {
+    const { oldOutlet, deleteOutlet, finaliseRun } = await createFinalOctoberFixture();
+    await finaliseRun('2026-09', oldOutlet);
+
+    await deleteOutlet(oldOutlet).expect(204);
+  });
 });
 
 it("still pays the old outlet's month after the new outlet finalises the next one", async () => {
@@ -90,7 +146,7 @@ it('pays at the new outlet for a month whose outlet was deleted', async () => {
   const { oldOutlet, newOutlet, ...payroll } = await createTransferFixture();
   await payroll.transferStaff('2026-10-01');
 
-  await payroll.owner.client.delete(`/outlets/${oldOutlet.outletId}`).expect(204);
+  await payroll.deleteOutlet(oldOutlet).expect(204);
 
   expect(await payroll.getRun('2026-09', newOutlet)).toMatchObject({ totalNetPaise: 30_000_00 });
 });

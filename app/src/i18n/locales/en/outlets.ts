@@ -84,6 +84,7 @@ export const outlets = {
     done: 'Outlet deleted',
   },
   errors: {
+    outlet_has_draft_pay: 'This outlet still owes pay. Finalise its months in Payroll first.',
     outlet_has_staff: 'This outlet has staff. Transfer them first, also those who have left.',
   },
 };
