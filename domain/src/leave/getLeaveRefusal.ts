@@ -1,7 +1,7 @@
 import type { ErrorCode } from '../api';
 import type { LeaveRefusalCode } from './errorCodes';
-import { getRemainingDays } from './leaveBalances';
-import { countLeaveDaysInYear, getYear, listWorkingDates } from './leaveCalendar';
+import { countQuotaDays, getRemainingDays } from './leaveBalances';
+import { getYear, listWorkingDates } from './leaveCalendar';
 import { isPaidLeaveOffered, type LeaveContext } from './leaveContext';
 import type { LeaveSpan } from './leaveRequest';
 import type { LeaveType } from './leaveType';
@@ -27,9 +27,7 @@ export function getLeaveRefusal(
   }
 
   const isOverQuota = [...new Set(workingDates.map(getYear))].some(
-    (year) =>
-      countLeaveDaysInYear(context.calendar, span, year) >
-      getRemainingDays(context, leaveType, year),
+    (year) => countQuotaDays(context, span, year) > getRemainingDays(context, leaveType, year),
   );
 
   return isOverQuota ? 'leave_quota_exceeded' : null;

@@ -1,7 +1,8 @@
 import { sumBy } from '../collections';
 import type { LocalDate } from '../time';
-import { countLeaveDaysInYear, getYear } from './leaveCalendar';
+import { getDayFraction, getYear, listWorkingDates } from './leaveCalendar';
 import { isPaidLeaveOffered, type LeaveContext } from './leaveContext';
+import type { LeaveSpan } from './leaveRequest';
 import type { LeaveName, LeaveType } from './leaveType';
 
 export interface LeaveBalance {
@@ -10,15 +11,24 @@ export interface LeaveBalance {
   remainingDays: number;
 }
 
+/** A date uses no quota once a change to daily or hourly pay has made it unpaid. */
+export function countQuotaDays(context: LeaveContext, span: LeaveSpan, year: number): number {
+  const dates = listWorkingDates(context.calendar, span).filter(
+    (date) => getYear(date) === year && isPaidLeaveOffered(context, date),
+  );
+
+  return dates.length * getDayFraction(span);
+}
+
 /** Never negative: the owner may lower a quota below the days already taken. */
 export function getRemainingDays(
-  { calendar, reservations }: LeaveContext,
+  context: LeaveContext,
   leaveType: LeaveType,
   year: number,
 ): number {
   const reservedDays = sumBy(
-    reservations.filter(({ leaveTypeId }) => leaveTypeId === leaveType.id),
-    (reservation) => countLeaveDaysInYear(calendar, reservation, year),
+    context.reservations.filter(({ leaveTypeId }) => leaveTypeId === leaveType.id),
+    (reservation) => countQuotaDays(context, reservation, year),
   );
 
   return Math.max(0, (leaveType.yearlyQuota ?? 0) - reservedDays);

@@ -21,21 +21,11 @@ export function listWorkingDates(calendar: LeaveCalendar, range: DateRange): Loc
 }
 
 export function countLeaveDays(calendar: LeaveCalendar, span: LeaveSpan): number {
-  return listWorkingDates(calendar, span).length * (span.halfDay ? 0.5 : 1);
+  return listWorkingDates(calendar, span).length * getDayFraction(span);
 }
 
-export function countLeaveDaysInYear(
-  calendar: LeaveCalendar,
-  span: LeaveSpan,
-  year: number,
-): number {
-  const { from, to } = getYearRange(year);
-
-  return countLeaveDays(calendar, {
-    from: span.from > from ? span.from : from,
-    to: span.to < to ? span.to : to,
-    halfDay: span.halfDay,
-  });
+export function getDayFraction({ halfDay }: LeaveSpan): number {
+  return halfDay ? 0.5 : 1;
 }
 
 export function getYear(date: LocalDate): number {

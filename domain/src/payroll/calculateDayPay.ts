@@ -22,9 +22,10 @@ export interface DayPay {
   unpaidLeaveDeduction: Fraction;
 }
 
-export function calculateDayPay(day: PayDay, terms: PayTerms, periodDayCount: number): DayPay {
+export function calculateDayPay(payDay: PayDay, terms: PayTerms, periodDayCount: number): DayPay {
   const { payType, ratePaise } = terms;
-  const units = getDayUnits(day, terms);
+  const day = payType === 'monthly' ? payDay : markLeaveUnpaid(payDay);
+  const units = getDayUnits(day);
   const otPay = scaleRate(terms.otRatePerHourPaise, day.overtimeMin, MINUTES_PER_HOUR);
 
   if (payType === 'monthly') {
@@ -49,7 +50,12 @@ export function calculateDayPay(day: PayDay, terms: PayTerms, periodDayCount: nu
   return { day, units, grossUnits: units.worked, gross, otPay, unpaidLeaveDeduction: ZERO };
 }
 
-function getDayUnits(day: PayDay, { payType }: PayTerms): DayUnits {
+/** Leave can have been approved as paid before a change to daily or hourly pay. */
+function markLeaveUnpaid(day: PayDay): PayDay {
+  return day.leave?.paid ? { ...day, leave: { ...day.leave, paid: false } } : day;
+}
+
+function getDayUnits(day: PayDay): DayUnits {
   const whole = 2 * day.shiftMin;
   if (day.class === null) {
     return { whole, worked: 0, dayOff: 0, paidLeave: 0, unpaidLeave: 0 };
@@ -58,7 +64,7 @@ function getDayUnits(day: PayDay, { payType }: PayTerms): DayUnits {
   const worked = getWorkedUnits(day, whole);
   const requestedLeave = day.leave?.halfDay ? whole / 2 : whole;
   const leave = day.leave ? Math.min(requestedLeave, whole - worked) : 0;
-  const paidLeave = day.leave?.paid && payType === 'monthly' ? leave : 0;
+  const paidLeave = day.leave?.paid ? leave : 0;
 
   return {
     whole,

@@ -128,6 +128,14 @@ describe('daily pay', () => {
     expect(calculatePay({ pay, scheduledDay: ABSENT, exceptions }).netPaise).toBe(expectedNetPaise);
   });
 
+  it('lists leave that was approved as paid under monthly pay as unpaid', () => {
+    const [day] = listPayslipDays(
+      buildPayslipInput({ pay: { payType: 'daily' }, exceptions: { 1: PAID_LEAVE } }),
+    );
+
+    expect(day).toMatchObject({ leave: { paid: false }, grossPaise: 0 });
+  });
+
   it('pays each part of a period by its own pay type', () => {
     const payTerms = [buildPayTerms(pay), buildPayTerms({ effectiveFrom: '2026-09-16' })];
 

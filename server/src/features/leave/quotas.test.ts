@@ -61,6 +61,17 @@ it('returns the day of a holiday that is added after approval', async () => {
   expect(await getRemainingDays(workplace)).toBe(4);
 });
 
+it('returns the days that a later change to daily pay makes unpaid', async () => {
+  const workplace = await createLeaveWorkplace(server);
+  const { owner, staff } = workplace;
+  const payTerms = { payType: 'daily', ratePaise: 600_00, effectiveFrom: '2026-09-29' };
+  await createApprovedLeave(workplace, { to: '2026-09-30' });
+
+  await owner.client.put(`/staff/${staff.staffId}/pay-terms`, payTerms).expect(200);
+
+  expect(await getRemainingDays(workplace)).toBe(5);
+});
+
 it('counts the same days as attendance does', async () => {
   const workplace = await createLeaveWorkplace(server, { staff: { schedule: { weeklyOff: [2] } } });
   const { owner, staff } = workplace;
