@@ -2,6 +2,7 @@ export * from './calculatePayslip';
 export * from './calculatePeriodDifference';
 export * from './calculateWages';
 export * from './errorCodes';
+export * from './findPeriodDifference';
 export * from './getFinaliseRefusal';
 export * from './payingOutlet';
 export * from './payPeriod';

@@ -1,6 +1,6 @@
 import type { AttendanceDay, DayClass } from '../attendance';
 import type { PayTerms } from '../staff';
-import type { DateRange, Month } from '../time';
+import type { DateRange, LocalDate, Month } from '../time';
 
 /** The attendance that decides one day's pay. */
 export interface PayDay extends Pick<
@@ -16,6 +16,14 @@ export interface PayslipDay extends PayDay {
   grossPaise: number;
   otPayPaise: number;
   unpaidLeaveDeductionPaise: number;
+}
+
+/** A day of a final period as it was paid and as it is now. Null where a side lacks the date. */
+export interface ChangedDay {
+  date: LocalDate;
+  paid: PayslipDay | null;
+  current: PayslipDay | null;
+  differencePaise: number;
 }
 
 /** Pay terms, with the first and last day of the period that they apply to. */

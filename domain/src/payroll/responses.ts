@@ -3,6 +3,7 @@ import type { DateRange, Month } from '../time';
 import type {
   AttendanceTotals,
   AutomaticAdjustment,
+  ChangedDay,
   Payslip,
   PayslipAmounts,
   PayslipDay,
@@ -78,6 +79,8 @@ export interface PayslipDetail extends Payslip, PayrollRunHeader {
   recoveryOverridePaise: number | null;
   /** A proposed adjustment that the owner left out of this draft. */
   dismissedDifference: AutomaticAdjustment | null;
+  /** The previous period's days that explain its difference, whether included or left out. */
+  changedDays: ChangedDay[];
 }
 
 /** Response of `GET /staff/:staffId/earnings`: the current period, before adjustments and advances. */

@@ -62,7 +62,7 @@ export async function findFinalPayslip(
   db: Database,
   staffId: string,
   month: Month,
-): Promise<PayslipDetail | undefined> {
+): Promise<Omit<PayslipDetail, 'changedDays'> | undefined> {
   const row = await db
     .selectFrom('payslips')
     .select([...PAYSLIP_COLUMNS, 'days'])

@@ -37,6 +37,30 @@ describe('a change to the latest final period', () => {
     });
   });
 
+  it('lists the day that changed', async () => {
+    const payroll = await createCorrectedFixture();
+
+    const { changedDays } = await payroll.getPayslip('2026-10');
+
+    expect(changedDays).toMatchObject([
+      {
+        date: '2026-09-08',
+        paid: { class: 'absent' },
+        current: { class: 'full' },
+        differencePaise: 1_000_00,
+      },
+    ]);
+  });
+
+  it('still lists that day on the final payslip', async () => {
+    const { owner, finaliseRun } = await createCorrectedFixture();
+    const { payslips } = await finaliseRun('2026-10');
+
+    const { body } = await owner.client.get(`/payslips/${payslips[0].id}`).expect(200);
+
+    expect(body.changedDays).toMatchObject([{ date: '2026-09-08', differencePaise: 1_000_00 }]);
+  });
+
   it('is paid once', async () => {
     const payroll = await createCorrectedFixture();
 

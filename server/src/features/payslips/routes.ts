@@ -7,7 +7,7 @@ import { getPathId } from '../../http/getPathId';
 import { parseInput } from '../../http/parseInput';
 import { sendFile } from '../../http/sendFile';
 import { requireOwnerRole, requireStaffSelf } from '../access';
-import { findFinalPayslip } from '../payroll/finalRunQueries';
+import { loadPayslipDetail } from '../payroll/loadPayslipDetail';
 import { type PayslipAccess, requirePayslipReader } from './guards';
 import { markPayslipRead } from './markPayslipRead';
 import { setPayment } from './payments';
@@ -17,7 +17,7 @@ import { findPayslipState, listSentPayslips } from './stateQueries';
 const PAYSLIP_PATH = '/payslips/:payslipId';
 
 export function createPayslipsRouter(context: ServerContext): Router {
-  const { db, pdfRenderer } = context;
+  const { db, clock, pdfRenderer } = context;
   const router = Router();
 
   router.get('/staff/:staffId/payslips', async (request, response) => {
@@ -28,9 +28,15 @@ export function createPayslipsRouter(context: ServerContext): Router {
   });
 
   router.get(PAYSLIP_PATH, async (request, response) => {
-    const { payslip } = await authorisePayslip(context, request);
+    const { membership, payslip } = await authorisePayslip(context, request);
+    const scope = {
+      business: membership,
+      month: payslip.month,
+      nowMs: clock.now().getTime(),
+      includeRemainingDays: false,
+    };
 
-    const detail = await findFinalPayslip(db, payslip.staffId, payslip.month);
+    const detail = await loadPayslipDetail(db, scope, payslip.staffId);
     const state = await findPayslipState(db, payslip.id);
 
     response.json({ ...detail, ...state });
