@@ -13,6 +13,7 @@ import type { CoreDeviceServices, DeviceServices } from '../device/DeviceService
 import { api } from '../services/api';
 import { createHttpClient, type HttpClient } from '../services/httpClient';
 import { createMutex, type Mutex } from './queue/createMutex';
+import type { QueueItem } from './queue/queueItem';
 import { createQueueStorage, type QueueStorage } from './queue/queueStorage';
 import { addReadCacheListeners } from './readCacheListeners';
 import { createRootReducer, type RootState } from './rootReducer';
@@ -24,7 +25,7 @@ interface ThunkExtra<Device> {
   i18n: I18n;
   httpClient: HttpClient;
   queueStorage: QueueStorage;
-  syncMutex: Mutex;
+  syncMutexes: Record<QueueItem['kind'], Mutex>;
   trackerMutex: Mutex;
 }
 
@@ -65,7 +66,12 @@ export function createStore<Device extends CoreDeviceServices>(
     i18n,
     httpClient: createHttpClient(apiUrl),
     queueStorage: createQueueStorage(device.storage),
-    syncMutex: createMutex(),
+    syncMutexes: {
+      punch: createMutex(),
+      leaveRequest: createMutex(),
+      selfie: createMutex(),
+      ping: createMutex(),
+    },
     trackerMutex: createMutex(),
   };
 

@@ -2,8 +2,9 @@ import type { CheckpointCode } from '@dinbahi/domain/attendance';
 import { SECOND_MS } from '@dinbahi/domain/time';
 
 import type { LocationFix } from '../../device/location/LocationService';
+import { punchSender } from '../../redux/queue/punchSender';
 import { enqueueItem } from '../../redux/queue/queueThunks';
-import { syncQueue } from '../../redux/queue/syncQueue';
+import { syncItems } from '../../redux/queue/syncQueue';
 import { selectScanContext } from '../../redux/scanContextSlice';
 import type { AppThunk } from '../../redux/store';
 import { validateScanOffline } from './validateScanOffline';
@@ -47,7 +48,7 @@ export function recordScan({ staffId, code, atMs, fix }: ScanInput): AppThunk<Pr
     const payload = { ...scan, offlineRejection, receivedKind: null };
     await dispatch(enqueueItem({ id, staffId, atMs, kind: 'punch', payload }));
 
-    await waitWithTimeout(dispatch(syncQueue()), SYNC_WAIT_TIMEOUT_MS);
+    await waitWithTimeout(dispatch(syncItems(punchSender)), SYNC_WAIT_TIMEOUT_MS);
     return id;
   };
 }

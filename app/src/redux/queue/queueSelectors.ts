@@ -2,6 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { selectAccount } from '../authSlice';
 import type { RootState } from '../rootReducer';
+import type { QueueItem } from './queueItem';
+import type { QueueSender } from './QueueSender';
 import { queueAdapter } from './queueSlice';
 
 const { selectAll } = queueAdapter.getSelectors((state: RootState) => state.queue);
@@ -38,6 +40,20 @@ export const selectRejectedItems = createSelector([selectQueueItems], (items) =>
 export const selectPunchItems = createSelector([selectQueueItems], (items) =>
   items.filter((item) => item.kind === 'punch'),
 );
+
+/**
+ * Selects what `sender` may send now. Every other kind waits for the punches: they decide wages,
+ * and the server keeps a ping only after its check-in.
+ */
+export function selectNextBatch(state: RootState, sender: QueueSender): QueueItem[] {
+  const unsentItems = selectUnsentItems(state);
+  const hasUnsentPunch = unsentItems.some((item) => item.kind === 'punch');
+  if (hasUnsentPunch && sender.kind !== 'punch') {
+    return [];
+  }
+
+  return unsentItems.filter((item) => item.kind === sender.kind).slice(0, sender.batchSize);
+}
 
 export function selectPendingCount(state: RootState): number {
   return selectPendingItems(state).length;

@@ -4,7 +4,6 @@ import { punchSender } from './punchSender';
 import type { QueueSender } from './QueueSender';
 import { selfieSender } from './selfieSender';
 
-/** In sending order. Punches are first: the server keeps a ping only after its check-in. */
 export const QUEUE_SENDERS: readonly QueueSender[] = [
   punchSender,
   leaveRequestSender,

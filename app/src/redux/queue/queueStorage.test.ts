@@ -37,6 +37,8 @@ it('loads every item stored in format version 1', async () => {
     { status: 'rejected', reason: 'moved' },
     pendingPunch,
     { kind: 'leaveRequest', payload: { from: '2026-09-28', to: '2026-09-29' } },
+    { kind: 'selfie', payload: { lat: 22.7196, lng: 75.8577 } },
+    { kind: 'ping', payload: { lat: 22.7244, lng: 75.8839 } },
   ]);
 });
 

@@ -1,50 +1,15 @@
 import { createFakeDevice } from '@dinbahi/dev-app/src/fakes/createFakeDevice';
-import { configureStore } from '@reduxjs/toolkit';
 
-import { signedIn } from '../authSlice';
-import { createRootReducer } from '../rootReducer';
-import { createMutex } from './createMutex';
 import { selectPendingCount } from './queueSelectors';
-import { createQueueStorage } from './queueStorage';
-import { startQueueSync } from './startQueueSync';
-import recordsV1 from './test/queue-v1.json';
+import { launchQueue, NETWORK_FAILURE, pendingPunch } from './test/launchQueue';
 
-const [receivedPunch, , pendingPunch] = Object.values(recordsV1).map((record) => record.item);
-const NETWORK_FAILURE = { error: { kind: 'network' } };
-const ACCEPTANCE = { data: { results: [{ id: pendingPunch.id, status: 'valid', kind: 'out' }] } };
-
-/** Launches with one pending punch on disk. Fake timers rule out real sockets, so HTTP is faked. */
-async function launchQueue({ response, device = createFakeDevice(), scopeStaffId = null }) {
-  const requests = [];
-  const httpClient = {
-    async send({ data }) {
-      requests.push({ data, elapsedS: Date.now() / 1000 });
-      return response;
-    },
-  };
-
-  const queueStorage = createQueueStorage(device.storage);
-  await queueStorage.saveItems([receivedPunch, pendingPunch]);
-
-  const extraArgument = { device, httpClient, queueStorage, syncMutex: createMutex() };
-  const store = configureStore({
-    reducer: createRootReducer(device.storage),
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument } }),
-  });
-  const account = { user: { id: pendingPunch.userId }, scopeStaffId };
-  store.dispatch(signedIn({ token: 'token', account }));
-
-  await startQueueSync({ device, store });
-  await jest.advanceTimersByTimeAsync(0);
-
-  return { requests, store, queueStorage };
-}
+const FAILING_PUNCHES = { punch: NETWORK_FAILURE };
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.clearAllTimers());
 
 it('retries with a doubling delay, and then every minute', async () => {
-  const { requests } = await launchQueue({ response: NETWORK_FAILURE });
+  const { requests } = await launchQueue({ responses: FAILING_PUNCHES });
 
   await jest.advanceTimersByTimeAsync(200_000);
 
@@ -52,7 +17,7 @@ it('retries with a doubling delay, and then every minute', async () => {
 });
 
 it('stops retrying once everything is sent', async () => {
-  const { requests } = await launchQueue({ response: ACCEPTANCE });
+  const { requests } = await launchQueue();
 
   await jest.advanceTimersByTimeAsync(200_000);
 
@@ -65,7 +30,7 @@ it.each([
   ['return to the foreground', (device) => device.appState.setForeground],
 ])('retries at once on %s', async (_description, getSetter) => {
   const device = createFakeDevice();
-  const { requests } = await launchQueue({ response: NETWORK_FAILURE, device });
+  const { requests } = await launchQueue({ responses: FAILING_PUNCHES, device });
 
   getSetter(device)(false);
   getSetter(device)(true);
@@ -77,9 +42,9 @@ it.each([
 it('sends the device model and the same installation id after each launch', async () => {
   const device = createFakeDevice();
   jest.spyOn(device.identity, 'createUuid').mockReturnValueOnce('first-uuid');
-  await launchQueue({ response: NETWORK_FAILURE, device });
+  await launchQueue({ responses: FAILING_PUNCHES, device });
 
-  const { requests } = await launchQueue({ response: NETWORK_FAILURE, device });
+  const { requests } = await launchQueue({ responses: FAILING_PUNCHES, device });
 
   expect(requests[0].data.punches).toMatchObject([
     { deviceModel: 'Redmi 9A', installationId: 'first-uuid' },
@@ -89,14 +54,14 @@ it('sends the device model and the same installation id after each launch', asyn
 it.each([null, { login: 'required' }, { results: [] }])(
   'keeps a punch pending after the 200 body %j',
   async (data) => {
-    const { store } = await launchQueue({ response: { data } });
+    const { store } = await launchQueue({ responses: { punch: { data } } });
 
     expect(selectPendingCount(store.getState())).toBe(1);
   },
 );
 
 it('sends nothing in a session that is scoped to another staff record', async () => {
-  const { requests } = await launchQueue({ response: ACCEPTANCE, scopeStaffId: 'another-record' });
+  const { requests } = await launchQueue({ scopeStaffId: 'another-record' });
 
   expect(requests).toEqual([]);
 });
@@ -105,7 +70,7 @@ it('deletes a received punch at the first sync 48 hours after it', async () => {
   const device = createFakeDevice();
   device.clock.setTime('2026-09-24T09:02:00+05:30');
 
-  const { queueStorage } = await launchQueue({ response: ACCEPTANCE, device });
+  const { queueStorage } = await launchQueue({ device });
 
   expect(await queueStorage.loadItems()).toMatchObject([
     { id: pendingPunch.id, status: 'received' },

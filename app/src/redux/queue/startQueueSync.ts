@@ -5,15 +5,17 @@ import { selectUserId } from '../authSlice';
 import type { AppRuntime } from '../createAppRuntime';
 import { observeStore } from '../observeStore';
 import type { RootState } from '../rootReducer';
-import { selectUnsentItems } from './queueSelectors';
+import { selectNextBatch } from './queueSelectors';
+import type { QueueSender } from './QueueSender';
+import { QUEUE_SENDERS } from './queueSenders';
 import { loadQueue } from './queueThunks';
-import { syncQueue } from './syncQueue';
+import { syncItems, syncQueue } from './syncQueue';
 
 const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
-function selectNeedsSync(state: RootState): boolean {
-  return !state.queue.isLoaded || selectUnsentItems(state).length > 0;
+function selectNeedsSync(state: RootState, sender: QueueSender): boolean {
+  return !state.queue.isLoaded || selectNextBatch(state, sender).length > 0;
 }
 
 /** Repeats `attempt` until stopped, doubling the delay between attempts up to its maximum. */
@@ -44,9 +46,18 @@ export async function startQueueSync({ device, store }: AppRuntime): Promise<Uns
   await store.dispatch(loadQueue());
 
   function syncIf(condition: boolean): void {
-    if (condition && selectNeedsSync(store.getState())) {
+    if (condition && QUEUE_SENDERS.some((sender) => selectNeedsSync(store.getState(), sender))) {
       void store.dispatch(syncQueue());
     }
+  }
+
+  function startRetries(sender: QueueSender): Unsubscribe {
+    return observeStore(
+      store,
+      (state) => selectNeedsSync(state, sender),
+      (needsSync) =>
+        needsSync ? startRetryLoop(() => store.dispatch(syncItems(sender))) : undefined,
+    );
   }
 
   let wasOnline = true;
@@ -57,9 +68,7 @@ export async function startQueueSync({ device, store }: AppRuntime): Promise<Uns
       syncIf(isOnline && !wasOnline);
       wasOnline = isOnline;
     }),
-    observeStore(store, selectNeedsSync, (needsSync) =>
-      needsSync ? startRetryLoop(() => store.dispatch(syncQueue())) : undefined,
-    ),
+    ...QUEUE_SENDERS.map(startRetries),
   ];
 
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

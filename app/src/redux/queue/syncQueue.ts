@@ -1,27 +1,13 @@
 import { api } from '../../services/api';
 import { isApiError, isRefusal, type RequestError } from '../../services/requestError';
-import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../store';
+import { punchSender } from './punchSender';
 import type { QueueItem } from './queueItem';
-import { selectUnsentItems } from './queueSelectors';
+import { selectNextBatch, selectUnsentItems } from './queueSelectors';
 import type { QueueSender } from './QueueSender';
 import { QUEUE_SENDERS } from './queueSenders';
 import { itemsSet } from './queueSlice';
 import { deleteQueueItems, loadQueue } from './queueThunks';
-
-interface Batch {
-  sender: QueueSender;
-  items: QueueItem[];
-}
-
-function selectNextBatch(state: RootState): Batch | undefined {
-  const pendingItems = selectUnsentItems(state);
-
-  return QUEUE_SENDERS.map((sender) => ({
-    sender,
-    items: pendingItems.filter((item) => item.kind === sender.kind).slice(0, sender.batchSize),
-  })).find(({ items }) => items.length > 0);
-}
 
 /** Returns null if `error` allows a retry. */
 function applyRefusal(items: QueueItem[], error: RequestError): QueueItem[] | null {
@@ -55,36 +41,47 @@ function saveAnsweredItems(items: QueueItem[]): AppThunk<Promise<void>> {
   };
 }
 
-function sendPendingItems(): AppThunk<Promise<boolean>> {
+function sendBatches(sender: QueueSender): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device }) => {
     await dispatch(loadQueue());
-    const isOnline = await device.connectivity.isOnline();
+    if (!(await device.connectivity.isOnline())) {
+      return;
+    }
 
-    // Each batch is selected anew: the user may have changed, and a new punch goes first.
-    let batch = selectNextBatch(getState());
-    while (batch && isOnline) {
-      const { sender, items } = batch;
+    // Each batch is selected anew: the user may have changed, or a new punch may be waiting.
+    let items = selectNextBatch(getState(), sender);
+    while (items.length > 0) {
       const { data, error } = await dispatch(sender.send(items));
       const answeredItems = error ? applyRefusal(items, error) : data;
       if (!answeredItems) {
-        return false;
+        return;
       }
 
       await dispatch(saveAnsweredItems(answeredItems.map((item) => sender.redact?.(item) ?? item)));
       dispatch(api.util.invalidateTags([sender.topic]));
       await Promise.allSettled(items.map(async (item) => sender.deleteFiles?.(item, device.files)));
-      batch = selectNextBatch(getState());
+      items = selectNextBatch(getState(), sender);
     }
-
-    return batch === undefined;
   };
 }
 
 /**
- * Sends the signed-in user's pending items, after any running sync has ended. It stops at the
- * first retryable failure, and resolves to true if nothing is left to send.
+ * Sends the signed-in user's items of one kind, up to the first retryable failure. Each kind has
+ * its own mutex, so a slow or failing photo upload delays no other kind.
  */
+export function syncItems(sender: QueueSender): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { syncMutexes }) =>
+    syncMutexes[sender.kind].runExclusive(() => dispatch(sendBatches(sender)));
+}
+
+/** Sends the punches and then every other kind. Resolves to true if nothing is left to send. */
 export function syncQueue(): AppThunk<Promise<boolean>> {
-  return (dispatch, _getState, { syncMutex }) =>
-    syncMutex.runExclusive(() => dispatch(sendPendingItems()));
+  return async (dispatch, getState) => {
+    const otherSenders = QUEUE_SENDERS.filter((sender) => sender !== punchSender);
+
+    await dispatch(syncItems(punchSender));
+    await Promise.all(otherSenders.map((sender) => dispatch(syncItems(sender))));
+
+    return selectUnsentItems(getState()).length === 0;
+  };
 }

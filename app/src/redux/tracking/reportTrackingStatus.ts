@@ -30,6 +30,6 @@ function sendChangedStatus(): AppThunk<Promise<void>> {
 
 /** Tells the server why no pings arrive, or that they do. The mutex keeps reports in order. */
 export function reportTrackingStatus(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { syncMutex }) =>
-    syncMutex.runExclusive(() => dispatch(sendChangedStatus()));
+  return (dispatch, _getState, { syncMutexes }) =>
+    syncMutexes.ping.runExclusive(() => dispatch(sendChangedStatus()));
 }
