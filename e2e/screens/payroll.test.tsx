@@ -88,6 +88,18 @@ describe('a payroll line', () => {
     expect(phone.getByLabelText('Wed, 30 September, Absent, ₹0')).toBeOnTheScreen();
   });
 
+  it('shows the rounding that makes its days add up to the total', async () => {
+    const { owner } = await createPayroll({ ratePaise: 10_000_00 });
+    const phone = await openPayroll(owner);
+
+    await phone.press(/^Ravi Kumar, ₹/);
+    await phone.press('Day by day');
+
+    expect(await phone.findByText(/₹333\.33 a day in a 30-day month/)).toBeOnTheScreen();
+    expect(phone.getByLabelText('Rounding of paise, +₹0.01')).toBeOnTheScreen();
+    expect(phone.getByLabelText('Total, ₹666.67')).toBeOnTheScreen();
+  });
+
   it('takes a labelled deduction typed in Devanagari digits', async () => {
     const { owner } = await createPayroll();
     const phone = await openPayroll(owner);
@@ -128,7 +140,7 @@ describe('a payroll line', () => {
     expect(await phone.findByLabelText('To pay, ₹2,000')).toBeOnTheScreen();
   });
 
-  it('leaves out a proposed adjustment that the owner turns off', async () => {
+  async function openProposedAdjustment() {
     const { owner, staff } = await createPayroll();
     await finaliseSeptember(owner);
     await owner.api.put(`/staff/${staff.staffId}/pay-terms`, {
@@ -139,6 +151,22 @@ describe('a payroll line', () => {
     const phone = await openPayroll(owner);
     await phone.press(/^Ravi Kumar, .*Past change, ₹200$/);
     await phone.press('Adjust');
+
+    return phone;
+  }
+
+  it('explains a proposed adjustment by the days that changed', async () => {
+    const phone = await openProposedAdjustment();
+
+    expect(
+      await phone.findByLabelText(
+        'Wed, 30 September, Before: ₹1,000 · Full day · 9 h Now: ₹1,200 · Full day · 9 h, +₹200',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('leaves out a proposed adjustment that the owner turns off', async () => {
+    const phone = await openProposedAdjustment();
 
     await phone.press('Change in September 2026 pay');
 
@@ -160,6 +188,15 @@ describe('Finalise', () => {
 
     expect(await phone.findByText('1–30 September · Final')).toBeOnTheScreen();
     expect(phone.getByLabelText('Ravi Kumar, ₹30,000 a month, ₹10,000')).toBeOnTheScreen();
+  });
+
+  it("says that an outlet's first run closes the earlier months", async () => {
+    const { owner } = await createPayroll();
+    const phone = await openPayroll(owner);
+
+    await phone.press('Finalise');
+
+    expect(await phone.findByText(/Earlier months cannot be finalised/)).toBeOnTheScreen();
   });
 
   it('lists the days before a person was added', async () => {

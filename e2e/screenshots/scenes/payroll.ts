@@ -31,7 +31,7 @@ export const scenes: Scene[] = [
       ownerClient.put(`/staff/${staff.ravi.staffId}/pay-terms`, {
         ...staff.ravi.pay,
         ratePaise: 450_00,
-        effectiveFrom: '2026-07-16',
+        effectiveFrom: '2026-07-29',
       }),
     async run({ capture, fillField, press, t }) {
       await press(t('tabs.Payroll'));
@@ -48,6 +48,16 @@ export const scenes: Scene[] = [
 
       await press(t('common.save'));
       await capture('adjust', { isFullHeight: true });
+    },
+  },
+  {
+    name: 'monthly',
+    loginEmail: DEMO_OWNER.email,
+    async run({ capture, press, t }) {
+      await press(t('tabs.Payroll'));
+      await press(DEMO_PEOPLE.meena.name);
+      await press(t('payroll.dayByDay'));
+      await capture('days', { isFullHeight: true });
     },
   },
   {

@@ -5,6 +5,7 @@ import { Banner } from '../../components';
 import type { AppScreenProps } from '../../navigation';
 import { AdjustmentList } from './AdjustmentList';
 import { AdvanceRecoverySection } from './AdvanceRecoverySection';
+import { ChangedDayList } from './ChangedDayList';
 import { DeductionCapNotice } from './DeductionCapNotice';
 import { PayslipQueryScreen } from './PayslipQueryScreen';
 
@@ -21,6 +22,7 @@ export function AdjustPayslipScreen({ route }: AppScreenProps<'AdjustPayslip'>):
             <DeductionCapNotice payslip={payslip} />
             <AdvanceRecoverySection payslip={payslip} />
             <AdjustmentList payslip={payslip} />
+            <ChangedDayList payslip={payslip} />
           </>
         )
       }

@@ -1,4 +1,9 @@
-import type { Adjustment, ManualAdjustment, PayslipDetail } from '@dinbahi/domain/payroll';
+import {
+  type Adjustment,
+  findPeriodDifference,
+  type ManualAdjustment,
+  type PayslipDetail,
+} from '@dinbahi/domain/payroll';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,8 +25,7 @@ export function AdjustmentList({ payslip }: { payslip: PayslipDetail }): ReactEl
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
   const { adjustments } = payslip.breakdown;
-  const difference =
-    payslip.dismissedDifference ?? adjustments.find(({ kind }) => kind === 'period_difference');
+  const difference = findPeriodDifference(payslip);
 
   return (
     <>

@@ -1,15 +1,14 @@
 import { sumBy } from '@dinbahi/domain/collections';
 import { formatRupees } from '@dinbahi/domain/money';
 import { getEarnedPaise, type PayslipDay, type WageLines } from '@dinbahi/domain/payroll';
-import { getWeekday } from '@dinbahi/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Banner, Card, GroupedList, Row } from '../../components';
-import { formatDate, formatWeekday } from '../../i18n';
+import { Banner, Card, GroupedList, Row } from '../../components';
 import { DAY_CLASS_APPEARANCE } from '../attendance/describeDay';
 import { MonthTotals } from '../attendance/MonthTotals';
-import { describePayDay } from './describePayroll';
+import { DayTotalCard } from './DayTotalCard';
+import { describePayDay, formatDayTitle } from './describePayroll';
 
 interface DayAmountListProps {
   days: readonly PayslipDay[];
@@ -18,7 +17,6 @@ interface DayAmountListProps {
 
 export function DayAmountList({ days, lines }: DayAmountListProps): ReactElement {
   const { t } = useTranslation();
-  const hasRoundingDifference = sumBy(days, getEarnedPaise) !== getEarnedPaise(lines);
 
   return (
     <>
@@ -35,18 +33,20 @@ export function DayAmountList({ days, lines }: DayAmountListProps): ReactElement
               <Row
                 key={day.date}
                 {...DAY_CLASS_APPEARANCE[day.class]}
-                title={`${formatWeekday(t, getWeekday(day.date), 'short')}, ${formatDate(t, day.date)}`}
+                title={formatDayTitle(t, day.date)}
                 detail={describePayDay(t, day)}
                 value={formatRupees(getEarnedPaise(day))}
               />
             ),
         )}
+        {days.length > 0 && (
+          <DayTotalCard
+            listedPaise={sumBy(days, getEarnedPaise)}
+            totalPaise={getEarnedPaise(lines)}
+            remainderLabel={t('payroll.days.rounding')}
+          />
+        )}
       </GroupedList>
-      {hasRoundingDifference && (
-        <AppText variant="caption" tone="neutral" align="center">
-          {t('payroll.days.rounding')}
-        </AppText>
-      )}
     </>
   );
 }

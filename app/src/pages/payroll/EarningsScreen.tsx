@@ -26,7 +26,7 @@ export function EarningsScreen(): ReactElement {
           <AmountCard label={t('payroll.earnings.note')} amountPaise={earnings.earnedPaise}>
             <WageLineList lines={earnings} totals={earnings.totals} rates={earnings.rates} />
           </AmountCard>
-          <RateList rates={earnings.rates} />
+          <RateList rates={earnings.rates} period={earnings.period} />
           <DayAmountList days={earnings.days} lines={earnings} />
         </>
       )}

@@ -22,10 +22,11 @@ import { PayrollWarningBanner } from './PayrollWarningBanner';
 
 interface FinaliseSheetProps {
   run: PayrollRunSummary;
+  isFirstRun: boolean;
   onClose: () => void;
 }
 
-export function FinaliseSheet({ run, onClose }: FinaliseSheetProps): ReactElement {
+export function FinaliseSheet({ run, isFirstRun, onClose }: FinaliseSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { outletId, month } = run;
@@ -101,6 +102,7 @@ export function FinaliseSheet({ run, onClose }: FinaliseSheetProps): ReactElemen
       </QueryContent>
       <AppText variant="detail" tone="neutral">
         {t('payroll.finalise.note')}
+        {isFirstRun && ` ${t('payroll.finalise.firstRunNote')}`}
       </AppText>
     </BottomSheet>
   );

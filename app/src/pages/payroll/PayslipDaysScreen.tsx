@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { AppScreenProps } from '../../navigation';
+import { ChangedDayList } from './ChangedDayList';
 import { DayAmountList } from './DayAmountList';
 import { PayslipQueryScreen } from './PayslipQueryScreen';
 import { RateList } from './RateList';
@@ -10,8 +11,9 @@ export function PayslipDaysScreen({ route }: AppScreenProps<'PayslipDays'>): Rea
     <PayslipQueryScreen payslipKey={route.params}>
       {(payslip) => (
         <>
-          <RateList rates={payslip.breakdown.rates} />
+          <RateList rates={payslip.breakdown.rates} period={payslip.period} />
           <DayAmountList days={payslip.days} lines={payslip} />
+          <ChangedDayList payslip={payslip} />
         </>
       )}
     </PayslipQueryScreen>

@@ -72,7 +72,13 @@ function FinaliseAction({ run, months, onSelectMonth }: RunTotalCardProps): Reac
   return (
     <>
       <Button label={t('payroll.finalise.action')} icon="check" onPress={openConfirmation} />
-      {isConfirming && <FinaliseSheet run={run} onClose={() => setIsConfirming(false)} />}
+      {isConfirming && (
+        <FinaliseSheet
+          run={run}
+          isFirstRun={months.latestFinalMonth === null}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -7,9 +7,16 @@ import type {
   PayslipSummary,
 } from '@dinbahi/domain/payroll';
 import type { PayType } from '@dinbahi/domain/staff';
+import { getWeekday, type LocalDate } from '@dinbahi/domain/time';
 import type { TFunction } from 'i18next';
 
-import { formatDateRange, formatDuration, formatMonth } from '../../i18n';
+import {
+  formatDate,
+  formatDateRange,
+  formatDuration,
+  formatMonth,
+  formatWeekday,
+} from '../../i18n';
 import { formatPayRate } from '../staff/formatPayRate';
 
 /** Formats as `1–30 September · Draft`. */
@@ -57,6 +64,11 @@ export function describeAdjustment(t: TFunction, adjustment: Adjustment): string
     : t(`payroll.lines.${adjustment.kind}`, { month: formatMonth(t, adjustment.sourceMonth) });
 }
 
+/** Formats as `Tue, 29 September`. */
+export function formatDayTitle(t: TFunction, date: LocalDate): string {
+  return `${formatWeekday(t, getWeekday(date), 'short')}, ${formatDate(t, date)}`;
+}
+
 /** Names everything that the day's amount depends on. */
 export function describePayDay(t: TFunction, day: PayslipDay): string {
   const { leave, workedMin, overtimeMin, otPayPaise } = day;
@@ -77,6 +89,6 @@ export function formatSignedRupees(amountPaise: number): string {
   return `${amountPaise > 0 ? '+' : ''}${formatRupees(amountPaise)}`;
 }
 
-function joinParts(parts: (string | false | null)[]): string {
+export function joinParts(parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }

@@ -7,6 +7,7 @@ import { formatDateRange, formatMonth } from '../../i18n';
 import type { AppScreenProps } from '../../navigation';
 import { useGetPayslipQuery, useMarkPayslipReadMutation } from '../../services/payslipsApi';
 import { AmountCard } from '../payroll/AmountCard';
+import { ChangedDayList } from '../payroll/ChangedDayList';
 import { DayAmountList } from '../payroll/DayAmountList';
 import { PayslipLines } from '../payroll/PayslipLines';
 import { RateList } from '../payroll/RateList';
@@ -45,8 +46,9 @@ export function PayslipScreen({ route }: AppScreenProps<'Payslip'>): ReactElemen
             <PayslipLines payslip={payslip} />
           </AmountCard>
           <PayslipStatusList payslip={payslip} />
-          <RateList rates={payslip.breakdown.rates} />
+          <RateList rates={payslip.breakdown.rates} period={payslip.period} />
           <DayAmountList days={payslip.days} lines={payslip} />
+          <ChangedDayList payslip={payslip} />
         </>
       )}
     </QueryScreen>
