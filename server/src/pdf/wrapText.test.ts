@@ -27,3 +27,11 @@ it('ends the last allowed line with an ellipsis', () => {
 it('treats a line break as a space', () => {
   expect(wrapText(document, '1\n2', OPTIONS)).toEqual(['1 2']);
 });
+
+it('omits characters that have no font', () => {
+  expect(wrapText(document, '1 🙏🏽 ❤️ 2🇮🇳', OPTIONS)).toEqual(['1 2']);
+});
+
+it('keeps a zero-width joiner', () => {
+  expect(wrapText(document, 'ര്\u200D', OPTIONS)).toEqual(['ര്\u200D']);
+});

@@ -1,4 +1,5 @@
 import { measureText, type PdfDocument, type TextStyle } from './measureText';
+import { removeUnprintableCharacters } from './removeUnprintableCharacters';
 
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
@@ -15,7 +16,7 @@ export function wrapText(document: PdfDocument, text: string, options: WrapOptio
   const { width, maxLineCount = Infinity } = options;
   const fitsWidth: FitTest = (line) => measureText(document, line, options) <= width;
 
-  const words = text
+  const words = removeUnprintableCharacters(text)
     .split(/\s+/)
     .filter(Boolean)
     .flatMap((word) => (fitsWidth(word) ? word : fillLines(splitGraphemes(word), '', fitsWidth)));
