@@ -128,6 +128,22 @@ describe('the owner', () => {
     expect(file.name).toBe('Payslip 2026-09 Vijay Nagar.pdf');
   });
 
+  it('prints a run of over 200 payslips in parts', async () => {
+    const { owner, runPath } = await createDraft();
+    for (let count = 0; count < 202; count += 1) {
+      await inviteStaff(owner, { name: 'Zoya Khan', joinDate: '2026-09-30' });
+    }
+    await owner.api.post(`${runPath}/finalise`, { expectedTotalNetPaise: 2_000_00 });
+    await owner.api.post(`${runPath}/send`);
+    const phone = await openSentRun(owner);
+
+    await phone.press('Print all payslips');
+    await phone.press(/201.*203/);
+
+    const file = await waitForFirst(phone.device.pdf.printedFiles);
+    expect(readFileText(file).match(/\/Type \/Page\b/g)).toHaveLength(3);
+  });
+
   it('marks one payslip paid, and then unpaid', async () => {
     const { owner } = await createSentRun();
     const phone = await openSentRun(owner);

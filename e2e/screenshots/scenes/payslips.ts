@@ -53,6 +53,28 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'print',
+    loginEmail: DEMO_OWNER.email,
+    async prepare({ ownerClient, staff, startDate }) {
+      for (let index = 0; index < 200; index += 1) {
+        await ownerClient.post(`/outlets/${staff.ravi.outletId}/staff`, {
+          name: `Worker ${index + 1}`,
+          phone: `+91${9812300000 + index}`,
+          payType: 'daily',
+          ratePaise: 400_00,
+          joinDate: startDate,
+        });
+      }
+    },
+    async run({ capture, press, t }) {
+      await press(t('tabs.Payroll'));
+      await press(t('payroll.finalise.action'));
+      await press(new RegExp(t('payroll.finalise.confirm', { amount: '₹.*' })));
+      await press(t('payslips.pdf.printAll'));
+      await capture('parts');
+    },
+  },
+  {
     name: 'staff',
     loginEmail: DEMO_PEOPLE.meena.email,
     async run({ capture, press, t }) {
