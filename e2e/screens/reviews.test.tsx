@@ -18,15 +18,15 @@ it('says on Today who did not check out', async () => {
   expect(await phone.findByText('Ravi Kumar did not check out yesterday')).toBeOnTheScreen();
 });
 
-it('fixes a missing check-out with the suggested times', async () => {
-  const { owner, staff } = await createStaffWithMondayScans(['09:05']);
+it('fixes a missing check-out with the suggested times and the scanned break', async () => {
+  const { owner, staff } = await createStaffWithMondayScans(['09:05', '13:00', '14:00']);
   const phone = await openReview(owner);
 
-  await phone.press('Count 09:05–18:00');
+  await phone.press('Count 09:05–18:00, 1 h break');
 
   await phone.findByText('Nothing to review');
   expect(await listDays(owner, staff.staffId, MONDAY)).toMatchObject([
-    { workedMin: 535, correction: { reason: 'No check-out scan' } },
+    { workedMin: 475, correction: { reason: 'No check-out scan' } },
   ]);
 });
 

@@ -11,7 +11,14 @@ export type CorrectedClass = (typeof CORRECTED_CLASSES)[number];
 export type DayFlag = PunchFlag | 'missing_check_out' | 'worked_on_leave';
 export type WorkdayPhase = 'future' | 'running' | 'ended';
 
-export type DayCorrection = { class: CorrectedClass } | { inMs: number; outMs: number };
+export interface CorrectedSpan {
+  inMs: number;
+  outMs: number;
+  /** Counts like the time between a scanned out and the next in. */
+  breakMin: number;
+}
+
+export type DayCorrection = { class: CorrectedClass } | CorrectedSpan;
 
 export interface DayLeave {
   paid: boolean;

@@ -178,10 +178,22 @@ describe('a correction', () => {
 
   it('with times is classified like two scans', () => {
     const day = classifyDay({
-      correction: { inMs: parseTimeMs('09:30'), outMs: parseTimeMs('19:00') },
+      correction: { inMs: parseTimeMs('09:30'), outMs: parseTimeMs('19:00'), breakMin: 0 },
     });
 
     expect(day).toMatchObject({ class: 'full', workedMin: 570, overtimeMin: 30, lateMin: 30 });
+  });
+
+  it.each([
+    [0, 'half'],
+    [60, 'full'],
+  ])('with an hour out and a scheduled breakMin of %i is %s', (breakMin, expectedClass) => {
+    const day = classifyDay({
+      schedule: { breakMin },
+      correction: { inMs: parseTimeMs('09:00'), outMs: parseTimeMs('18:00'), breakMin: 60 },
+    });
+
+    expect(day).toMatchObject({ class: expectedClass, workedMin: 480, overtimeMin: 0 });
   });
 
   it("clears the day's flags", () => {

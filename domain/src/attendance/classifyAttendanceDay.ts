@@ -9,7 +9,7 @@ import type {
   DayLeave,
   WorkdayPhase,
 } from './attendanceDay';
-import { type PunchSummary, summarisePunches } from './summarisePunches';
+import type { PunchSummary } from './summarisePunches';
 import type { PunchFlag } from './validatePunch';
 
 const OVERTIME_THRESHOLD_MIN = 15;
@@ -34,10 +34,14 @@ export function classifyAttendanceDay(input: AttendanceDayInput): AttendanceDay 
     return applyCorrectedClass(classifyPunches(input), correction.class, input.workday);
   }
 
-  const summary = summarisePunches([
-    { kind: 'in', atMs: correction.inMs },
-    { kind: 'out', atMs: correction.outMs },
-  ]);
+  const { inMs, outMs, breakMin } = correction;
+  const summary: PunchSummary = {
+    firstInMs: inMs,
+    lastOutMs: outMs,
+    openInMs: null,
+    workedMin: countMinutesBetween(inMs, outMs) - breakMin,
+    gapMin: breakMin,
+  };
 
   return { ...classifyPunches({ ...input, summary }), isCorrected: true, flags: [] };
 }

@@ -7,7 +7,7 @@ const MAX_OVERRUN_MS = 4 * HOUR_MS;
 
 /** Returns `times` as instants of `workday`, or null if the out time does not follow the in time. */
 export function resolveCorrectionTimes(
-  times: CorrectionTimes,
+  times: Pick<CorrectionTimes, 'inTime' | 'outTime'>,
   workday: Workday,
   timeZone: string,
 ): { inMs: number; outMs: number } | null {

@@ -9,27 +9,33 @@ import {
   timeOfDaySchema,
 } from '../api';
 import { CORRECTED_CLASSES, type CorrectedClass } from '../attendance';
+import { MINUTES_PER_DAY } from '../time';
 
 export const MAX_MARKS_PER_REQUEST = 10_000;
 
 const correctedClassSchema = z.enum(CORRECTED_CLASSES);
 
-const correctionTimesSchema = z.object({ inTime: timeOfDaySchema, outTime: timeOfDaySchema });
+const correctionTimesSchema = z.object({
+  inTime: timeOfDaySchema,
+  outTime: timeOfDaySchema,
+  /** The minutes between the two times that were not worked. */
+  breakMin: z.int().min(0).max(MINUTES_PER_DAY).default(0),
+});
 
 export type CorrectionTimes = z.infer<typeof correctionTimesSchema>;
 
 export type DayChange = { class: CorrectedClass } | CorrectionTimes;
 
-/** Takes either `class`, or both `inTime` and `outTime`. */
+/** Takes either `class`, or both `inTime` and `outTime` with an optional `breakMin`. */
 export const correctDaySchema = correctionTimesSchema
-  .partial()
+  .partial({ inTime: true, outTime: true })
   .extend({ class: correctedClassSchema.optional(), reason: noteSchema.min(1) })
-  .transform(({ class: dayClass, inTime, outTime, reason }, context): CorrectDayInput => {
-    if (dayClass && !inTime && !outTime) {
+  .transform(({ class: dayClass, inTime, outTime, breakMin, reason }, context): CorrectDayInput => {
+    if (dayClass && !inTime && !outTime && breakMin === 0) {
       return { class: dayClass, reason };
     }
     if (!dayClass && inTime && outTime) {
-      return { inTime, outTime, reason };
+      return { inTime, outTime, breakMin, reason };
     }
 
     const missingField = inTime ? 'outTime' : 'inTime';

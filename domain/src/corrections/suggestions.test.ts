@@ -5,7 +5,7 @@ import { TIME_ZONE } from '../schedule/test/builders';
 import { suggestCorrectionTimes, suggestReviewFix } from './suggestions';
 
 const SHIFT = { date: DATE, shiftStart: '09:00', shiftEnd: '18:00' };
-const TIMES = { inTime: '09:00', outTime: '18:00' };
+const TIMES = { inTime: '09:00', outTime: '18:00', breakMin: 0 };
 
 function buildAttempts(validTimes, rejectedTimes = []) {
   return [
@@ -29,7 +29,7 @@ describe('suggestCorrectionTimes', () => {
     [['09:05:00', '09:05:30'], [], '09:05', '18:00'],
     [['18:10'], [], '09:00', '18:10'],
     [['09:05', '17:30'], [], '09:05', '17:30'],
-    [['09:05', '13:00', '14:00'], [], '09:05', '18:00'],
+    [['09:05', '13:00', '17:55'], [], '09:05', '17:55'],
     [['09:05', '13:00', '18:20'], [], '09:05', '18:20'],
     [['09:05', '17:55', '21:00'], [], '09:05', '17:55'],
     [['09:05'], ['18:30'], '09:05', '18:30'],
@@ -38,15 +38,30 @@ describe('suggestCorrectionTimes', () => {
   ])('for valid %j and rejected %j proposes %s–%s', (valid, rejected, inTime, outTime) => {
     const times = suggestCorrectionTimes(buildAttempts(valid, rejected), SHIFT, TIME_ZONE);
 
-    expect(times).toEqual({ inTime, outTime });
+    expect(times).toEqual({ inTime, outTime, breakMin: 0 });
   });
+
+  it.each([
+    [['09:05', '13:00', '14:00'], [], '09:05', '18:00', 60],
+    [['13:00', '14:00', '18:10'], [], '09:00', '18:10', 60],
+    [['09:05', '13:00', '14:00'], ['19:00'], '09:05', '19:00', 60],
+    [['09:05', '11:00', '11:20', '13:00', '14:00'], [], '09:05', '18:00', 80],
+    [['09:05', '13:00', '14:00', '18:00', '21:00'], [], '09:05', '18:00', 60],
+  ])(
+    'for valid %j and rejected %j proposes %s–%s with a break of %i minutes',
+    (valid, rejected, inTime, outTime, breakMin) => {
+      const times = suggestCorrectionTimes(buildAttempts(valid, rejected), SHIFT, TIME_ZONE);
+
+      expect(times).toEqual({ inTime, outTime, breakMin });
+    },
+  );
 
   it("takes a lone morning punch as a night shift's departure", () => {
     const shift = { date: DATE, shiftStart: '22:00', shiftEnd: '06:00' };
 
     const times = suggestCorrectionTimes(buildAttempts(['2026-07-01 06:10']), shift, TIME_ZONE);
 
-    expect(times).toEqual({ inTime: '22:00', outTime: '06:10' });
+    expect(times).toEqual({ inTime: '22:00', outTime: '06:10', breakMin: 0 });
   });
 });
 

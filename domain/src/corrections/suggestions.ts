@@ -1,7 +1,14 @@
-import { assignPunchKinds, type DayClass, type TimedPunch } from '../attendance';
-import { getShiftLengthMin } from '../schedule';
+import {
+  assignPunchKinds,
+  type DayClass,
+  type PunchKind,
+  summarisePunches,
+  type TimedPunch,
+} from '../attendance';
+import { getShiftLengthMin, type TimeSpan } from '../schedule';
 import {
   formatTimeOfDay,
+  HOUR_MS,
   type LocalDate,
   MINUTE_MS,
   type TimeOfDay,
@@ -14,8 +21,11 @@ import type { CorrectionTimes, DayChange } from './schemas';
 /** A rejected punch this close to another one is an attempt at the same arrival or departure. */
 const RETRY_WINDOW_MS = 30 * MINUTE_MS;
 
-/** An `out` this close to the shift's end is the departure, and not the start of a break. */
+/** A punch this close to the shift's end is the departure, and not the start or end of a break. */
 const DEPARTURE_WINDOW_MS = 30 * MINUTE_MS;
+
+/** A first punch this soon after the shift's start is a late arrival, and not the start of a break. */
+const ARRIVAL_WINDOW_MS = 3 * HOUR_MS;
 
 export interface AttemptedPunch extends TimedPunch {
   status: 'valid' | 'rejected';
@@ -28,8 +38,8 @@ interface DayShift {
 }
 
 /**
- * Proposes the arrival and departure that `punches` show. A lone punch is paired with the shift's
- * start or end, whichever is farther from it.
+ * Proposes the arrival, departure and break that `punches` show. The shift's start or end takes the
+ * place of a missing arrival or departure.
  */
 export function suggestCorrectionTimes(
   punches: readonly AttemptedPunch[],
@@ -38,16 +48,21 @@ export function suggestCorrectionTimes(
 ): CorrectionTimes {
   const startMs = toInstantMs(shift.date, toMinuteOfDay(shift.shiftStart), timeZone);
   const endMs = startMs + getShiftLengthMin(shift) * MINUTE_MS;
-  const instantsMs = assignPunchKinds(dropRetries(punches))
+  const scannedMs = assignPunchKinds(dropRetries(punches))
     .filter(({ kind }) => kind !== 'ignored')
     .map(({ atMs }) => atMs);
 
-  const [firstMs = startMs] = instantsMs;
-  const isArrivalMissing = instantsMs.length === 1 && firstMs >= (startMs + endMs) / 2;
-  const inMs = isArrivalMissing ? startMs : firstMs;
-  const outMs = isArrivalMissing ? firstMs : getDepartureMs(instantsMs, endMs);
+  const pairedPunches = completePairs(scannedMs, { startMs, endMs }).map((atMs, index) => {
+    const kind: PunchKind = index % 2 === 0 ? 'in' : 'out';
+    return { atMs, kind };
+  });
+  const { firstInMs, lastOutMs, gapMin } = summarisePunches(pairedPunches);
 
-  return { inTime: formatTimeOfDay(inMs, timeZone), outTime: formatTimeOfDay(outMs, timeZone) };
+  return {
+    inTime: formatTimeOfDay(firstInMs ?? startMs, timeZone),
+    outTime: formatTimeOfDay(lastOutMs ?? endMs, timeZone),
+    breakMin: gapMin,
+  };
 }
 
 /** Returns the correction that a review offers in one tap, or null if the day looks right. */
@@ -70,15 +85,31 @@ export function suggestReviewFix(
   return isPresenceUnproven && unworkedClass ? { class: unworkedClass } : null;
 }
 
-/** `instantsMs` alternate between in and out. */
-function getDepartureMs(instantsMs: number[], shiftEndMs: number): number {
-  const lastMs = instantsMs.at(-1) ?? shiftEndMs;
+/** Adds the missing punch to an odd number of them, or removes the one that has no partner. */
+function completePairs(instantsMs: number[], shift: TimeSpan): number[] {
   if (instantsMs.length % 2 === 0) {
-    return lastMs;
+    return instantsMs;
   }
 
-  const lastOutMs = instantsMs.at(-2) ?? -Infinity;
-  return lastOutMs >= shiftEndMs - DEPARTURE_WINDOW_MS ? lastOutMs : Math.max(lastMs, shiftEndMs);
+  const firstMs = Math.min(...instantsMs);
+  const lastMs = Math.max(...instantsMs);
+  const departureCount = instantsMs.filter(
+    (instantMs) => instantMs >= shift.endMs - DEPARTURE_WINDOW_MS,
+  ).length;
+
+  const isLastPunchStray = departureCount > 1;
+  if (isLastPunchStray) {
+    return instantsMs.slice(0, -1);
+  }
+
+  const arrivalDelayMs = firstMs - shift.startMs;
+  const isArrivalMissing = arrivalDelayMs >= Math.max(shift.endMs - lastMs, ARRIVAL_WINDOW_MS);
+  if (isArrivalMissing || departureCount === instantsMs.length) {
+    return [shift.startMs, ...instantsMs];
+  }
+
+  // With both an arrival and a departure, one end of a break is missing, so its length is unknown.
+  return departureCount === 1 ? [...instantsMs.slice(0, -2), lastMs] : [...instantsMs, shift.endMs];
 }
 
 function dropRetries(punches: readonly AttemptedPunch[]): AttemptedPunch[] {

@@ -7,6 +7,7 @@ import type { LocalDate } from '@dinbahi/domain/time';
 import type { TFunction } from 'i18next';
 
 import { formatDateRange, formatDateWithYear, formatDistance, formatMonth } from '../../i18n';
+import { formatTimes } from '../corrections/describeTimes';
 import { describeOwnSchedule } from '../staff/describeOwnSchedule';
 import { describePayTerms } from '../staff/forms/describePayTerms';
 
@@ -96,9 +97,7 @@ export function listEventDetails(t: TFunction, event: AuditEvent): string[] {
 }
 
 function formatDayChange(t: TFunction, change: DayChange): string {
-  return 'class' in change
-    ? t(`attendance.classes.${change.class}`)
-    : `${change.inTime}–${change.outTime}`;
+  return 'class' in change ? t(`attendance.classes.${change.class}`) : formatTimes(t, change);
 }
 
 function formatOptionalPhone(t: TFunction, phone: string | null): string {

@@ -18,7 +18,7 @@ export function RequestDecisionSheet({
 }: RequestDecisionSheetProps): ReactElement {
   const { t } = useTranslation();
   const [decideCorrection] = useDecideCorrectionMutation();
-  const { id, inTime, outTime, reason } = request;
+  const { id, inTime, outTime, breakMin, reason } = request;
 
   function buildDecision(status: CorrectionDecisionInput['status'], label: string): Decision {
     return {
@@ -33,14 +33,14 @@ export function RequestDecisionSheet({
   return (
     <DecisionSheet
       subject={request}
-      times={{ inTime, outTime }}
+      times={{ inTime, outTime, breakMin }}
       primary={buildDecision('approved', t('common.approve'))}
       secondary={buildDecision('rejected', t('common.reject'))}
       onClose={onClose}
     >
       <Banner
         icon="calendarEdit"
-        message={t('reviews.requestedTimes', { times: formatTimes(request) })}
+        message={t('reviews.requestedTimes', { times: formatTimes(t, request) })}
         detail={[describeWorkedTime(t, request), reason].filter(Boolean).join(' · ')}
       />
     </DecisionSheet>

@@ -26,7 +26,7 @@ export function ReviewSheet({ review, onClose }: ReviewSheetProps): ReactElement
       label:
         'class' in change
           ? t('reviews.setClass', { dayClass: t(`attendance.classes.${change.class}`) })
-          : t('reviews.setTimes', { times: formatTimes(change) }),
+          : t('reviews.setTimes', { times: formatTimes(t, change) }),
       isCorrection: true,
       isDestructive: 'class' in change,
       sendRequest: () => correctDay({ staffId, date, input }).unwrap(),

@@ -38,7 +38,7 @@ export function ReviewsScreen({ route }: AppScreenProps<'Reviews'>): ReactElemen
   const openReview = reviews.find((review) => getItemKey(review) === openKey);
 
   function renderItem(item: ReviewItem): ReactElement {
-    const summary = 'id' in item ? formatTimes(item) : describeCauses(t, item);
+    const summary = 'id' in item ? formatTimes(t, item) : describeCauses(t, item);
 
     return (
       <Row

@@ -5,6 +5,7 @@ export const correctionsSql = `
     date date not null,
     in_time text not null,
     out_time text not null,
+    break_min integer not null default 0 check (break_min >= 0),
     reason text not null,
     status text not null check (status in ('pending', 'approved', 'rejected', 'superseded')),
     created_at timestamptz not null

@@ -59,6 +59,7 @@ export interface AttendanceTables {
     class: CorrectedClass | null;
     inAt: Date | null;
     outAt: Date | null;
+    breakMin: Generated<number>;
     reason: string;
     correctedByName: string;
     correctedAt: Date;

@@ -1,5 +1,6 @@
 import type { CorrectionRequestStatus } from '@dinbahi/domain/corrections';
 import type { LocalDate, TimeOfDay } from '@dinbahi/domain/time';
+import type { Generated } from 'kysely';
 
 export interface CorrectionTables {
   correctionRequests: {
@@ -8,11 +9,14 @@ export interface CorrectionTables {
     date: LocalDate;
     inTime: TimeOfDay;
     outTime: TimeOfDay;
+    breakMin: Generated<number>;
     reason: string;
     status: CorrectionRequestStatus;
     createdAt: Date;
   };
-  /** A dismissal covers one cause, so a later problem on the same day is still reviewed. */
-  /** `cause` is a review flag, or the id of a rejected punch. */
+  /**
+   * A dismissal covers one cause, so a later problem on the same day is still reviewed.
+   * `cause` is a review flag, or the id of a rejected punch.
+   */
   reviewDismissals: { staffId: string; date: LocalDate; cause: string };
 }

@@ -49,15 +49,16 @@ export async function listCorrectionRecords(
       'class',
       toEpochMs('inAt').as('inMs'),
       toEpochMs('outAt').as('outMs'),
+      'breakMin',
     ])
     .where(matchIds('staffId', staffIds))
     .where((eb) => eb.between('date', range.from, range.to))
     .execute();
 
-  return rows.map((row) => ({
-    staffId: row.staffId,
-    date: row.date,
-    correction: row.class ? { class: row.class } : { inMs: row.inMs, outMs: row.outMs },
+  return rows.map(({ staffId, date, class: dayClass, inMs, outMs, breakMin }) => ({
+    staffId,
+    date,
+    correction: dayClass ? { class: dayClass } : { inMs, outMs, breakMin },
   }));
 }
 

@@ -22,15 +22,16 @@ export async function applyCorrections(
 
   await sql`
     insert into attendance_corrections
-      (staff_id, date, class, in_at, out_at, reason, corrected_by_name, corrected_at)
+      (staff_id, date, class, in_at, out_at, break_min, reason, corrected_by_name, corrected_at)
     select "staffId", date, class, to_timestamp("inMs" / 1000), to_timestamp("outMs" / 1000),
-      ${reason}, ${membership.staffName}, ${changeSet.now}
-    from json_to_recordset(${JSON.stringify(records)})
-      as record("staffId" uuid, date date, class text, "inMs" float8, "outMs" float8)
+      coalesce("breakMin", 0), ${reason}, ${membership.staffName}, ${changeSet.now}
+    from json_to_recordset(${JSON.stringify(records)}) as record(
+      "staffId" uuid, date date, class text, "inMs" float8, "outMs" float8, "breakMin" integer
+    )
     on conflict (staff_id, date) do update set
       class = excluded.class, in_at = excluded.in_at, out_at = excluded.out_at,
-      reason = excluded.reason, corrected_by_name = excluded.corrected_by_name,
-      corrected_at = excluded.corrected_at
+      break_min = excluded.break_min, reason = excluded.reason,
+      corrected_by_name = excluded.corrected_by_name, corrected_at = excluded.corrected_at
   `.execute(transaction);
 
   const staffIds = records.map(({ staffId }) => staffId);

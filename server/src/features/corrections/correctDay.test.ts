@@ -46,6 +46,17 @@ it('classifies a day from corrected times', async () => {
   expect(response.body).toMatchObject({ class: 'full', workedMin: 580, overtimeMin: 40 });
 });
 
+it('takes precedence over a scanned break', async () => {
+  const workplace = await createWorkplace(server);
+  for (const time of ['09:00', '13:00', '15:00', '18:00']) {
+    await scanCheckpoint(server, workplace, `${MONDAY} ${time}`);
+  }
+
+  const response = await correctDay(workplace, { inTime: '09:00', outTime: '18:00', breakMin: 30 });
+
+  expect(response.body.workedMin).toBe(510);
+});
+
 it('replaces an earlier correction', async () => {
   const workplace = await createWorkplace(server);
   await correctDay(workplace, { inTime: '09:00', outTime: '18:40' });
@@ -103,6 +114,8 @@ it.each([
   [{ inTime: '09:00' }, MONDAY, { outTime: 'required' }],
   [{ inTime: '18:00', outTime: '09:00' }, MONDAY, { outTime: 'out_before_in' }],
   [{ class: 'full', inTime: '09:00', outTime: '18:00' }, MONDAY, { class: 'invalid' }],
+  [{ inTime: '09:00', outTime: '10:00', breakMin: 60 }, MONDAY, { breakMin: 'break_too_long' }],
+  [{ class: 'full', breakMin: 60 }, MONDAY, { class: 'invalid' }],
   [{ class: 'full' }, '2026-09-23', { date: 'date_in_future' }],
   [{ class: 'full' }, '2024-12-31', { date: 'invalid_date' }],
   [{ class: 'full' }, '2026-02-30', { date: 'invalid_date' }],

@@ -20,6 +20,7 @@ function selectCorrectionRequests(
       'date',
       'inTime',
       'outTime',
+      'breakMin',
       'reason',
       'correctionRequests.status',
     ])

@@ -46,6 +46,15 @@ it.each([
   expect((await getAttendanceDay(staff, MONDAY)).class).toBe(expectedClass);
 });
 
+it("does not count an approved request's break as worked", async () => {
+  const { owner, staff } = await createWorkplace(server);
+  const response = await sendRequest(staff, { breakMin: 60 }).expect(201);
+
+  await decideRequest(owner, response.body.id, 'approved').expect(200);
+
+  expect((await getAttendanceDay(staff, MONDAY)).workedMin).toBe(480);
+});
+
 it('notifies the owner once when a request is retried', async () => {
   const { owner, staff, id } = await createPendingRequest();
 

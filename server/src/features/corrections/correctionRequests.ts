@@ -118,11 +118,11 @@ async function insertCorrectionRequest(
 }
 
 function toChangeSet(
-  { staffId, date, inTime, outTime }: CreateCorrectionRequestInput,
+  { staffId, date, inTime, outTime, breakMin }: CreateCorrectionRequestInput,
   now: Date,
 ): Omit<ChangeSet, 'businessId'> {
   return {
-    changes: [{ staffId, date, change: { inTime, outTime } }],
+    changes: [{ staffId, date, change: { inTime, outTime, breakMin } }],
     range: { from: date, to: date },
     now,
   };

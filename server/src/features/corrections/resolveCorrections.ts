@@ -1,7 +1,7 @@
 import type { DayClass, DayCorrection } from '@dinbahi/domain/attendance';
 import { type DayChange, resolveCorrectionTimes } from '@dinbahi/domain/corrections';
 import { getWorkday, type WorkCalendar } from '@dinbahi/domain/schedule';
-import type { DateRange } from '@dinbahi/domain/time';
+import { countMinutesBetween, type DateRange } from '@dinbahi/domain/time';
 
 import type { Database } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
@@ -71,6 +71,9 @@ function toDayCorrection({ change, date }: StaffDayChange, calendar: WorkCalenda
   if (!correction) {
     throw createInvalidInputError({ outTime: 'out_before_in' });
   }
+  if (change.breakMin >= countMinutesBetween(correction.inMs, correction.outMs)) {
+    throw createInvalidInputError({ breakMin: 'break_too_long' });
+  }
 
-  return correction;
+  return { ...correction, breakMin: change.breakMin };
 }

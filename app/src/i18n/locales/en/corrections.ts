@@ -6,6 +6,8 @@ export const corrections = {
   byTimes: 'In and out times',
   inTime: 'Came at',
   outTime: 'Left at',
+  breakMin: 'Out on a break',
+  timesWithBreak: '{{times}}, {{duration}} break',
   worked: '{{duration}} of work',
   workedOvernight: '{{duration}} of work, ending the next day',
   reason: 'Reason',

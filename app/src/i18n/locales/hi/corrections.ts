@@ -6,6 +6,8 @@ export const corrections: typeof en.corrections = {
   byTimes: 'आने-जाने का समय',
   inTime: 'कब आए',
   outTime: 'कब गए',
+  breakMin: 'ब्रेक पर बाहर रहे',
+  timesWithBreak: '{{times}}, {{duration}} ब्रेक',
   worked: '{{duration}} काम',
   workedOvernight: '{{duration}} काम, अगले दिन तक',
   reason: 'वजह',

@@ -26,7 +26,7 @@ export function ForgotScanButton({ day, requests }: ForgotScanButtonProps): Reac
         <Banner
           tone="warning"
           icon="clock"
-          message={t('corrections.request.waiting', { times: formatTimes(pendingRequest) })}
+          message={t('corrections.request.waiting', { times: formatTimes(t, pendingRequest) })}
         />
       ) : (
         <Button

@@ -30,7 +30,7 @@ export function OwnRequestList({ requests, onSelect }: OwnRequestListProps): Rea
           key={request.id}
           {...STATUS_APPEARANCE[request.status]}
           title={formatDate(t, request.date)}
-          detail={formatTimes(request)}
+          detail={formatTimes(t, request)}
           chip={{
             label: t(`corrections.request.statuses.${request.status}`),
             tone: STATUS_APPEARANCE[request.status].tone,
