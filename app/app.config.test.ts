@@ -34,6 +34,10 @@ function listUsageDescriptionKeys(dictionary) {
 
 const { config, manifest, gradleProperties, infoPlist } = introspectConfig('');
 
+function getPluginOptions(name) {
+  return config.plugins.find((plugin) => plugin[0] === name)[1];
+}
+
 describe('Android', () => {
   function listPermissions({ isRemoved }) {
     return manifest['uses-permission']
@@ -62,6 +66,7 @@ describe('Android', () => {
     expect(listPermissions({ isRemoved: true })).toEqual([
       'ACCESS_NOTIFICATION_POLICY',
       'ACCESS_WIFI_STATE',
+      'BROADCAST_CLOSE_SYSTEM_DIALOGS',
       'READ_EXTERNAL_STORAGE',
       'RECORD_AUDIO',
       'SCHEDULE_EXACT_ALARM',
@@ -108,13 +113,26 @@ describe('iOS', () => {
     ['Info.plist', releaseInfoPlist],
     ['the English strings', config.locales.en.ios],
     ['the Hindi strings', config.locales.hi.ios],
-  ])('describes only the permissions that features use in %s', (_name, dictionary) => {
-    expect(listUsageDescriptionKeys(dictionary)).toEqual([
-      'NSCameraUsageDescription',
-      'NSLocationAlwaysAndWhenInUseUsageDescription',
-      'NSLocationWhenInUseUsageDescription',
-      'NSPhotoLibraryUsageDescription',
-    ]);
+  ])(
+    'describes only the permissions that features use or libraries link in %s',
+    (_name, dictionary) => {
+      expect(listUsageDescriptionKeys(dictionary)).toEqual([
+        'NSCameraUsageDescription',
+        'NSLocationAlwaysAndWhenInUseUsageDescription',
+        'NSLocationWhenInUseUsageDescription',
+        'NSMotionUsageDescription',
+        'NSPhotoLibraryAddUsageDescription',
+        'NSPhotoLibraryUsageDescription',
+      ]);
+    },
+  );
+
+  it("keeps the app's permission texts in place of the plugins' defaults", () => {
+    expect(infoPlist).toMatchObject(config.locales.en.ios);
+  });
+
+  it('has no English in the Hindi strings', () => {
+    expect(Object.values(config.locales.hi.ios).join()).not.toMatch(/[a-z]/i);
   });
 
   it('enables the background modes for tracking and the periodic task', () => {
@@ -133,12 +151,22 @@ it('has one identifier in both stores', () => {
   ]);
 });
 
-it.each(['icon', 'adaptive-icon', 'notification-icon', 'logo', 'favicon'])(
-  'uses an existing %s.png',
-  (name) => {
-    const assetPath = `./assets/${name}.png`;
-
-    expect(JSON.stringify(config)).toContain(assetPath);
-    expect(existsSync(path.join(__dirname, assetPath))).toBe(true);
-  },
-);
+it.each([
+  ['app icon', config.icon, 'icon.png'],
+  ['adaptive icon', config.android.adaptiveIcon.foregroundImage, 'adaptive-icon.png'],
+  ['splash image', getPluginOptions('expo-splash-screen').image, 'logo.png'],
+  ['favicon', config.web.favicon, 'favicon.png'],
+  [
+    'notification icon',
+    getPluginOptions('./plugins/withNotificationIcon').icon,
+    'notification-icon.png',
+  ],
+  [
+    'tracking notification icon',
+    getPluginOptions('expo-location').androidForegroundServiceIcon,
+    'notification-icon.png',
+  ],
+])('has its own %s', (_name, assetPath, expectedFileName) => {
+  expect(assetPath).toBe(`./assets/${expectedFileName}`);
+  expect(existsSync(path.join(__dirname, assetPath))).toBe(true);
+});

@@ -11,6 +11,10 @@ const NOTIFEE_MAVEN_DIRECTORY = '../../../node_modules/@notifee/react-native/and
 /** Optional. Without it, Android draws the field trail with no map under it. */
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
+/**
+ * The app never requests motion data, but expo-location links that API, and App Store Connect then
+ * rejects a build without its text. The share sheet's "Save Image" crashes without the `Add` text.
+ */
 const ENGLISH_PERMISSION_TEXTS = {
   NSCameraUsageDescription:
     'Dinbahi uses the camera to scan the attendance code, take a selfie when your employer asks for one, and photograph staff documents.',
@@ -18,6 +22,9 @@ const ENGLISH_PERMISSION_TEXTS = {
     'Dinbahi uses your location to check that a scan is at the workplace, to stamp selfies and to set where an outlet is.',
   NSLocationAlwaysAndWhenInUseUsageDescription:
     'If you are field staff, Dinbahi shares your location with your employer every 10 minutes from check-in to check-out, even when the app is closed.',
+  NSMotionUsageDescription: 'Dinbahi does not read your motion or fitness activity.',
+  NSPhotoLibraryAddUsageDescription:
+    'Dinbahi saves a staff document to your photos when you choose Save Image.',
   NSPhotoLibraryUsageDescription: 'Dinbahi adds the photos that you choose to a staff record.',
 };
 
@@ -28,6 +35,8 @@ const HINDI_PERMISSION_TEXTS: typeof ENGLISH_PERMISSION_TEXTS = {
     'स्कैन काम की जगह पर हुआ है यह जाँचने, सेल्फ़ी पर जगह लिखने और आउटलेट की जगह तय करने के लिए दिनबही को आपकी लोकेशन चाहिए।',
   NSLocationAlwaysAndWhenInUseUsageDescription:
     'अगर आप फ़ील्ड स्टाफ़ हैं, तो आने के स्कैन से जाने के स्कैन तक दिनबही हर 10 मिनट में आपकी लोकेशन मालिक को भेजता है, ऐप बंद होने पर भी।',
+  NSMotionUsageDescription: 'दिनबही आपके फ़ोन से मोशन या फ़िटनेस की जानकारी नहीं पढ़ता।',
+  NSPhotoLibraryAddUsageDescription: 'आपके कहने पर दिनबही स्टाफ़ के कागज़ की फ़ोटो आपकी गैलरी में सेव करता है।',
   NSPhotoLibraryUsageDescription: 'आपकी चुनी हुई फ़ोटो दिनबही स्टाफ़ के रिकॉर्ड में जोड़ता है।',
 };
 
@@ -38,6 +47,7 @@ const HINDI_PERMISSION_TEXTS: typeof ENGLISH_PERMISSION_TEXTS = {
 const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NOTIFICATION_POLICY',
   'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.RECORD_AUDIO',
   'android.permission.SCHEDULE_EXACT_ALARM',
@@ -99,7 +109,6 @@ const config: ExpoConfig = {
         isIosBackgroundLocationEnabled: true,
         androidForegroundServiceIcon: NOTIFICATION_ICON,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
