@@ -14,7 +14,7 @@ export interface Files {
    * and with another error when it is unreachable.
    */
   download(request: DownloadRequest): Promise<LocalFile>;
-  /** Deletes downloaded and generated files, so that the next user of the phone gets none. */
+  /** Deletes downloaded, generated, picked and captured files, so that the next user gets none. */
   clearCache(): Promise<void>;
   /** Deletes a file that the camera or `Images` wrote. Does nothing when it does not exist. */
   deleteTemporaryFile(file: LocalFile): Promise<void>;

@@ -59,6 +59,18 @@ describe('download', () => {
   });
 });
 
+it.each(['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'])(
+  'clears the files that a library left in its %s directory',
+  async (directoryName) => {
+    new Directory(Paths.cache, directoryName).create();
+    const uri = writeCacheFile(`${directoryName}/photo.jpg`, 'jpeg');
+
+    await nativeFiles.clearCache();
+
+    expect(new File(uri).exists).toBe(false);
+  },
+);
+
 it('deletes a temporary file', async () => {
   const uri = writeCacheFile('camera.jpg', 'jpeg');
 

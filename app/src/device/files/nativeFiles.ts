@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { deleteCacheDirectory } from './cacheDirectory';
+import { deleteCacheDirectories } from './cacheDirectory';
 import { describePhoto } from './describeFile';
 import { downloadFile } from './downloadFile';
 import type { Files } from './Files';
@@ -19,7 +19,7 @@ function deleteExistingFile(file: File): void {
 
 export const nativeFiles: Files = {
   download: downloadFile,
-  clearCache: async () => deleteCacheDirectory(),
+  clearCache: async () => deleteCacheDirectories(),
   deleteTemporaryFile: async ({ uri }) => deleteExistingFile(new File(uri)),
   persistPhoto: (photoId, photo) =>
     new File(photo.uri).copy(getPhotoFile(photoId), { overwrite: true }),
