@@ -30,6 +30,7 @@ export function AppText({
   align,
   style,
   children,
+  'aria-live': ariaLive,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors, tones } = useAppTheme();
@@ -45,6 +46,8 @@ export function AppText({
   return (
     <Text
       {...textProps}
+      // React Native maps `aria-live` on a View, and ignores it on a Text.
+      accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
       style={[font, scriptStyle, { color: color ?? toneColor, textAlign: align }, style]}
     >
       {children}

@@ -1,4 +1,4 @@
-import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
+import notifee, { AndroidStyle, AuthorizationStatus, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
 import { createNativeNotifications } from './createNativeNotifications';
@@ -63,6 +63,15 @@ it('shows a notification whose tap opens the app', async () => {
   expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
     ...TAP,
     android: { channelId: 'default', pressAction: { id: 'default' } },
+  });
+});
+
+it('lets Android expand a long body', async () => {
+  await createNativeNotifications().show(NOTIFICATION);
+
+  expect(notifee.displayNotification.mock.lastCall[0].android.style).toEqual({
+    type: AndroidStyle.BIGTEXT,
+    text: 'Send one',
   });
 });
 

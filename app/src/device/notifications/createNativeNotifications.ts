@@ -1,5 +1,6 @@
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   type Event,
@@ -43,12 +44,19 @@ async function showNotification({ channelName, ...content }: LocalNotification):
     sound: 'default',
   });
 
+  const body = escapeText(content.body);
   await notifee.displayNotification({
     ...content,
     title: escapeText(content.title),
-    body: escapeText(content.body),
-    // Without `pressAction`, a tap does not open the app.
-    android: { channelId, smallIcon: ANDROID_ICON_NAME, pressAction: { id: 'default' } },
+    body,
+    android: {
+      channelId,
+      smallIcon: ANDROID_ICON_NAME,
+      // Without `pressAction`, a tap does not open the app.
+      pressAction: { id: 'default' },
+      // The default style truncates the body to one line.
+      style: { type: AndroidStyle.BIGTEXT, text: body },
+    },
     ios: { sound: 'default' },
   });
 }

@@ -1,17 +1,20 @@
 import { speak, stop } from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { nativeSpeech } from './nativeSpeech';
 
 jest.mock('expo-speech');
 
-it('speaks in the Indian variant of the language', async () => {
+it('names the language by its code on Android and by its Indian tag on iOS', async () => {
   const stopped = Promise.resolve();
   stop.mockReturnValue(stopped);
 
   nativeSpeech.speak('हाज़िरी लग गई', 'hi');
   await stopped;
 
-  expect(speak).toHaveBeenCalledWith('हाज़िरी लग गई', { language: 'hi-IN' });
+  expect(speak).toHaveBeenCalledWith('हाज़िरी लग गई', {
+    language: Platform.select({ android: 'hi', ios: 'hi-IN' }),
+  });
 });
 
 it('calls onEnd when the speech engine is unavailable', async () => {
