@@ -1,12 +1,13 @@
 import { sendRequest } from '../../services/sendRequest';
 import type { AppThunk } from '../store';
-import { selectFieldMemberships } from './trackingSelectors';
+import { selectFieldSpans } from './trackingSelectors';
 import { selectTracking, statusReported } from './trackingSlice';
 
 function sendChangedStatus(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { device }) => {
     const { status, reportKey: previousReportKey } = selectTracking(getState());
-    const staffIds = selectFieldMemberships(getState()).map(({ staffId }) => staffId);
+    const spans = selectFieldSpans(getState(), device.clock.now().getTime());
+    const staffIds = spans.map(({ staffId }) => staffId);
     const reportKey = [status, ...staffIds].join();
     if (status === null || reportKey === previousReportKey) {
       return;
@@ -28,7 +29,10 @@ function sendChangedStatus(): AppThunk<Promise<void>> {
   };
 }
 
-/** Tells the server why no pings arrive, or that they do. The mutex keeps reports in order. */
+/**
+ * Tells the server why no pings arrive, or that they do. Only checked-in records report, because
+ * the phone's settings outside work are private. The mutex keeps reports in order.
+ */
 export function reportTrackingStatus(): AppThunk<Promise<void>> {
   return (dispatch, _getState, { syncMutexes }) =>
     syncMutexes.ping.runExclusive(() => dispatch(sendChangedStatus()));

@@ -47,6 +47,11 @@ export async function loadFieldStaff(
   return rows.map((row) => {
     const day = getDays(row.staffId).find(({ phase }) => phase === 'running');
 
-    return { ...row, date: day?.date ?? today, isCheckedIn: Boolean(day?.openInMs) };
+    const isCheckedIn = Boolean(day?.openInMs);
+    // A phone reports only during work, and its location switch may have changed since.
+    const isStatusStale = row.trackingStatus === 'services_off' && !isCheckedIn;
+    const trackingStatus = isStatusStale ? null : row.trackingStatus;
+
+    return { ...row, date: day?.date ?? today, isCheckedIn, trackingStatus };
   });
 }

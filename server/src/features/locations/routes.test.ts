@@ -68,6 +68,16 @@ describe("an outlet's field staff", () => {
 
     expect(await listEntries(owner)).toMatchObject([{ trackingStatus: 'permission_denied' }]);
   });
+
+  it('have no services_off status after check-out', async () => {
+    const { owner, staff } = await createFieldWorkplace(server, ['09:00', '18:00']);
+
+    await staff.client
+      .put(`/staff/${staff.staffId}/tracking-status`, { status: 'services_off' })
+      .expect(204);
+
+    expect(await listEntries(owner)).toMatchObject([{ trackingStatus: null }]);
+  });
 });
 
 describe("a day's trail", () => {
