@@ -12,6 +12,8 @@ export interface SupervisorScope {
   outletId: string | null;
   /** The staff record that caused the event, which may be a manager's. */
   excludedStaffId?: string;
+  /** Selects this record alone, if it is still a supervisor. */
+  recipientStaffId?: string;
 }
 
 /** The change has already committed, so a failure is logged and does not fail the request. */
@@ -65,13 +67,14 @@ export function notifyEachStaff(
 /** Notifies the owner and the outlet's managers. Call it after the transaction has committed. */
 export function notifySupervisors(
   context: ServerContext,
-  { businessId, outletId, excludedStaffId }: SupervisorScope,
+  { businessId, outletId, excludedStaffId, recipientStaffId }: SupervisorScope,
   event: NotificationEvent,
 ): Promise<void> {
   const currentOutletId = selectCurrentOutletId(context.clock.now());
   const isSupervisor = sql<boolean>`
     staff.business_id = ${businessId}
     and staff.id is distinct from ${excludedStaffId ?? null}
+    and staff.id = coalesce(${recipientStaffId ?? null}, staff.id)
     and (staff.role = 'owner' or (staff.role = 'manager' and ${currentOutletId} = ${outletId}))
   `;
   return notifyMatchingStaff(context, isSupervisor, () => event);

@@ -1,11 +1,18 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
-import { scanCheckpoint, startTestServer, toIsoInstant } from '../../../test';
+import {
+  createStaff,
+  createWorkplace,
+  scanCheckpoint,
+  startTestServer,
+  toIsoInstant,
+} from '../../../test';
 import {
   createImage,
   createPendingSelfie,
   fetchSelfieRequest,
+  sendSelfieRequest,
   uploadSelfie,
 } from './test/builders';
 
@@ -44,6 +51,21 @@ it('notifies the requester once for concurrent uploads', async () => {
   expect(server.pushes.filter(({ data }) => data.type === 'selfie_submitted')).toMatchObject([
     { userId: pendingSelfie.owner.userId },
   ]);
+});
+
+it.each([
+  ['manager', 1],
+  ['staff', 0],
+])('sends a requester whose role is now %s %i notifications', async (role, expectedCount) => {
+  const { owner, staff } = await createWorkplace(server);
+  const manager = await createStaff(server, owner, { name: 'Meena', role: 'manager' });
+  const { body } = await sendSelfieRequest(manager, staff).expect(201);
+  await owner.client.put(`/staff/${manager.staffId}/role`, { role }).expect(200);
+
+  await uploadSelfie(server, { staff, path: `/selfie-requests/${body.id}` });
+
+  const pushes = server.pushes.filter(({ data }) => data.type === 'selfie_submitted');
+  expect(pushes).toHaveLength(expectedCount);
 });
 
 it('keeps the first selfie when another is uploaded', async () => {

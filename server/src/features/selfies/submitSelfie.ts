@@ -3,7 +3,7 @@ import type { SelfieRequest } from '@dinbahi/domain/selfies';
 import type { ServerContext } from '../../context';
 import type { ActorMembership } from '../access';
 import { storePings, type NewPing } from '../locations/storePings';
-import { notifyStaff } from '../notifications/notify';
+import { notifySupervisors } from '../notifications/notify';
 import type { SelfieUpload } from './receiveSelfieUpload';
 
 /** Stores the first photo that answers a request, also after its expiry. A repeat changes nothing. */
@@ -46,9 +46,9 @@ export async function submitSelfie(
   if (stored.pingCount > 0) {
     context.realtime.publish({ topic: 'locations', businessId, outletId });
   }
-  await notifyStaff(context, [requestedBy], {
-    type: 'selfie_submitted',
-    selfieRequestId,
-    staffName,
-  });
+  await notifySupervisors(
+    context,
+    { businessId, outletId, recipientStaffId: requestedBy },
+    { type: 'selfie_submitted', selfieRequestId, staffName },
+  );
 }
