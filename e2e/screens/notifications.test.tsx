@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { signOut } from '@dinbahi/app/src/redux/session';
 import { registerBackgroundTasks } from '@dinbahi/app/src/tasks/registerBackgroundTasks';
 import { act, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
@@ -53,6 +54,19 @@ describe('delivery', () => {
     expect(phone.device.notifications.shown).toMatchObject([{ title: 'Anil Sharma', body: BODY }]);
   });
 
+  it("judges a selfie request's expiry by the server's clock", async () => {
+    const { owner, staff } = await createEmployment();
+    const phone = await startPhone(staff, ({ clock }) =>
+      clock.setTime('2026-09-22T10:00:00+05:30'),
+    );
+
+    await owner.api.post(`/staff/${staff.staffId}/selfie-requests`);
+
+    expect(await waitForNotification(phone, 'selfie_requested')).toMatchObject({
+      title: 'Send a selfie now',
+    });
+  });
+
   describe('with no live connection', () => {
     async function missBroadcast() {
       const { owner, staff } = await createEmployment();
@@ -80,6 +94,20 @@ describe('delivery', () => {
       await act(async () => phone.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
 
       expect(await waitForNotification(phone, 'broadcast_sent')).toMatchObject({ body: BODY });
+    });
+
+    it('leaves nothing in the tray when the user signs out during a delivery', async () => {
+      const phone = await missBroadcast();
+      const { notifications, periodicTask } = phone.device;
+      jest.spyOn(notifications, 'show').mockImplementationOnce(async (notification) => {
+        await phone.getRuntime().store.dispatch(signOut());
+        await notifications.show(notification);
+      });
+      registerBackgroundTasks(phone.getRuntime());
+
+      await act(() => periodicTask.run());
+
+      expect(notifications.shown).toEqual([]);
     });
 
     it('leaves undelivered what a background app may not show', async () => {

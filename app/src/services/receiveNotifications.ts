@@ -17,7 +17,7 @@ const INBOX_TOPICS: Partial<Record<NotificationEvent['type'], ChangeTopic>> = {
 };
 
 function showNotificationOnce(
-  { id, data }: AppNotification,
+  { id, data, serverTime }: AppNotification,
   isPermitted: boolean,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device, i18n: { t } }) => {
@@ -26,7 +26,7 @@ function showNotificationOnce(
     }
     dispatch(notificationShown(id));
 
-    const { title, body } = translateNotification(t, data, device.clock.now().getTime());
+    const { title, body } = translateNotification(t, data, Date.parse(serverTime));
     if (isPermitted) {
       const channelName = t('notifications.channelName');
       await device.notifications.show({ id, title, body, data, channelName });
@@ -54,6 +54,11 @@ export function receiveNotifications(notifications: AppNotification[]): AppThunk
 
     for (const notification of notifications) {
       await dispatch(showNotificationOnce(notification, isPermitted));
+
+      // A sign-out may have cleared the tray before this notification reached it.
+      if (token !== selectToken(getState())) {
+        return device.notifications.cancelAll();
+      }
     }
 
     const data = { ids: notifications.map(({ id }) => id) };

@@ -41,6 +41,8 @@ export interface AppNotification extends NotificationText {
   id: string;
   data: NotificationData;
   createdAt: string;
+  /** The server's clock at this delivery. An expiry cannot be judged by the phone's. */
+  serverTime: string;
 }
 
 export interface NotificationList {

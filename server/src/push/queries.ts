@@ -19,10 +19,10 @@ export interface Push {
   data: NotificationData;
 }
 
-type NotificationRow = Omit<AppNotification, 'createdAt'> & { createdAt: Date };
+type NotificationRow = Omit<AppNotification, 'createdAt' | 'serverTime'> & { createdAt: Date };
 
-function toNotification(row: NotificationRow): AppNotification {
-  return { ...row, createdAt: row.createdAt.toISOString() };
+function toNotification(row: NotificationRow, now: Date): AppNotification {
+  return { ...row, createdAt: row.createdAt.toISOString(), serverTime: now.toISOString() };
 }
 
 export async function insertNotifications(
@@ -38,7 +38,7 @@ export async function insertNotifications(
     returning id, title, body, data, created_at
   `.execute(db);
 
-  return rows.map(toNotification);
+  return rows.map((row) => toNotification(row, now));
 }
 
 function matchRecipient({ userId, memberships }: Actor): RawBuilder<SqlBool> {
@@ -71,7 +71,7 @@ export async function listUndeliveredNotifications(
     .orderBy('createdAt')
     .execute();
 
-  return rows.map(toNotification);
+  return rows.map((row) => toNotification(row, now));
 }
 
 /** Returns the data of the actor's notifications among `ids` that were undelivered until `now`. */
