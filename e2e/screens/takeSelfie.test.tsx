@@ -14,6 +14,14 @@ it("counts down by the server's clock when the phone's is an hour slow", async (
   expect(await phone.findByText('10:00 left')).toBeOnTheScreen();
 });
 
+it("offers a pending request on Home when the phone's clock is an hour fast", async () => {
+  const { phone } = await openSelfieRequest(({ clock }) =>
+    clock.setTime('2026-09-22T10:00:00+05:30'),
+  );
+
+  expect(await phone.findByText('15:00 left')).toBeOnTheScreen();
+});
+
 it('stamps a retaken photo with its own time and place', async () => {
   const { phone } = await openSelfieRequest();
   await takePhoto(phone);

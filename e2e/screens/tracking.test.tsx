@@ -1,8 +1,10 @@
 import { act } from '@testing-library/react-native';
 
-import { setTime, startPhone } from './test';
+import { createStaff, setTime, startPhone } from './test';
 import { completeScanAt, startStaffPhone } from './test/scanning';
+import { syncScan } from './test/syncScan';
 import {
+  createFieldWorkplace,
   emitFixes,
   fetchPingCount,
   startFieldPhone,
@@ -50,6 +52,18 @@ describe('starting', () => {
     expect(await phone.device.locationTracker.isRunning()).toBe(false);
   });
 
+  it('is offered on Today to a manager who signs in while checked in', async () => {
+    const { owner, checkpoint } = await createFieldWorkplace();
+    const manager = await createStaff(owner, { role: 'manager', isField: true });
+    await syncScan(manager, checkpoint, toTestInstant('09:00'));
+    const phone = await startPhone(manager);
+
+    await phone.press('Location sharing is off');
+    await phone.press('Agree and turn on');
+
+    expect(await phone.findByText(TRACKING_BANNER)).toBeVisible();
+  });
+
   it('resumes on an offline launch after the system ended the task', async () => {
     const workplace = await startFieldPhone();
     const { phone } = workplace;
@@ -95,6 +109,14 @@ describe('with background location denied', () => {
 
     await waitForTracker(phone, 'running');
   });
+});
+
+it('reports no location setting before check-in', async () => {
+  const { phone } = await startFieldPhone();
+
+  await act(() => phone.device.periodicTask.run());
+
+  expect(phone.requests).not.toContainEqual(expect.stringContaining('/tracking-status'));
 });
 
 describe('pings', () => {

@@ -39,9 +39,9 @@ export function HomeScreen(): ReactElement {
       leading={<Avatar name={staffName} size={52} isOnBackdrop />}
       onRefresh={() => Promise.all([dispatch(syncQueue()), refreshQuery(query)])}
     >
-      <SelfieRequestBanner nowMs={nowMs} />
+      <SelfieRequestBanner />
       <ScanCard day={day} />
-      <TrackingBanner nowMs={nowMs} />
+      <TrackingBanner />
       <QueueBanners nowMs={nowMs} />
       {day ? (
         <>

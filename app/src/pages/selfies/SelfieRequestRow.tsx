@@ -1,15 +1,15 @@
 import type { SelfieRequest, SelfieStatus } from '@dinbahi/domain/selfies';
-import { MINUTE_MS, SECOND_MS, toLocalDate } from '@dinbahi/domain/time';
+import { toLocalDate } from '@dinbahi/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components';
 import { useMembership } from '../../hooks/useMembership';
-import { useNow } from '../../hooks/useNow';
 import { useToday } from '../../hooks/useToday';
 import { formatRelativeDate, formatTime } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import type { IconName, Tone } from '../../theme';
+import { useIsRequestExpired } from './useIsRequestExpired';
 
 const APPEARANCES: Record<SelfieStatus, { icon: IconName; tone: Tone }> = {
   pending: { icon: 'timer', tone: 'warning' },
@@ -23,11 +23,9 @@ export function SelfieRequestRow({ request }: { request: SelfieRequest }): React
   const navigation = useAppNavigation();
   const { staffId, timeZone } = useMembership();
   const today = useToday();
-  const nowMs = useNow(request.status === 'pending' ? SECOND_MS : MINUTE_MS);
+  const isExpired = useIsRequestExpired(request.status === 'pending' ? request : undefined);
 
-  // No live event announces an expiry.
-  const hasExpired = request.status === 'pending' && Date.parse(expiresAt) <= nowMs;
-  const status = hasExpired ? 'expired' : request.status;
+  const status = isExpired ? 'expired' : request.status;
   const { icon, tone } = APPEARANCES[status];
   const date = formatRelativeDate(t, toLocalDate(Date.parse(requestedAt), timeZone), today);
   const detail =

@@ -8,7 +8,9 @@ import { useToday } from '../../hooks/useToday';
 import { formatDateWithWeekday } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { OutletPicker } from '../outlets/OutletPicker';
+import { SelfieRequestBanner } from '../selfies/SelfieRequestBanner';
 import { NoStaffState } from '../staff/NoStaffState';
+import { TrackingBanner } from '../tracking/TrackingBanner';
 import { buildTodaySections } from './buildTodaySections';
 import { DecisionList } from './DecisionList';
 import { TodayEntryRow } from './TodayEntryRow';
@@ -33,6 +35,9 @@ export function OutletTodayScreen({ outletId }: { outletId: string }): ReactElem
       query={query}
       listHeader={
         <>
+          {/* A manager starts on this screen, and can be tracked or asked for a selfie. */}
+          <SelfieRequestBanner />
+          <TrackingBanner />
           {hasStaff && (
             <TodaySummary
               today={today}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
+import { useNow } from '../../hooks/useNow';
 import { useAppNavigation } from '../../navigation';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUnsentPings } from '../../redux/queue/queueSelectors';
@@ -9,9 +10,10 @@ import { selectIsOnFieldDuty } from '../../redux/tracking/trackingSelectors';
 import { selectTracking } from '../../redux/tracking/trackingSlice';
 
 /** Tells checked-in field staff whether their location is being shared. */
-export function TrackingBanner({ nowMs }: { nowMs: number }): ReactElement | null {
+export function TrackingBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const nowMs = useNow();
   const { status, isStarted } = useAppSelector(selectTracking);
   const isOnDuty = useAppSelector((state) => selectIsOnFieldDuty(state, nowMs));
   const unsentCount = useAppSelector(selectUnsentPings).length;

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../device/Unsubscribe';
+import { scanApi } from '../../services/scanApi';
 import type { AppRuntime } from '../createAppRuntime';
 import { observeStore } from '../observeStore';
 import type { RootState } from '../rootReducer';
@@ -19,12 +20,18 @@ export function startTrackerUpdates({ device, store }: AppRuntime): Unsubscribe 
     return spans.length > 0 ? Math.max(...spans.map(({ endMs }) => endMs)) : null;
   }
 
+  function selectFieldStaffKey(state: RootState): string {
+    return selectFieldMemberships(state)
+      .map(({ staffId }) => staffId)
+      .join();
+  }
+
   /** Changes with everything in the state that `updateTracker` depends on. */
   function selectTrackerKey(state: RootState): string {
-    const staffIds = selectFieldMemberships(state).map(({ staffId }) => staffId);
+    const staffKey = selectFieldStaffKey(state);
     const { disclosureAnswer, isStarted } = selectTracking(state);
 
-    return [staffIds, selectEndMs(state), disclosureAnswer, isStarted, state.queue.isLoaded].join();
+    return [staffKey, selectEndMs(state), disclosureAnswer, isStarted, state.queue.isLoaded].join();
   }
 
   function refreshTracker(): void {
@@ -38,7 +45,17 @@ export function startTrackerUpdates({ device, store }: AppRuntime): Unsubscribe 
     return () => clearTimeout(timer);
   }
 
+  /** No screen reads the scans of an unselected business, or a manager's until they open Home. */
+  function subscribeToScanContexts(): Unsubscribe {
+    const queries = selectFieldMemberships(store.getState()).map(({ staffId }) =>
+      store.dispatch(scanApi.endpoints.getScanContext.initiate(staffId)),
+    );
+
+    return () => queries.forEach((query) => query.unsubscribe());
+  }
+
   const subscriptions = [
+    observeStore(store, selectFieldStaffKey, subscribeToScanContexts),
     observeStore(store, selectTrackerKey, refreshTracker),
     observeStore(store, selectEndMs, (endMs) => (endMs === null ? undefined : scheduleStop(endMs))),
     device.appState.subscribe(refreshTracker),
