@@ -34,6 +34,7 @@ async function getSetting(connection, name) {
 it.each([
   ['idle_in_transaction_session_timeout', '1min'],
   ['lock_timeout', '15s'],
+  ['jit', 'off'],
 ])('sets %s to %s', async (name, expectedValue) => {
   expect(await getSetting(db, name)).toBe(expectedValue);
 });

@@ -33,6 +33,8 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
+    // JIT compilation takes longer than these queries run.
+    options: '-c jit=off',
     types: createTypeParsers(),
   });
 
