@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 
 import type { ServerContext } from './context';
 import { createDatabase } from './db/database';
+import { drainPool } from './db/drainPool';
 import { migrateDatabase } from './db/migrateDatabase';
 import { createPool } from './db/pool';
 import { jobs } from './features/tasks';
@@ -87,8 +88,8 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
       await Promise.all([drainHttpServer(httpServer), io.close(), jobRunner.stop()]);
       realtime.flush();
       await pdfRenderer.stop();
-      await pool.end();
-      await adapterPool.end();
+      await drainPool(pool);
+      await drainPool(adapterPool);
     },
   };
 }

@@ -4,6 +4,7 @@ import { parseCronItems, run, type CronItem, type Runner, type TaskList } from '
 import type { Pool } from 'pg';
 
 import type { ServerContext } from '../context';
+import { drainPool } from '../db/drainPool';
 import { createPool } from '../db/pool';
 import { createWorkerLogger } from './createWorkerLogger';
 import type { Job } from './Job';
@@ -80,7 +81,7 @@ export async function startJobRunner(
       stopController.abort();
       await recoveryLoop;
       await runner?.stop();
-      await pool.end();
+      await drainPool(pool);
     },
   };
 }
