@@ -29,7 +29,8 @@ export function NativeMapView(props: MapViewProps): ReactElement {
     >
       {segments.map((segment, index) => (
         <Polyline
-          key={index}
+          // Android keeps a line's dash pattern when the prop is removed, so a change remounts it.
+          key={`${index}-${segment.isDashed}`}
           coordinates={segment.points.map(toLatLng)}
           strokeColor={segment.color}
           strokeWidth={4}

@@ -45,6 +45,16 @@ it('limits the zoom for a single marker', () => {
   expect(region.latitudeDelta).toBe(0.005);
 });
 
+it('replaces the native line when a dashed segment becomes solid', () => {
+  const { MapView } = createNativeMap();
+  render(<MapView markers={[]} segments={[{ points: [], isDashed: true }]} />);
+  const dashedLine = screen.UNSAFE_getByType('Polyline');
+
+  screen.rerender(<MapView markers={[]} segments={[{ points: [], isDashed: false }]} />);
+
+  expect(screen.UNSAFE_getByType('Polyline')).not.toBe(dashedLine);
+});
+
 it('shows India when there are no points', () => {
   expect(renderRegion({})).toMatchObject({ latitude: 22, longitude: 80 });
 });

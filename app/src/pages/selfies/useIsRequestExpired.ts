@@ -1,6 +1,6 @@
 import type { SelfieRequest } from '@dinbahi/domain/selfies';
 import { MINUTE_MS, SECOND_MS } from '@dinbahi/domain/time';
-import { skipToken } from '@reduxjs/toolkit/query/react';
+import { skipToken } from '@reduxjs/toolkit/query';
 
 import { getQueryData } from '../../components/query';
 import { useNow } from '../../hooks/useNow';
