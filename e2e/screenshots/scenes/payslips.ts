@@ -55,9 +55,9 @@ export const scenes: Scene[] = [
   {
     name: 'print',
     loginEmail: DEMO_OWNER.email,
-    async prepare({ ownerClient, staff, startDate }) {
+    async prepare({ ownerClient, outlet, startDate }) {
       for (let index = 0; index < 200; index += 1) {
-        await ownerClient.post(`/outlets/${staff.ravi.outletId}/staff`, {
+        await ownerClient.post(`/outlets/${outlet.id}/staff`, {
           name: `Worker ${index + 1}`,
           phone: `+91${9812300000 + index}`,
           payType: 'daily',
