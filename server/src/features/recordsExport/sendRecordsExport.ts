@@ -12,7 +12,7 @@ import { iterateDocumentEntries, iterateSelfieEntries } from './fileEntries';
 import { SHEETS } from './sheets';
 import { splitIntoCsvEntries } from './splitIntoCsvEntries';
 
-/** A client that reads nothing for this long is disconnected, which releases the snapshot. */
+/** Node disconnects a client that stops reading after up to twice this, which ends the snapshot. */
 const IDLE_TIMEOUT_MS = 60 * SECOND_MS;
 
 async function* iterateEntries(scope: ExportScope): AsyncGenerator<ZipEntry> {
