@@ -9,8 +9,17 @@ export interface DateRange {
   to: LocalDate;
 }
 
+/** Returns the date of `epochMs` in UTC, several times faster than `toISOString` does. */
+export function formatUtcDate(epochMs: number): LocalDate {
+  const date = new Date(epochMs);
+  const month = String(date.getUTCMonth() + 1).padStart(2, '0');
+  const day = String(date.getUTCDate()).padStart(2, '0');
+
+  return `${date.getUTCFullYear()}-${month}-${day}`;
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 /** Returns 0 for Sunday through 6 for Saturday. */

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import type { LocalDate } from './localDate';
+import { formatUtcDate, type LocalDate } from './localDate';
 import type { TimeOfDay } from './timeOfDay';
 import { MINUTE_MS } from './units';
 
@@ -21,15 +21,15 @@ export function toInstantMs(date: LocalDate, minuteOfDay: number, timeZone: stri
 }
 
 export function toLocalDate(instantMs: number, timeZone: string): LocalDate {
-  return formatWallClock(instantMs, timeZone).slice(0, 10);
+  return formatUtcDate(toWallClockMs(instantMs, timeZone));
 }
 
 export function formatTimeOfDay(instantMs: number, timeZone: string): TimeOfDay {
-  return formatWallClock(instantMs, timeZone).slice(11, 16);
+  return new Date(toWallClockMs(instantMs, timeZone)).toISOString().slice(11, 16);
 }
 
-function formatWallClock(instantMs: number, timeZone: string): string {
-  return new Date(instantMs - getZone(timeZone).utcOffset(instantMs) * MINUTE_MS).toISOString();
+function toWallClockMs(instantMs: number, timeZone: string): number {
+  return instantMs - getZone(timeZone).utcOffset(instantMs) * MINUTE_MS;
 }
 
 function getZone(timeZone: string): moment.MomentZone {
