@@ -53,6 +53,7 @@ export const businessesSql = `
     status text not null check (status in ('invited', 'active', 'inactive')),
     invite_code text unique,
     invite_expires_at timestamptz,
+    lock_version bigint not null default 0,
     created_at timestamptz not null,
     constraint staff_user_unique unique (user_id, business_id),
     constraint staff_phone_unique unique (phone, business_id)

@@ -49,6 +49,8 @@ export interface BusinessTables {
     status: StaffStatus;
     inviteCode: string | null;
     inviteExpiresAt: Date | null;
+    /** Rises with each lock, so that a sync can tell whether what it read is still current. */
+    lockVersion: Generated<number>;
     createdAt: Date;
   };
   /** Every staff record except an owner's has at least one row. */

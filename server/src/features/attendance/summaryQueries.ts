@@ -22,7 +22,10 @@ export function listValidPunches(
     .execute();
 }
 
-export function buildSummaryUpsert(records: SummaryRecord[]): RawBuilder<unknown> {
+export function buildSummaryUpsert(
+  records: SummaryRecord[],
+  condition: RawBuilder<unknown> = sql`true`,
+): RawBuilder<unknown> {
   return sql`
     insert into attendance_days
       (staff_id, date, first_in, last_out, open_in, worked_min, gap_min, flags)
@@ -32,6 +35,7 @@ export function buildSummaryUpsert(records: SummaryRecord[]): RawBuilder<unknown
       "staffId" uuid, date date, "firstInMs" float8, "lastOutMs" float8, "openInMs" float8,
       "workedMin" integer, "gapMin" integer, flags text[]
     )
+    where ${condition}
     on conflict (staff_id, date) do update set
       first_in = excluded.first_in, last_out = excluded.last_out, open_in = excluded.open_in,
       worked_min = excluded.worked_min, gap_min = excluded.gap_min, flags = excluded.flags

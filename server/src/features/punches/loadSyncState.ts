@@ -10,6 +10,7 @@ import type { PunchBatch, StoredPunch } from './punchRecords';
 
 /** Everything in the database that a batch's outcome depends on. */
 export interface SyncState {
+  lockVersion: number;
   calendarSource: CalendarSource;
   /** Without the ids that belong to other businesses. */
   checkpoints: ScannedCheckpoint[];
@@ -53,6 +54,7 @@ export async function loadSyncState(
       from (select at from batch union all select at from known) as instants
     )
     select
+      staff.lock_version,
       ${CALENDAR_SOURCE} as calendar_source,
       to_json(array(
         select ${SCANNED_CHECKPOINT}

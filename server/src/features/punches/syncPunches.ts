@@ -58,9 +58,7 @@ export async function syncPunches(
 }
 
 async function commitBatch(context: ServerContext, batch: PunchBatch): Promise<PunchResult[]> {
-  const { results, relocations, newPunchCount } = await context.db
-    .transaction()
-    .execute((transaction) => storePunches(transaction, batch));
+  const { results, relocations, newPunchCount } = await storePunches(context.db, batch);
 
   const { businessId, outletId, staffId } = batch.membership;
   if (newPunchCount > 0) {
