@@ -67,11 +67,18 @@ for (const routeCase of ROUTE_CASES) {
     await expectNoServerError(request, `${keys.join('.')}=${JSON.stringify(value)}`);
   }
 
-  if (fields.length === 0) {
-    continue;
-  }
-
   describe(`${routeCase.title} never answers 500`, () => {
+    it('for three concurrent copies of a valid request', async () => {
+      const responses = await Promise.all([1, 2, 3].map(() => sendRequest(client, validRequest)));
+      await restoreRows();
+
+      expect(Math.max(...responses.map(({ status }) => status))).toBeLessThan(500);
+    });
+
+    if (fields.length === 0) {
+      return;
+    }
+
     it('for a boundary value in any field', async () => {
       for (const { keys, value: validValue } of fields) {
         for (const value of listBoundaryValues(keys.at(-1), validValue)) {
