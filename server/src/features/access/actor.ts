@@ -44,7 +44,7 @@ async function listActorRows({ db, clock }: AccessContext, token: string): Promi
       and (sessions.scope_staff_id is null or sessions.scope_staff_id = staff.id)
     left join businesses on businesses.id = staff.business_id
     where sessions.token_hash = ${hashSessionToken(token)}
-    order by staff.created_at, staff.id
+    order by staff.created_at, businesses.name, staff.id
     ${PREPARE}
   `.execute(db);
 
