@@ -34,6 +34,8 @@ describe('suggestCorrectionTimes', () => {
     [['09:05', '17:55', '21:00'], [], '09:05', '17:55'],
     [['09:05'], ['18:30'], '09:05', '18:30'],
     [['09:05'], ['08:59'], '09:05', '18:00'],
+    [['09:40'], ['08:55'], '09:40', '18:00'],
+    [['18:10'], ['08:55'], '08:55', '18:10'],
     [[], ['09:01', '09:06'], '09:01', '18:00'],
   ])('for valid %j and rejected %j proposes %s–%s', (valid, rejected, inTime, outTime) => {
     const times = suggestCorrectionTimes(buildAttempts(valid, rejected), SHIFT, TIME_ZONE);

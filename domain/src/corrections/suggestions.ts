@@ -24,7 +24,7 @@ const RETRY_WINDOW_MS = 30 * MINUTE_MS;
 /** A punch this close to the shift's end is the departure, and not the start or end of a break. */
 const DEPARTURE_WINDOW_MS = 30 * MINUTE_MS;
 
-/** A first punch this soon after the shift's start is a late arrival, and not the start of a break. */
+/** A first valid punch this soon after the shift's start or a rejected punch is still the arrival. */
 const ARRIVAL_WINDOW_MS = 3 * HOUR_MS;
 
 export interface AttemptedPunch extends TimedPunch {
@@ -72,6 +72,12 @@ export function suggestReviewFix(
   suggestedTimes: CorrectionTimes,
 ): DayChange | null {
   const { flags, unworkedClass } = day;
+  const unworkedFix = unworkedClass && { class: unworkedClass };
+  // The day's stored punches came from a wrong clock, and were taken on another day.
+  if (punches.length === 0) {
+    return unworkedFix;
+  }
+
   const isPunchMissing =
     flags.includes('missing_check_out') ||
     dropRetries(punches).some(({ status }) => status === 'rejected');
@@ -82,7 +88,7 @@ export function suggestReviewFix(
 
   const isPresenceUnproven =
     flags.includes('shared_device') || flags.includes('revoked_checkpoint_secret');
-  return isPresenceUnproven && unworkedClass ? { class: unworkedClass } : null;
+  return isPresenceUnproven ? unworkedFix : null;
 }
 
 /** Adds the missing punch to an odd number of them, or removes the one that has no partner. */
@@ -92,32 +98,36 @@ function completePairs(instantsMs: number[], shift: TimeSpan): number[] {
   }
 
   const firstMs = Math.min(...instantsMs);
-  const lastMs = Math.max(...instantsMs);
-  const departureCount = instantsMs.filter(
-    (instantMs) => instantMs >= shift.endMs - DEPARTURE_WINDOW_MS,
-  ).length;
+  const withArrival = [shift.startMs, ...instantsMs];
+  const withDeparture = [...instantsMs, shift.endMs];
+  if (instantsMs.length === 1) {
+    return firstMs < (shift.startMs + shift.endMs) / 2 ? withDeparture : withArrival;
+  }
 
-  const isLastPunchStray = departureCount > 1;
-  if (isLastPunchStray) {
+  const departuresMs = instantsMs.filter((atMs) => atMs >= shift.endMs - DEPARTURE_WINDOW_MS);
+  if (departuresMs.length === 0) {
+    return withDeparture;
+  }
+  if (departuresMs.length > 1) {
     return instantsMs.slice(0, -1);
   }
-
-  const arrivalDelayMs = firstMs - shift.startMs;
-  const isArrivalMissing = arrivalDelayMs >= Math.max(shift.endMs - lastMs, ARRIVAL_WINDOW_MS);
-  if (isArrivalMissing || departureCount === instantsMs.length) {
-    return [shift.startMs, ...instantsMs];
+  if (firstMs - shift.startMs >= ARRIVAL_WINDOW_MS) {
+    return withArrival;
   }
 
-  // With both an arrival and a departure, one end of a break is missing, so its length is unknown.
-  return departureCount === 1 ? [...instantsMs.slice(0, -2), lastMs] : [...instantsMs, shift.endMs];
+  // One end of the last break is missing, so its length is unknown.
+  return [...instantsMs.slice(0, -2), ...departuresMs];
 }
 
 function dropRetries(punches: readonly AttemptedPunch[]): AttemptedPunch[] {
   const keptPunches = punches.filter(({ status }) => status === 'valid');
   const rejectedPunches = punches.filter(({ status }) => status === 'rejected');
+  const arrivalMs = Math.min(...keptPunches.map(({ atMs }) => atMs));
 
   for (const punch of rejectedPunches.sort((a, b) => a.atMs - b.atMs)) {
-    if (keptPunches.every(({ atMs }) => Math.abs(atMs - punch.atMs) > RETRY_WINDOW_MS)) {
+    const isArrivalAttempt = punch.atMs < arrivalMs && arrivalMs - punch.atMs < ARRIVAL_WINDOW_MS;
+    const isRetry = keptPunches.some(({ atMs }) => Math.abs(atMs - punch.atMs) <= RETRY_WINDOW_MS);
+    if (!isArrivalAttempt && !isRetry) {
       keptPunches.push(punch);
     }
   }

@@ -22,6 +22,7 @@ export const correctionsSql = `
   );
 
   create index on attendance_days (staff_id, date) where open_in is not null or flags <> '{}';
-  create index on punches (staff_id, synced_at) where status = 'rejected';
+  create index on punches (staff_id, synced_at)
+    where status = 'rejected' or 'clock_skew' = any(flags);
   create index on punches (installation_id, at) where installation_id is not null;
 `;

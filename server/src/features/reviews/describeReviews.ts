@@ -1,11 +1,12 @@
 import { removeClockSkew, SHARED_DEVICE_WINDOW_MS } from '@dinbahi/domain/attendance';
 import { groupBy } from '@dinbahi/domain/collections';
 import {
+  type AttemptedPunch,
   type DayReview,
   suggestCorrectionTimes,
   suggestReviewFix,
 } from '@dinbahi/domain/corrections';
-import { getWorkday } from '@dinbahi/domain/schedule';
+import { getWorkday, getWorkdayDate } from '@dinbahi/domain/schedule';
 import { formatTimeOfDay, getEffectiveEntry } from '@dinbahi/domain/time';
 import { sql } from 'kysely';
 
@@ -40,12 +41,8 @@ function describeReview(review: NamedReview, validPunches: ReviewedPunch[]): Day
   const { staffId, staffName, date, flags, calendar } = review;
   const { timeZone } = calendar;
 
-  const punches = [
-    ...validPunches.map((punch) => ({ ...punch, status: 'valid' as const })),
-    ...review.rejectedPunches.map((punch) => ({ ...punch, status: 'rejected' as const })),
-  ]
-    .map((punch) => ({ ...punch, phoneAtMs: punch.atMs, atMs: removeClockSkew(punch) }))
-    .sort((a, b) => a.atMs - b.atMs);
+  const relatedPunches = listRelatedPunches(review, validPunches);
+  const punches = relatedPunches.filter(({ atMs }) => getWorkdayDate(calendar, atMs) === date);
   const shift = { date, ...getEffectiveEntry(calendar.schedules, date).schedule };
   const suggestedTimes = suggestCorrectionTimes(punches, shift, timeZone);
 
@@ -55,9 +52,9 @@ function describeReview(review: NamedReview, validPunches: ReviewedPunch[]): Day
     date,
     class: review.class,
     flags,
-    rejectionReasons: [...new Set(review.openRejections.map(({ reason }) => reason))],
+    rejectionReasons: [...new Set(review.openRejections.flatMap(({ reason }) => reason ?? []))],
     sharedDeviceNames: [...new Set(validPunches.flatMap((punch) => punch.sharedDeviceNames))],
-    clockErrors: punches
+    clockErrors: relatedPunches
       .filter(({ atMs, phoneAtMs }) => atMs !== phoneAtMs)
       .map(({ id, atMs, phoneAtMs }) => ({
         punchId: id,
@@ -67,6 +64,25 @@ function describeReview(review: NamedReview, validPunches: ReviewedPunch[]): Day
     suggestedTimes,
     suggestedFix: suggestReviewFix(review, punches, suggestedTimes),
   };
+}
+
+/** Lists the punches that are stored on the day or were taken on it, by the server's clock. */
+function listRelatedPunches(
+  { irregularPunches }: OpenReview,
+  validPunches: ReviewedPunch[],
+): (AttemptedPunch & { phoneAtMs: number })[] {
+  const otherPunches = validPunches
+    .filter((punch) => !irregularPunches.some(({ id }) => id === punch.id))
+    .map((punch) => ({ ...punch, reason: null }));
+
+  return [...irregularPunches, ...otherPunches]
+    .map((punch) => ({
+      id: punch.id,
+      status: punch.reason ? ('rejected' as const) : ('valid' as const),
+      atMs: removeClockSkew(punch),
+      phoneAtMs: punch.atMs,
+    }))
+    .sort((a, b) => a.atMs - b.atMs);
 }
 
 async function listValidPunches(

@@ -111,6 +111,17 @@ describe('the review list', () => {
     ]);
   });
 
+  it('lists both days when a wrong clock puts a scan on the day before', async () => {
+    const workplace = await createWorkplace(server);
+
+    await scanWithWrongClock(workplace, `${MONDAY} 21:00`);
+
+    expect(await listReviews(workplace.owner)).toMatchObject([
+      { date: '2026-09-22', suggestedFix: { inTime: '09:00', outTime: '18:00' } },
+      { date: MONDAY, suggestedFix: { class: 'absent' } },
+    ]);
+  });
+
   it('names the colleague when one phone scans for two people', async () => {
     const workplace = await createWorkplace(server);
     const colleague = await createStaff(server, workplace.owner, { name: 'Arif Sheikh' });
@@ -239,6 +250,27 @@ describe('a scan after a correction', () => {
     const reviews = await listReviews(workplace.owner);
     expect(reviews.map((review) => review.suggestedFix)).toMatchObject(expectedFixes);
   });
+
+  it.each([
+    ['absent', '18:00', '22:00'],
+    ['full', '20:00', '22:00'],
+    ['absent', '18:00', '2026-09-25 09:00'],
+  ])(
+    'to %s lists offline scans of 09:00–%s that sync at %s',
+    async (dayClass, outTime, syncTime) => {
+      const workplace = await createWorkplace(server);
+      const punches = ['09:00', outTime].map((time) => buildPunch(workplace, time));
+      server.clock.setTime(toIsoInstant('21:00'));
+      await correctToday(workplace, { class: dayClass });
+
+      server.clock.setTime(toIsoInstant(syncTime));
+      await syncPunches(server, workplace.staff, punches);
+
+      expect(await listReviews(workplace.owner)).toMatchObject([
+        { date: '2026-09-22', suggestedFix: { inTime: '09:00', outTime } },
+      ]);
+    },
+  );
 
   it('leaves the list with the next correction', async () => {
     const workplace = await createWorkplace(server);
