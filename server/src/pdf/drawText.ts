@@ -1,5 +1,6 @@
 import { measureText, type PdfDocument, selectFont } from './measureText';
 import { PDF_COLORS } from './pdfColors';
+import { reverseArabicWords } from './reverseArabicWords';
 import { splitScriptRuns } from './splitScriptRuns';
 import { type WrapOptions, wrapText } from './wrapText';
 
@@ -43,7 +44,7 @@ function drawLine(document: PdfDocument, line: string, box: TextBox): void {
   const baselineY = box.y + box.size * BASELINE_RATIO;
   let x = box.x + freeWidth * ALIGNMENT_RATIOS[box.align ?? 'left'];
 
-  for (const run of splitScriptRuns(line)) {
+  for (const run of splitScriptRuns(reverseArabicWords(line))) {
     selectFont(document, run.script, box);
     document.text(run.text, x, baselineY, { baseline: 'alphabetic', lineBreak: false });
     x += document.widthOfString(run.text);

@@ -28,6 +28,7 @@ it.each([
   'శ్రీనివాస లక్ష్మీనారాయణ రెడ్డి',
   'ಶ್ರೀನಿವಾಸ ಕೃಷ್ಣಮೂರ್ತಿ ಗೌಡ',
   'ശ്രീലക്ഷ്മി ഉണ്ണികൃഷ്ണൻ',
+  'مُحمّد عبداللہ ٹھاکرے',
 ])('gives each run of "%s" a font that has its glyphs', (text) => {
   const glyphs = splitScriptRuns(text).flatMap(
     (run) => loadFont(run.script, true).layout(run.text).glyphs,

@@ -10,7 +10,7 @@ const INDIC_SCRIPTS = [
   'Malayalam',
 ] as const;
 
-export type Script = 'Latin' | (typeof INDIC_SCRIPTS)[number];
+export type Script = 'Latin' | 'Arabic' | (typeof INDIC_SCRIPTS)[number];
 
 export interface ScriptRun {
   script: Script;
@@ -21,6 +21,9 @@ const SCRIPT_PATTERNS = INDIC_SCRIPTS.map((script) => ({
   script,
   pattern: new RegExp(`\\p{Script=${script}}`, 'u'),
 }));
+
+/** Urdu's vowel marks and punctuation belong to the script only by its extensions. */
+const ARABIC_PATTERN = /\p{Script_Extensions=Arabic}/u;
 
 /** Zero-width joiners and dandas, which the Indic scripts share. */
 const SHARED_CHARACTER_PATTERN = /\p{Join_Control}|[।॥]/u;
@@ -45,6 +48,9 @@ export function splitScriptRuns(text: string): ScriptRun[] {
 function getScript(character: string, previousScript: Script): Script {
   if (SHARED_CHARACTER_PATTERN.test(character)) {
     return previousScript === 'Latin' ? 'Devanagari' : previousScript;
+  }
+  if (ARABIC_PATTERN.test(character)) {
+    return 'Arabic';
   }
 
   return SCRIPT_PATTERNS.find(({ pattern }) => pattern.test(character))?.script ?? 'Latin';

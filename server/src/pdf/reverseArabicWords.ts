@@ -1,0 +1,10 @@
+const ARABIC_PHRASE_PATTERN =
+  /\p{Script_Extensions=Arabic}(?:\p{Join_Control}| ?\p{Script_Extensions=Arabic})+/gu;
+
+/**
+ * Puts the words of each Urdu phrase of `line` in the order in which they are drawn, left to right.
+ * fontkit reverses the letters of a word, but pdfkit lays out one word at a time.
+ */
+export function reverseArabicWords(line: string): string {
+  return line.replace(ARABIC_PHRASE_PATTERN, (phrase) => phrase.split(' ').reverse().join(' '));
+}
