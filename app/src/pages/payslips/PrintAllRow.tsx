@@ -25,6 +25,7 @@ export function PrintAllRow({
 
   const parts = Array.from({ length: Math.ceil(payslipCount / PAYSLIPS_PER_PDF) }, (_, index) => ({
     value: index + 1,
+    icon: 'print' as const,
     label: t('payslips.pdf.part', {
       first: index * PAYSLIPS_PER_PDF + 1,
       last: Math.min((index + 1) * PAYSLIPS_PER_PDF, payslipCount),
