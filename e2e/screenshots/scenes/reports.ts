@@ -71,8 +71,8 @@ export const scenes: Scene[] = [
   {
     name: 'outlets',
     loginEmail: DEMO_OWNER.email,
-    prepare: ({ ownerClient, businessId }) =>
-      ownerClient.post(`/businesses/${businessId}/outlets`, {
+    prepare: ({ ownerClient, business }) =>
+      ownerClient.post(`/businesses/${business.id}/outlets`, {
         name: 'Palasia',
         lat: 22.7244,
         lng: 75.8839,
