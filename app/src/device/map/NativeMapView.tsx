@@ -10,18 +10,28 @@ function toLatLng({ lat, lng }: MapPoint): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
+/**
+ * Changes with what a mounted Android map cannot update: it reads `userInterfaceStyle` once, keeps
+ * a removed dash pattern, and overwrites the child at the index where another is inserted.
+ */
+function buildMountKey({ markers, segments, isDark }: MapViewProps): string {
+  const dashFlags = segments.map(({ isDashed }) => isDashed);
+  const markerIds = markers.map(({ id }) => id);
+
+  return [isDark, ...dashFlags, ...markerIds].join();
+}
+
 export function NativeMapView(props: MapViewProps): ReactElement {
   const { markers, segments, isDark, onMarkerPress, style } = props;
-  const colorScheme = isDark ? 'dark' : 'light';
   const region = calculateMapRegion([...markers, ...segments.flatMap(({ points }) => points)]);
 
-  // On Android, `region` waits for the map's first layout, which `animateToRegion` does not, and
-  // `userInterfaceStyle` is read only at mount. An unchanged `region` keeps the user's pan and zoom.
+  // On Android, `region` waits for the map's first layout, which `animateToRegion` does not.
+  // An unchanged `region` keeps the user's pan and zoom.
   return (
     <MapView
-      key={colorScheme}
+      key={buildMountKey(props)}
       region={region}
-      userInterfaceStyle={colorScheme}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
@@ -29,8 +39,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
     >
       {segments.map((segment, index) => (
         <Polyline
-          // Android keeps a line's dash pattern when the prop is removed, so a change remounts it.
-          key={`${index}-${segment.isDashed}`}
+          key={index}
           coordinates={segment.points.map(toLatLng)}
           strokeColor={segment.color}
           strokeWidth={4}

@@ -45,14 +45,24 @@ it('limits the zoom for a single marker', () => {
   expect(region.latitudeDelta).toBe(0.005);
 });
 
-it('replaces the native line when a dashed segment becomes solid', () => {
+it.each([
+  ['remounts when a marker is added', { markers: [{ id: 'amit' }, { id: 'arif' }] }, true],
+  [
+    'remounts when a dashed segment turns solid',
+    { segments: [{ points: [], isDashed: false }] },
+    true,
+  ],
+  ['remounts when the theme changes', { isDark: true }, true],
+  ['stays mounted when a marker moves', { markers: [{ id: 'arif', lat: 23, lng: 75 }] }, false],
+])('%s', (_case, changedProps, expectedIsRemounted) => {
   const { MapView } = createNativeMap();
-  render(<MapView markers={[]} segments={[{ points: [], isDashed: true }]} />);
-  const dashedLine = screen.UNSAFE_getByType('Polyline');
+  const props = { markers: [{ id: 'arif' }], segments: [{ points: [], isDashed: true }] };
+  render(<MapView {...props} />);
+  const firstMap = screen.UNSAFE_getByType('MapView');
 
-  screen.rerender(<MapView markers={[]} segments={[{ points: [], isDashed: false }]} />);
+  screen.rerender(<MapView {...props} {...changedProps} />);
 
-  expect(screen.UNSAFE_getByType('Polyline')).not.toBe(dashedLine);
+  expect(screen.UNSAFE_getByType('MapView') !== firstMap).toBe(expectedIsRemounted);
 });
 
 it('shows India when there are no points', () => {
