@@ -5,6 +5,12 @@ const FOREIGN_TIME_ZONE = 'America/Los_Angeles';
 
 const DOMAIN_TESTS = ['domain/src/**/*.test.ts'];
 
+/** The server tests that assign instants to workdays. */
+const WORKDAY_TESTS = [
+  'server/src/features/{attendance,corrections,punches,reviews}/*.test.ts',
+  'server/src/features/outlets/{editsAndScans,scheduleHistory}.test.ts',
+];
+
 const INTEGRATION_TIMEOUTS = {
   testTimeout: 60_000,
   hookTimeout: 60_000,
@@ -23,6 +29,15 @@ export default defineConfig({
           name: 'server',
           include: ['server/src/**/*.test.ts', 'dev/server/src/**/*.test.ts'],
           env: { TZ: FOREIGN_TIME_ZONE },
+          globalSetup: 'server/test/globalSetup.ts',
+          ...INTEGRATION_TIMEOUTS,
+        },
+      },
+      {
+        test: {
+          name: 'server-utc',
+          include: WORKDAY_TESTS,
+          env: { TZ: 'UTC' },
           globalSetup: 'server/test/globalSetup.ts',
           ...INTEGRATION_TIMEOUTS,
         },
