@@ -1,3 +1,4 @@
+import { recordScan } from '@dinbahi/app/src/pages/scan/recordScan';
 import { enqueueItem } from '@dinbahi/app/src/redux/queue/queueThunks';
 import { syncQueue } from '@dinbahi/app/src/redux/queue/syncQueue';
 import { registerBackgroundTasks } from '@dinbahi/app/src/tasks/registerBackgroundTasks';
@@ -11,10 +12,27 @@ const PENDING_BANNER = '1 scan saved on this phone, not sent yet';
 const REJECTED_BANNER = '1 scan was not accepted. See why';
 
 /** Returns a phone on Home that scanned at 09:00 under the network `condition`. */
-async function startWithQueuedScan(condition = 'offline') {
+async function startWithScan(condition) {
   const fixture = await startStaffPhone();
   await fixture.phone.setNetwork(condition);
   await completeScanAt(fixture.phone, fixture.qrPayload, '2026-09-22T09:00:00+05:30');
+
+  return fixture;
+}
+
+/** Like `startWithScan('offline')`, without the time that the scanner and result take to render. */
+async function startWithQueuedScan() {
+  const fixture = await startStaffPhone();
+  const { phone, checkpoint, staff } = fixture;
+  const scan = {
+    staffId: staff.staffId,
+    code: { checkpointId: checkpoint.id, secret: checkpoint.secret },
+    atMs: Date.parse('2026-09-22T09:00:00+05:30'),
+    fix: { ...OUTLET_POSITION, accuracyM: 10, isMocked: false },
+  };
+
+  await phone.setNetwork('offline');
+  await act(() => phone.getRuntime().store.dispatch(recordScan(scan)));
 
   return fixture;
 }
@@ -38,7 +56,7 @@ describe('network faults', () => {
     ['a 429', { status: 429, code: 'rate_limited' }],
     ['a 500', { status: 500, code: 'internal_error' }],
   ])('stores a scan once after %s', async (_description, condition) => {
-    const { phone, staff } = await startWithQueuedScan(condition);
+    const { phone, staff } = await startWithScan(condition);
     await phone.press(PENDING_BANNER);
 
     await phone.setNetwork('online');
@@ -85,7 +103,7 @@ describe('after the app is killed', () => {
   it.each(['offline', 'losingResponses'])(
     'stores a scan made while %s once, at launch',
     async (condition) => {
-      const { phone, staff } = await startWithQueuedScan(condition);
+      const { phone, staff } = await startWithScan(condition);
       await phone.closeApp();
       await phone.setNetwork('online');
 
@@ -188,7 +206,7 @@ describe('answered items', () => {
   });
 
   it('deletes a scan that a 4xx refused once it is dismissed', async () => {
-    const { phone } = await startWithQueuedScan({ status: 400, code: 'invalid_input' });
+    const { phone } = await startWithScan({ status: 400, code: 'invalid_input' });
     await phone.press(REJECTED_BANNER);
 
     await phone.press(/^Dismiss Scan/);
@@ -200,7 +218,7 @@ describe('answered items', () => {
   });
 
   it('keeps no checkpoint secret on disk after the server has answered', async () => {
-    const { phone, checkpoint } = await startWithQueuedScan('online');
+    const { phone, checkpoint } = await startWithScan('online');
     await phone.waitForRemoval(PENDING_BANNER);
     await phone.closeApp();
 

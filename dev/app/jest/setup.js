@@ -1,5 +1,8 @@
 /* global jest */
 
+// React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
