@@ -4,7 +4,7 @@ import { sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../db/database';
 import { matchIds, toEpochMs } from '../../db/expressions';
-import type { DayKey } from '../attendance/dayRecordQueries';
+import { type DayKey, formatDayKey } from '../attendance/dayRecordQueries';
 import type { StaffDaysFilter } from '../attendance/loadStaffCalendars';
 
 /** Scans that differ from a correction by less than this agree with it. */
