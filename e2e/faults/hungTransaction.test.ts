@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
 import { createWorkplace } from '../../server/test';
+import { lockTable } from '../../server/test/lockTable';
 import { addUrlParameter, createDeployment } from './test/createDeployment';
-import { lockTable } from './test/lockTable';
 import { buildCurrentPunch, listValidPunchIds, startBlockedSync, syncPunch } from './test/punches';
 
 /** A parameter in DATABASE_URL overrides the pool's default, which is too long to wait for. */
@@ -62,7 +62,7 @@ it('commits the sync of a phone that disconnects during it', async () => {
     punches: [punch],
   });
   const settled = Promise.allSettled([request]);
-  await lock.waitForBlockedWrite();
+  await lock.waitForBlockedWrites();
 
   request.abort();
   await settled;

@@ -2,9 +2,9 @@ import { startMailSink } from '@dinbahi/dev-server/mailSink';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createWorkplace } from '../../server/test';
+import { lockTable } from '../../server/test/lockTable';
 import { createDeployment } from './test/createDeployment';
 import { backdateJobLocks } from './test/jobs';
-import { lockTable } from './test/lockTable';
 import { createDraftRun, createFinalRun, listRecipients } from './test/payroll';
 import { listValidPunchIds, startBlockedSync, startSyncLoad } from './test/punches';
 import { startTcpServer } from './test/startTcpServer';
@@ -40,7 +40,7 @@ describe('SIGKILL during Finalise', () => {
     const run = await createDraftRun(server);
     const lock = await lockTable(deployment, 'audit_entries');
     const request = Promise.allSettled([run.postFinalise(server)]);
-    await lock.waitForBlockedWrite();
+    await lock.waitForBlockedWrites();
 
     await server.killProcess('SIGKILL');
     await Promise.all([request, lock.release()]);

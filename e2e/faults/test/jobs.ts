@@ -1,13 +1,13 @@
 import { deleteExpiredSignInDataJob } from '@dinbahi/server/features/auth/deleteExpiredSignInDataJob';
 import { enqueueJob } from '@dinbahi/server/jobs/enqueueJob';
 
-import { lockTable } from './lockTable';
+import { lockTable } from '../../../server/test/lockTable';
 
 /** Starts a job and pauses it at its first statement until the returned lock is released. */
 export async function startBlockedJob(deployment, server) {
   const lock = await lockTable(deployment, 'sign_in_codes');
   await enqueueJob(server.db, deleteExpiredSignInDataJob, {});
-  await lock.waitForBlockedWrite();
+  await lock.waitForBlockedWrites();
 
   return lock;
 }

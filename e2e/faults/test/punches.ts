@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 
 import { buildPunch, createStaff, createWorkplace } from '../../../server/test';
-import { lockTable } from './lockTable';
+import { lockTable } from '../../../server/test/lockTable';
 
 const PHONE_COUNT = 8;
 
@@ -31,7 +31,7 @@ export async function startBlockedSync(deployment, server, workplace) {
   const punch = buildCurrentPunch(workplace);
   const lock = await lockTable(deployment, 'punches');
   const pendingStatus = syncPunch(server, workplace, punch);
-  await lock.waitForBlockedWrite();
+  await lock.waitForBlockedWrites();
 
   return { punch, lock, pendingStatus };
 }

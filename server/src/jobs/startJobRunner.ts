@@ -13,6 +13,9 @@ import { unlockAbandonedJobs } from './unlockAbandonedJobs';
 const CONCURRENT_JOB_COUNT = 3;
 const RECOVERY_INTERVAL_MS = 5_000;
 
+/** A runner does not reliably resume after these, so it is replaced. */
+const DATABASE_ERROR_EVENTS = ['pool:fatalError', 'worker:getJob:error'] as const;
+
 export interface JobRunner {
   /** Waits for the running jobs to finish. */
   stop(): Promise<void>;
@@ -36,7 +39,7 @@ function startWorkers(context: ServerContext, pool: Pool, jobs: Job[]): Promise<
     taskList,
     parsedCronItems: parseCronItems(cronItems),
     // Without batching, nothing awaits the query that records a job's outcome: shutdown loses it,
-    // and its failure ends the process. With batching, its failure only stops the runner.
+    // and its failure ends the process. With batching, its failure is an event.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 }
@@ -50,12 +53,19 @@ export async function startJobRunner(
   const pool = createPool(databaseUrl, CONCURRENT_JOB_COUNT, context.logger);
   let runner: Runner | undefined;
 
+  /** After a failed batch the workers end but this may never resolve, so recovery does not wait. */
+  async function stopWorkers(): Promise<void> {
+    const stoppingRunner = runner;
+    runner = undefined;
+
+    DATABASE_ERROR_EVENTS.forEach((event) => stoppingRunner?.events.off(event, stopWorkers));
+    await stoppingRunner?.stop();
+  }
+
   async function ensureWorkersRunning(): Promise<void> {
     if (!runner) {
       runner = await startWorkers(context, pool, jobs);
-      runner.events.once('stop', () => {
-        runner = undefined;
-      });
+      DATABASE_ERROR_EVENTS.forEach((event) => runner?.events.on(event, stopWorkers));
     }
   }
 
@@ -80,7 +90,7 @@ export async function startJobRunner(
     async stop() {
       stopController.abort();
       await recoveryLoop;
-      await runner?.stop();
+      await stopWorkers();
       await drainPool(pool);
     },
   };

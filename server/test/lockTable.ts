@@ -2,7 +2,7 @@ import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
 
 const BLOCKED_BACKENDS = `
-  select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))
+  select pid from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))
 `;
 
 /** Blocks writes to `table`, which pauses a request or a job at a known statement. */
@@ -15,7 +15,13 @@ export async function lockTable({ databaseUrl }, table: string) {
   const countBlockedWrites = async () => (await connection.query(BLOCKED_BACKENDS)).rowCount;
 
   return {
-    waitForBlockedWrite: () => expect.poll(countBlockedWrites).toBeGreaterThan(0),
+    waitForBlockedWrites: (count = 1) =>
+      expect.poll(countBlockedWrites).toBeGreaterThanOrEqual(count),
+    /** Drops the blocked connections, then releases the lock. */
+    terminateBlockedWrites: () =>
+      connection.query(
+        `select pg_terminate_backend(pid) from (${BLOCKED_BACKENDS}) as blocked; rollback`,
+      ),
     release: () => connection.query('rollback'),
   };
 }
