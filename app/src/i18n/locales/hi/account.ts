@@ -12,7 +12,7 @@ export const account: typeof en.account = {
   team: 'आपकी टीम',
   setup: 'बिज़नेस सेट-अप',
   myWork: 'मेरा काम',
-  myRecords: 'मेरी सैलरी और कागज़ात',
+  myRecords: 'मेरी सैलरी और कागज़',
   account: 'खाता',
   profile: 'प्रोफ़ाइल',
   yourName: 'आपका नाम',

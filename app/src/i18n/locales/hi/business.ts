@@ -2,8 +2,8 @@ import type * as en from '../en';
 
 export const business: typeof en.business = {
   title: 'बिज़नेस की सेटिंग',
-  payCycleDayUnlocked: 'पहली बार पगार फ़ाइनल करने तक इसे बदल सकते हैं।',
-  payCycleDayLocked: 'पगार फ़ाइनल हो चुकी है, इसलिए यह नहीं बदलेगी',
+  payCycleDayUnlocked: 'पहली बार सैलरी फ़ाइनल करने तक इसे बदल सकते हैं।',
+  payCycleDayLocked: 'सैलरी फ़ाइनल हो चुकी है, इसलिए यह नहीं बदलेगी',
   timeZone: 'टाइम ज़ोन',
   deletion: {
     action: 'बिज़नेस मिटाएँ',
@@ -12,7 +12,7 @@ export const business: typeof en.business = {
     records: 'क्या-क्या मिटेगा',
     staff: 'स्टाफ़ के रिकॉर्ड और कागज़',
     attendance: 'हाज़िरी और छुट्टियाँ',
-    pay: 'पगार की पर्चियाँ और एडवांस',
+    pay: 'सैलरी स्लिप और एडवांस',
     outlets: 'आउटलेट, QR कोड और मैसेज',
     confirmationName: 'पक्का करने के लिए बिज़नेस का नाम लिखें',
     confirm: 'सब कुछ मिटाएँ',
@@ -20,6 +20,6 @@ export const business: typeof en.business = {
   },
   errors: {
     business_name_mismatch: 'यह इस बिज़नेस का नाम नहीं है। फिर से लिखें।',
-    pay_cycle_day_locked: 'पगार फ़ाइनल होने के बाद महीने की तारीख नहीं बदल सकती।',
+    pay_cycle_day_locked: 'सैलरी फ़ाइनल होने के बाद महीने की तारीख नहीं बदल सकती।',
   },
 };
