@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createStyleHook, radii, sizes, spacing } from '../../theme';
 import type { Option, OptionValue, SelectionProps } from '../controls/Option';
@@ -24,20 +24,20 @@ export function OptionSheet<Value extends OptionValue>({
 
   return (
     <SheetFrame {...sheetProps}>
-      <FlatList
+      <ScrollView
         role="radiogroup"
-        data={options}
-        keyExtractor={(option) => String(option.value)}
-        renderItem={({ item }) => (
-          <OptionRow
-            option={item}
-            isSelected={item.value === value}
-            onPress={() => selectOption(item)}
-          />
-        )}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-      />
+      >
+        {options.map((option) => (
+          <OptionRow
+            key={String(option.value)}
+            option={option}
+            isSelected={option.value === value}
+            onPress={() => selectOption(option)}
+          />
+        ))}
+      </ScrollView>
     </SheetFrame>
   );
 }
