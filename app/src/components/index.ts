@@ -16,6 +16,7 @@ export { Badge } from './display/Badge';
 export { Icon } from './display/Icon';
 export { IconTile } from './display/IconTile';
 export { ProgressLine } from './display/ProgressLine';
+export { QrCode } from './display/QrCode';
 export { StatusChip, type StatusChipProps } from './display/StatusChip';
 export { TickRing } from './display/TickRing';
 export { ValueLine } from './display/ValueLine';

@@ -3,16 +3,9 @@ import type { Checkpoint } from '@dinbahi/domain/outlets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
-import { AppText, Card, StatusChip } from '../../components';
-import { radii } from '../../theme';
+import { AppText, Card, QrCode, StatusChip } from '../../components';
 import { useRelocationStatus } from './useRelocationStatus';
-
-const CODE_SIZE = 240;
-
-/** Scanners need a light margin around the code, also in the dark theme. */
-const QUIET_ZONE = 26;
 
 export function CheckpointCodeCard({ checkpoint }: { checkpoint: Checkpoint }): ReactElement {
   const { t } = useTranslation();
@@ -20,14 +13,7 @@ export function CheckpointCodeCard({ checkpoint }: { checkpoint: Checkpoint }): 
 
   return (
     <Card variant="status" style={styles.card}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('checkpoints.qrCode', { name: checkpoint.name })}
-        style={styles.code}
-      >
-        <QRCode value={payload} size={CODE_SIZE} quietZone={QUIET_ZONE} />
-      </View>
+      <QrCode payload={payload} label={t('checkpoints.qrCode', { name: checkpoint.name })} />
       <RelocationNote checkpoint={checkpoint} />
     </Card>
   );
@@ -57,5 +43,4 @@ function RelocationNote({ checkpoint }: { checkpoint: Checkpoint }): ReactElemen
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center' },
-  code: { overflow: 'hidden', borderRadius: radii.card },
 });

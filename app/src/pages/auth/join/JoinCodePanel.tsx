@@ -13,9 +13,9 @@ import {
   ErrorState,
   GroupedList,
   LoadingState,
+  QrCode,
   Row,
 } from '../../../components';
-import { QrCode } from '../../../components/display/QrCode';
 import { useMembership } from '../../../hooks/useMembership';
 import { useNow } from '../../../hooks/useNow';
 import { formatTime } from '../../../i18n';
