@@ -25,6 +25,7 @@ export function createPhoneActions(page: Page): PhoneActions {
       const input = page.getByTestId('date-time-input');
       await input.fill(value);
       await input.press('Enter');
+      await input.waitFor({ state: 'detached' });
     },
     async scanQrCode(payload) {
       await page.getByTestId('qr-scanner').waitFor({ state: 'attached' });

@@ -7,6 +7,9 @@ import { BottomSheet, Button, showToast, ToastHost } from '..';
 import { pressButton } from '../test/pressButton';
 import { renderWithProviders } from '../test/renderWithProviders';
 
+// The toast's animation would otherwise update state outside `act`.
+jest.useFakeTimers();
+
 function ScreenWithSheet() {
   const [isOpen, setIsOpen] = useState(false);
 
