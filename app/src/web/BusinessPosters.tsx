@@ -45,5 +45,5 @@ export function BusinessPosters({ ownerships }: { ownerships: Membership[] }): R
 }
 
 const styles = StyleSheet.create({
-  pickers: { flexDirection: 'row', gap: spacing.gap },
+  pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
 });
