@@ -121,3 +121,17 @@ it('opens Settings when the camera is blocked', async () => {
 
   expect(phone.device.linking.opened).toEqual([{ type: 'settings' }]);
 });
+
+it('explains a camera prompt that was dismissed without an answer', async () => {
+  const phone = await openScanner((device) =>
+    device.camera.setPermission('undetermined', 'undetermined'),
+  );
+
+  expect(await phone.findByText('Camera is not allowed')).toBeOnTheScreen();
+});
+
+it('starts the camera although the location is blocked', async () => {
+  const phone = await openScanner((device) => device.location.setForegroundAccess('blocked'));
+
+  expect(await phone.findByTestId('qr-scanner')).toBeOnTheScreen();
+});

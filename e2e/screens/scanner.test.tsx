@@ -110,6 +110,23 @@ describe('permissions', () => {
     expect(phone.device.camera.isScannerMounted()).toBe(false);
   });
 
+  it('asks for the location once a refused camera is allowed in Settings', async () => {
+    const { phone } = await startStaffPhone();
+    const { appState, camera, location } = phone.device;
+    camera.setPermission('undetermined', 'denied');
+    location.setForegroundAccess('undetermined');
+    await phone.press(SCAN_BUTTON);
+    await phone.findByText('Camera is not allowed');
+
+    await act(async () => {
+      appState.setForeground(false);
+      camera.setPermission('granted');
+      appState.setForeground(true);
+    });
+
+    expect(await phone.findByTestId('qr-scanner')).toBeOnTheScreen();
+  });
+
   it('starts the camera once location is allowed in Settings', async () => {
     const { phone } = await startStaffPhone();
     phone.device.location.setForegroundAccess('blocked');

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useDevice } from '../device/DeviceProvider';
 import type { DeviceServices } from '../device/DeviceServices';
@@ -45,21 +45,30 @@ async function promptForAccess(device: DeviceServices, needsLocation: boolean): 
 export function useCameraAccess({ needsLocation }: { needsLocation: boolean }): CameraAccess {
   const device = useDevice();
   const [access, setAccess] = useState<Access>('checking');
-  const hasPrompted = access !== 'checking';
 
   useEffect(() => {
     void promptForAccess(device, needsLocation).then(setAccess);
   }, [device, needsLocation]);
 
+  const handleAppState = useEffectEvent(async (isForeground: boolean) => {
+    // Closing the first system prompt also counts as a return, while the second is still open.
+    if (!isForeground || access === 'checking') {
+      return;
+    }
+
+    const nextAccess = await getAccess(device, needsLocation);
+    if (access === 'camera_denied' && nextAccess === 'location_denied') {
+      // The location prompt was skipped while the camera was denied.
+      setAccess('checking');
+      setAccess(await promptForAccess(device, needsLocation));
+    } else {
+      setAccess(nextAccess);
+    }
+  });
+
   useEffect(
-    () =>
-      device.appState.subscribe((isForeground) => {
-        // Closing the first system prompt also counts as a return, while the second is still open.
-        if (isForeground && hasPrompted) {
-          void getAccess(device, needsLocation).then(setAccess);
-        }
-      }),
-    [device, needsLocation, hasPrompted],
+    () => device.appState.subscribe((isForeground) => void handleAppState(isForeground)),
+    [device],
   );
 
   return { access, requestAccess: () => promptForAccess(device, needsLocation).then(setAccess) };
