@@ -27,6 +27,17 @@ describe('changing a staff record', () => {
     expect(await fetchSavedRecord()).toMatchObject({ name: 'Ravi Sharma', isField: true });
   });
 
+  it('refers a manager to the owner for the phone number of a person who has joined', async () => {
+    const owner = await createOwner();
+    await createStaff(owner);
+    const phone = await openStaffTab(await createStaff(owner, { name: 'Meena', role: 'manager' }));
+    await openManageStaff(phone);
+
+    await phone.press(/^Edit details/);
+
+    expect(await phone.findByText(/phone number or e-mail, ask the owner/)).toBeOnTheScreen();
+  });
+
   it('starts a raise today', async () => {
     const { phone, fetchSavedRecord } = await openRecord();
     await phone.press(/^Pay,/);

@@ -29,7 +29,7 @@ export type AuditEvent =
   | { action: 'staff_deactivated'; endDate: LocalDate }
   | { action: 'staff_reactivated'; rejoinDate: LocalDate }
   | { action: 'join_date_changed'; previous: LocalDate; next: LocalDate }
-  | { action: 'phone_changed'; previous: string | null; next: string | null }
+  | { action: 'phone_changed' | 'email_changed'; previous: string | null; next: string | null }
   | {
       action: 'leave_decided';
       leaveRequestId: string;

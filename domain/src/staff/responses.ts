@@ -20,7 +20,8 @@ export interface Staff extends PayTerms {
   joinDate: LocalDate;
   endDate: LocalDate | null;
   status: StaffStatus;
-  /** Set only while `status` is `invited`. */
+  hasPayslips: boolean;
+  /** Set only while `status` is `invited`, and for a reader whom `canControlAccess` allows. */
   inviteCode: string | null;
   inviteExpiresAt: string | null;
 }

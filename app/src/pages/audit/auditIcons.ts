@@ -16,6 +16,7 @@ export const AUDIT_ICONS: Record<AuditAction, { icon: IconName; tone: Tone }> = 
   document_deleted: { icon: 'document', tone: 'error' },
   records_exported: { icon: 'download', tone: 'primary' },
   phone_changed: { icon: 'phone', tone: 'primary' },
+  email_changed: { icon: 'email', tone: 'primary' },
   schedule_changed: { icon: 'clock', tone: 'primary' },
   join_date_changed: { icon: 'userEdit', tone: 'primary' },
   staff_imported: { icon: 'upload', tone: 'primary' },

@@ -39,6 +39,8 @@ export function listEventDetails(t: TFunction, event: AuditEvent): string[] {
       return [t('audit.newRole', { role: t(`staff.roles.${event.role}`) })];
     case 'phone_changed':
       return [`${formatOptionalPhone(t, event.previous)} → ${formatOptionalPhone(t, event.next)}`];
+    case 'email_changed':
+      return [`${event.previous ?? t('audit.noEmail')} → ${event.next ?? t('audit.noEmail')}`];
     case 'schedule_changed':
       return [describeOwnSchedule(t, event.schedule), formatStartDate(t, event.effectiveFrom)];
     case 'join_date_changed':

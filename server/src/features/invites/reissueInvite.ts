@@ -3,6 +3,7 @@ import type { StaffDetail } from '@dinbahi/domain/staff';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
 import type { StaffAccess } from '../access';
+import { requireAccessControl } from '../staff/accessControl';
 import { changeStaff } from '../staff/changeStaff';
 import { issueInvite } from './inviteCodes';
 
@@ -12,6 +13,7 @@ export function reissueInvite(context: ServerContext, access: StaffAccess): Prom
       const code = staff.status === 'active' ? 'invite_already_accepted' : 'staff_not_active';
       throw new ApiError(409, code, `staffId=${staff.id} has status=${staff.status}`);
     }
+    requireAccessControl(access.membership.role, staff);
 
     await issueInvite(transaction, staff.id, now);
   });

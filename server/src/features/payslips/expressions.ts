@@ -13,9 +13,21 @@ export function selectPayslips(db: Database): PayslipQuery {
     .innerJoin('staff', 'staff.id', 'payslips.staffId');
 }
 
-/** The sign-in address comes first because it is verified; the staff record's may be mistyped. */
+const IS_MANAGER_EMAIL = sql<boolean>`exists (
+  select from users
+  join staff as manager on manager.user_id = users.id and manager.role = 'manager'
+  where users.auth_id = staff.email and manager.business_id = staff.business_id
+)`;
+
+/**
+ * The sign-in address comes first because it is verified; the staff record's may be mistyped.
+ * A manager's own address on another person's record receives nothing.
+ */
 export const RECIPIENT_EMAIL = sql<string | null>`
-  coalesce((select email from users where users.id = staff.user_id), staff.email)
+  coalesce(
+    (select email from users where users.id = staff.user_id),
+    case when not ${IS_MANAGER_EMAIL} then staff.email end
+  )
 `;
 
 /**

@@ -7,6 +7,7 @@ import type { Database } from '../../db/database';
 import type { StaffAccess } from '../access';
 import { lockStaff } from '../attendance/lockStaff';
 import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { redactInvite } from './accessControl';
 import { publishStaffChange } from './publishStaffChange';
 import { loadStaffDetail } from './queries';
 
@@ -55,5 +56,5 @@ export async function changeStaff(
   if (ACCESS_FIELDS.some((field) => previous[field] !== next[field])) {
     realtime.disconnectStaff(staffId);
   }
-  return next;
+  return redactInvite(access.membership.role, next);
 }

@@ -6,6 +6,7 @@ import { toLocalDate } from '@dinbahi/domain/time';
 import type { ServerContext } from '../../context';
 import { createInvalidInputError } from '../../http/parseInput';
 import type { OutletAccess } from '../access';
+import { redactInvite } from './accessControl';
 import { insertStaff } from './insertStaff';
 import { lockOutlet } from './lockOutlet';
 import { publishStaffChange } from './publishStaffChange';
@@ -34,5 +35,5 @@ export async function createStaff(
   }
 
   publishStaffChange(realtime, staff);
-  return staff;
+  return redactInvite(membership.role, staff);
 }

@@ -35,7 +35,10 @@ function selectStaff(
     .select(['staff.id', 'staff.businessId', 'userId', 'staff.name', 'phone', 'email', 'role'])
     .select(['isField', 'joinDate', 'endDate', 'status', 'inviteCode', 'inviteExpiresAt'])
     .select(['outlets.id as outletId', 'outlets.name as outletName'])
-    .select(['payType', 'ratePaise', 'otRatePerHourPaise']);
+    .select(['payType', 'ratePaise', 'otRatePerHourPaise'])
+    .select(
+      sql<boolean>`exists (select from payslips where staff_id = staff.id)`.as('hasPayslips'),
+    );
 }
 
 function toStaff(row: StaffRow): Staff {

@@ -26,6 +26,7 @@ import {
   requireStaffSupervisor,
   type StaffAccess,
 } from '../access';
+import { redactInvite } from './accessControl';
 import { createStaff } from './createStaff';
 import { setOwnSchedule, setPayTerms, transferStaff } from './datedChanges';
 import { listStaff, loadStaffDetail } from './queries';
@@ -73,7 +74,9 @@ export function createStaffRouter(context: ServerContext): Router {
 
     const outletId = membership.outletId ?? query.outletId;
     const today = toLocalDate(context.clock.now().getTime(), membership.timeZone);
-    response.json(await listStaff(context.db, { ...query, businessId, outletId }, today));
+    const page = await listStaff(context.db, { ...query, businessId, outletId }, today);
+    const staff = page.staff.map((record) => redactInvite(membership.role, record));
+    response.json({ ...page, staff });
   });
 
   router.get('/staff/:staffId', async (request, response) => {
@@ -81,7 +84,8 @@ export function createStaffRouter(context: ServerContext): Router {
     const { membership } = await requireStaffSelfOrSupervisor(context, request.actor, staffId);
 
     const today = toLocalDate(context.clock.now().getTime(), membership.timeZone);
-    response.json(await loadStaffDetail(context.db, staffId, today));
+    const staff = await loadStaffDetail(context.db, staffId, today);
+    response.json(redactInvite(membership.role, staff));
   });
 
   router.patch('/staff/:staffId', async (request, response) => {

@@ -6,6 +6,7 @@ import { createInvalidInputError } from '../../http/parseInput';
 import type { StaffAccess } from '../access';
 import { issueInvite, NO_INVITE } from '../invites/inviteCodes';
 import { assertPeriodOpen } from '../payroll/assertPeriodOpen';
+import { requireAccessControl } from './accessControl';
 import { changeStaff, type StaffChange } from './changeStaff';
 import { updateStaffRow } from './queries';
 import { rethrowPhoneConflict } from './rethrowPhoneConflict';
@@ -73,11 +74,17 @@ export function updateProfile(
   input: UpdateStaffInput,
 ): Promise<StaffDetail> {
   return changeStaff(context, access, async (change) => {
-    const { transaction, staff } = change;
+    const { transaction, staff, recordAuditEvent } = change;
     const { name, phone, email, isField, joinDate } = { ...staff, ...input };
 
+    if (phone !== staff.phone || email !== staff.email) {
+      requireAccessControl(access.membership.role, staff);
+    }
     if (phone !== staff.phone) {
       await applyPhoneChange(change, phone);
+    }
+    if (email !== staff.email) {
+      await recordAuditEvent({ action: 'email_changed', previous: staff.email, next: email });
     }
     if ((staff.phone && phone !== staff.phone) || (staff.email && email !== staff.email)) {
       await revokeSentInvite(change);

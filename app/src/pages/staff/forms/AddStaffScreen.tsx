@@ -13,6 +13,7 @@ import { useCreateStaffMutation } from '../../../services/staffApi';
 import { NoOutletScreen } from '../../outlets/NoOutletScreen';
 import { ContactFields } from './ContactFields';
 import { JobFields } from './JobFields';
+import { NameField } from './NameField';
 import { OutletField } from './OutletField';
 import { PayFields } from './PayFields';
 
@@ -73,6 +74,7 @@ function AddStaffForm({ outletId, hasOutletChoice }: AddStaffFormProps): ReactEl
       submitIcon="userAdd"
     >
       <Card variant="form">
+        <NameField />
         <ContactFields phoneHint={t('staff.form.phoneHint')} />
       </Card>
       <Card variant="form">

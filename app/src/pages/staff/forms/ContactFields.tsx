@@ -1,4 +1,3 @@
-import { MAX_NAME_LENGTH } from '@dinbahi/domain/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,13 +8,6 @@ export function ContactFields({ phoneHint }: { phoneHint: string }): ReactElemen
 
   return (
     <>
-      <TextField
-        name="name"
-        kind="name"
-        label={t('staff.form.name')}
-        maxLength={MAX_NAME_LENGTH}
-        autoComplete="off"
-      />
       <TextField
         name="phone"
         kind="phone"

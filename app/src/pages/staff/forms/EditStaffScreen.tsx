@@ -1,14 +1,16 @@
-import { updateStaffSchema, type Staff } from '@dinbahi/domain/staff';
+import { canControlAccess, updateStaffSchema, type Staff } from '@dinbahi/domain/staff';
 import { formatPhone } from '@dinbahi/domain/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, FormScreen } from '../../../components';
+import { Banner, Card, FormScreen } from '../../../components';
+import { useMembership } from '../../../hooks/useMembership';
 import type { AppScreenProps } from '../../../navigation';
 import { useUpdateStaffMutation } from '../../../services/staffApi';
 import { StaffLoader } from '../StaffLoader';
 import { ContactFields } from './ContactFields';
 import { JobFields } from './JobFields';
+import { NameField } from './NameField';
 import { useStaffForm } from './useStaffForm';
 
 export function EditStaffScreen({ route }: AppScreenProps<'EditStaff'>): ReactElement {
@@ -21,6 +23,7 @@ export function EditStaffScreen({ route }: AppScreenProps<'EditStaff'>): ReactEl
 
 function EditStaffForm({ staff }: { staff: Staff }): ReactElement {
   const { t } = useTranslation();
+  const { role } = useMembership();
   const [updateStaff] = useUpdateStaffMutation();
   const { name, phone, email, joinDate, isField } = staff;
 
@@ -45,9 +48,14 @@ function EditStaffForm({ staff }: { staff: Staff }): ReactElement {
       submitIcon="check"
     >
       <Card variant="form">
-        <ContactFields
-          phoneHint={phone ? t('staff.form.phoneChangeHint') : t('staff.form.phoneHint')}
-        />
+        <NameField />
+        {canControlAccess(role, staff) ? (
+          <ContactFields
+            phoneHint={phone ? t('staff.form.phoneChangeHint') : t('staff.form.phoneHint')}
+          />
+        ) : (
+          <Banner icon="lock" message={t('staff.form.contactOwnerOnly')} />
+        )}
       </Card>
       <Card variant="form">
         <JobFields maxJoinDate={staff.endDate ?? undefined} />

@@ -1,9 +1,9 @@
-import type { Staff } from '@dinbahi/domain/staff';
+import { canControlAccess, type Staff } from '@dinbahi/domain/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Banner, Button, Card, useConfirm } from '../../../components';
+import { AppText, Banner, Button, Card, EmptyState, useConfirm } from '../../../components';
 import { useApiAction } from '../../../hooks/useApiAction';
 import { useMembership } from '../../../hooks/useMembership';
 import { useNow } from '../../../hooks/useNow';
@@ -13,7 +13,7 @@ import { InviteShareMenu } from './InviteShareMenu';
 
 export function OpenInvite({ staff }: { staff: Staff }): ReactElement {
   const { t } = useTranslation();
-  const { timeZone } = useMembership();
+  const { role, timeZone } = useMembership();
   const nowMs = useNow();
   const confirm = useConfirm();
   const runAction = useApiAction();
@@ -36,6 +36,15 @@ export function OpenInvite({ staff }: { staff: Staff }): ReactElement {
     }
   }
 
+  if (!canControlAccess(role, staff)) {
+    return (
+      <EmptyState
+        icon="lock"
+        title={t('staff.invite.ownerOnlyTitle')}
+        message={t('staff.invite.ownerOnlyMessage', { name: staff.name })}
+      />
+    );
+  }
   if (!inviteCode || !inviteExpiresAt || Date.parse(inviteExpiresAt) <= nowMs) {
     return (
       <>
