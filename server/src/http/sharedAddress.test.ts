@@ -52,9 +52,9 @@ describe('the sign-in limit of an address', () => {
       .set('X-Forwarded-For', forwardedFor);
   }
 
-  async function setRequestCount(points) {
+  async function setRequestCount(points, address = OUTLET_ADDRESS) {
     await server.db.deleteFrom('rateLimits').execute();
-    await requestCode(OUTLET_ADDRESS);
+    await requestCode(address);
     await server.db.updateTable('rateLimits').set({ points }).execute();
   }
 
@@ -71,6 +71,12 @@ describe('the sign-in limit of an address', () => {
     await setRequestCount(3000);
 
     expect((await requestCode(OTHER_ADDRESS)).status).toBe(200);
+  });
+
+  it('counts the addresses of one IPv6 /64 together', async () => {
+    await setRequestCount(3000, '2001:db8:1:2::1');
+
+    expect((await requestCode('2001:db8:1:2::2')).status).toBe(429);
   });
 
   it('ignores an X-Forwarded-For entry that the client adds', async () => {

@@ -8,6 +8,7 @@ import {
 import { Router } from 'express';
 
 import type { ServerContext } from '../../context';
+import { getAddressKey } from '../../http/getAddressKey';
 import { getPathId } from '../../http/getPathId';
 import { parseInput } from '../../http/parseInput';
 import { enforceRateLimit, type RateLimit } from '../../http/rateLimit';
@@ -32,7 +33,7 @@ export function createSignInRouter(context: ServerContext): Router {
 
   router.post('/auth/request', async (request, response) => {
     const input = parseInput(requestCodeSchema, request.body);
-    await enforceRateLimit(context, ADDRESS_RATE_LIMIT, String(request.ip));
+    await enforceRateLimit(context, ADDRESS_RATE_LIMIT, getAddressKey(request.ip));
 
     await requestSignInCode(context, input);
     response.json({});
@@ -40,14 +41,14 @@ export function createSignInRouter(context: ServerContext): Router {
 
   router.post('/auth/verify', async (request, response) => {
     const input = parseInput(verifyCodeSchema, request.body);
-    await enforceRateLimit(context, ADDRESS_RATE_LIMIT, String(request.ip));
+    await enforceRateLimit(context, ADDRESS_RATE_LIMIT, getAddressKey(request.ip));
 
     response.json(await verifySignInCode(context, input));
   });
 
   router.post('/auth/delete-account', async (request, response) => {
     const input = parseInput(deleteAccountWithCodeSchema, request.body);
-    await enforceRateLimit(context, ADDRESS_RATE_LIMIT, String(request.ip));
+    await enforceRateLimit(context, ADDRESS_RATE_LIMIT, getAddressKey(request.ip));
 
     await deleteAccountWithCode(context, input);
     response.status(204).end();

@@ -2,6 +2,7 @@ import { acceptInviteSchema } from '@dinbahi/domain/staff';
 import { Router } from 'express';
 
 import type { ServerContext } from '../../context';
+import { getAddressKey } from '../../http/getAddressKey';
 import { getPathId } from '../../http/getPathId';
 import { parseInput } from '../../http/parseInput';
 import { enforceRateLimit, type RateLimit } from '../../http/rateLimit';
@@ -28,7 +29,7 @@ export function createInvitesRouter(context: ServerContext): Router {
   router.post('/invites/accept', async (request, response) => {
     const { scopeStaffId, userId } = request.actor;
     await enforceRateLimit(context, ACCOUNT_RATE_LIMIT, scopeStaffId ?? userId);
-    await enforceRateLimit(context, ADDRESS_RATE_LIMIT, String(request.ip));
+    await enforceRateLimit(context, ADDRESS_RATE_LIMIT, getAddressKey(request.ip));
     const { inviteCode } = parseInput(acceptInviteSchema, request.body);
 
     response.json(await acceptInvite(context, request.actor, inviteCode));
