@@ -35,3 +35,11 @@ it('prints the name that the person had at Finalise', async () => {
 
   expect(await readPdfPages(body)).toEqual([expect.stringContaining('Ravi Kumar')]);
 });
+
+it("refuses a user's 61st payslip PDF in a minute", async () => {
+  const { owner, payslipPath } = await createPayslipFixture(server);
+  await owner.client.get(`${payslipPath}/pdf`).expect(200);
+  await server.db.updateTable('rateLimits').set({ points: 60 }).execute();
+
+  await owner.client.get(`${payslipPath}/pdf`).expect(429);
+});

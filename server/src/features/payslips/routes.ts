@@ -5,6 +5,7 @@ import { type Request, Router } from 'express';
 import type { ServerContext } from '../../context';
 import { getPathId } from '../../http/getPathId';
 import { parseInput } from '../../http/parseInput';
+import { enforceRateLimit, type RateLimit } from '../../http/rateLimit';
 import { sendFile } from '../../http/sendFile';
 import { requireOwnerRole, requireStaffSelf } from '../access';
 import { loadPayslipDetail } from '../payroll/loadPayslipDetail';
@@ -15,6 +16,9 @@ import { loadPrintablePayslip } from './printableQueries';
 import { findPayslipState, listSentPayslips } from './stateQueries';
 
 const PAYSLIP_PATH = '/payslips/:payslipId';
+
+/** All businesses share one PDF worker. */
+const PDF_RATE_LIMIT: RateLimit = { name: 'payslip_pdf', maxRequests: 60, windowSeconds: 60 };
 
 export function createPayslipsRouter(context: ServerContext): Router {
   const { db, clock, pdfRenderer } = context;
@@ -44,6 +48,7 @@ export function createPayslipsRouter(context: ServerContext): Router {
 
   router.get(`${PAYSLIP_PATH}/pdf`, async (request, response) => {
     const access = await authorisePayslip(context, request);
+    await enforceRateLimit(context, PDF_RATE_LIMIT, request.actor.userId);
     const payslip = await loadPrintablePayslip(db, access.payslip.id);
 
     await sendFile(response, {

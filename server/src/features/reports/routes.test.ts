@@ -88,3 +88,11 @@ it.each(REPORT_KINDS)('loads %s for ten people in as many queries as for one', a
   expect(expectedCount).toBeGreaterThan(0);
   expect(await countQueries(() => getReport(growingOwner, kind, PERIOD))).toBe(expectedCount);
 });
+
+it("refuses a user's 16th report PDF in a minute", async () => {
+  const query = { ...SEPTEMBER, format: 'pdf' };
+  await requestReport(manager, 'muster-roll', query).expect(200);
+  await server.db.updateTable('rateLimits').set({ points: 15 }).execute();
+
+  await requestReport(manager, 'muster-roll', query).expect(429);
+});

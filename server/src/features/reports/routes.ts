@@ -13,6 +13,7 @@ import type { ServerContext } from '../../context';
 import { createNotFoundError } from '../../http/ApiError';
 import { getPathId } from '../../http/getPathId';
 import { parseInput } from '../../http/parseInput';
+import { enforceRateLimit, type RateLimit } from '../../http/rateLimit';
 import { sendFile } from '../../http/sendFile';
 import {
   type ActorMembership,
@@ -28,6 +29,9 @@ import { loadWeeklyReportSetting, saveWeeklyReportSetting } from './weekly/weekl
 
 const WEEKLY_REPORT_PATH = '/businesses/:businessId/weekly-report';
 
+/** A long report takes seconds in the one PDF worker that all businesses share. */
+const PDF_RATE_LIMIT: RateLimit = { name: 'report_pdf', maxRequests: 15, windowSeconds: 60 };
+
 export function createReportsRouter(context: ServerContext): Router {
   const { db, clock } = context;
   const router = Router();
@@ -40,6 +44,10 @@ export function createReportsRouter(context: ServerContext): Router {
       }
 
       const { outletId, format, language } = parseInput(reportOptionsSchema, request.query);
+      if (format === 'pdf') {
+        await enforceRateLimit(context, PDF_RATE_LIMIT, request.actor.userId);
+      }
+
       const report = await loadReport(context, kind, {
         business: membership,
         outlet: await authoriseOutlet(context, request, membership, outletId),
