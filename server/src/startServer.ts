@@ -1,5 +1,7 @@
 import { createServer } from 'node:http';
 
+import { getUploadTimeoutMs } from '@dinbahi/domain/api';
+import { MAX_DOCUMENT_BYTES } from '@dinbahi/domain/documents';
 import type { Clock } from '@dinbahi/domain/time';
 import type { Logger } from 'pino';
 
@@ -74,6 +76,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
 
   const httpServer = createServer(createHttpApp(context, dependencies));
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  httpServer.requestTimeout = getUploadTimeoutMs(MAX_DOCUMENT_BYTES);
   io.attach(httpServer);
   const port = await listenOnPort(httpServer, dependencies.port, dependencies.host);
 

@@ -1,6 +1,13 @@
+import { getUploadTimeoutMs } from '@dinbahi/domain/api';
 import type { StaffDocument } from '@dinbahi/domain/documents';
 
 import { api, invalidateOnSuccess } from './api';
+
+interface DocumentUpload {
+  staffId: string;
+  data: FormData;
+  sizeBytes: number;
+}
 
 const documentsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -8,8 +15,13 @@ const documentsApi = api.injectEndpoints({
       query: (staffId) => ({ url: `/staff/${staffId}/documents` }),
       providesTags: ['documents'],
     }),
-    addDocument: build.mutation<StaffDocument, { staffId: string; data: FormData }>({
-      query: ({ staffId, data }) => ({ method: 'POST', url: `/staff/${staffId}/documents`, data }),
+    addDocument: build.mutation<StaffDocument, DocumentUpload>({
+      query: ({ staffId, data, sizeBytes }) => ({
+        method: 'POST',
+        url: `/staff/${staffId}/documents`,
+        data,
+        timeout: getUploadTimeoutMs(sizeBytes),
+      }),
       invalidatesTags: invalidateOnSuccess('documents'),
     }),
     deleteDocument: build.mutation<void, StaffDocument>({

@@ -42,7 +42,7 @@ export function AddDocumentScreen({
       data.append('name', name);
       files.appendToFormData(data, 'file', file);
 
-      await addDocument({ staffId, data }).unwrap();
+      await addDocument({ staffId, data, sizeBytes: file.sizeBytes }).unwrap();
       showToast(t('documents.added'));
       navigation.goBack();
     },

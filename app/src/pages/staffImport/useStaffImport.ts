@@ -65,7 +65,7 @@ export function useStaffImport(outletId: string): StaffImport {
     data.append('fileName', file.name);
     files.appendToFormData(data, 'file', file);
 
-    return { outletId: settings.outletId, data };
+    return { outletId: settings.outletId, data, sizeBytes: file.sizeBytes };
   }
 
   async function loadDraft(file: LocalFile, settings: ImportSettings): Promise<void> {
