@@ -4,9 +4,11 @@ import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { ApiError } from '../../http/ApiError';
 
+export const STAFF_AUTH_ID_PREFIX = 'staff:';
+
 /** Returns the `authId` of the user that a shared code creates for a record. */
 export function getStaffAuthId(staffId: string): string {
-  return `staff:${staffId}`;
+  return `${STAFF_AUTH_ID_PREFIX}${staffId}`;
 }
 
 function createDeactivatedError(): ApiError {

@@ -92,6 +92,8 @@ export function reactivateStaff(
     await updateStaffRow(transaction, staffId, { status, endDate: null });
     await recordEmploymentGap(transaction, staffId, { endDate, rejoinDate });
     if (status === 'invited') {
+      // An invite grants the staff role only.
+      await updateStaffRow(transaction, staffId, { role: 'staff' });
       await issueInvite(transaction, staffId, now);
     }
     await recordAuditEvent({ action: 'staff_reactivated', rejoinDate });
