@@ -1,6 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createOwner, createStaff, generateEmail, inviteStaff, startPhone } from './test';
+import {
+  createOutlet,
+  createOwner,
+  createStaff,
+  generateEmail,
+  inviteStaff,
+  startPhone,
+} from './test';
 import { openStaffList } from './test/openStaffList';
 import { readDisk } from './test/readDisk';
 
@@ -134,6 +141,20 @@ describe('a change of access', () => {
     await owner.api.post(`/staff/${staff.id}/deactivate`);
 
     expect(await phone.findByText('Your access is closed')).toBeOnTheScreen();
+  });
+
+  it("closes a former colleague's record when a manager is transferred", async () => {
+    const owner = await createOwner();
+    const manager = await createStaff(owner, { role: 'manager' });
+    await inviteStaff(owner, { name: 'Pooja Verma' });
+    const outlet = await createOutlet(owner, { name: 'Palasia' });
+    const phone = await startPhone(manager);
+    await phone.openTab('Staff');
+    await phone.press(/^Pooja Verma/);
+
+    await owner.api.post(`/staff/${manager.staffId}/transfer`, { outletId: outlet.id });
+
+    expect(await phone.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
   });
 
   it("deletes colleagues' cached records from a demoted manager's phone", async () => {

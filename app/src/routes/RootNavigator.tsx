@@ -18,11 +18,12 @@ import { SignedOutStack } from './SignedOutStack';
 import { useInviteLink } from './useInviteLink';
 import { useNotificationTaps } from './useNotificationTaps';
 
-/** Changes with the user, the business and the role, so that no screen outlives its access. */
+/** Changes with the user, business, role and managed outlet, so no screen outlives its access. */
 function selectNavigationKey(state: RootState): string {
   const membership = selectMembership(state);
+  const managedOutletId = membership?.role === 'manager' ? membership.outletId : null;
 
-  return [selectUserId(state), membership?.staffId, membership?.role].join(':');
+  return [selectUserId(state), membership?.staffId, membership?.role, managedOutletId].join(':');
 }
 
 function SignedInNavigator(): ReactElement {
