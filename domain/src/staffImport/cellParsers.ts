@@ -18,6 +18,8 @@ const TWO_PHONES_DIGIT_COUNT = 20;
 
 // `15.000` and `150,50`, where the separator may mark either thousands or decimals.
 const AMBIGUOUS_SEPARATOR = /^\D*\d{1,3}(\.\d{3})+(\D|$)|\d,\d{1,2}\D*$/;
+// `15.000,50` and `15 000,50`, where the other separator shows that the comma is decimal.
+const DECIMAL_COMMA_AMOUNT = /^(\D*\d{1,3}(?:[. ]\d{3})+),(\d{1,2}\D*)$/;
 const AMOUNT_WITH_UNIT = /^(.*\d)(\D+)$/;
 
 const TRUE_KEYS = toMatchKeys('yes, y, true, 1, haan, हाँ, हा');
@@ -39,9 +41,15 @@ export function parsePhoneCell(text: string): CellResult<string> {
   return PHONE_CHARACTERS.test(phone) ? { value: phone } : { issueCode: 'invalid_phone' };
 }
 
+function toDecimalPoint(text: string): string {
+  const [, rupees, decimals] = DECIMAL_COMMA_AMOUNT.exec(text) ?? [];
+
+  return rupees ? `${rupees.replaceAll('.', '')}.${decimals}` : text;
+}
+
 /** Returns paise. */
 export function parseAmountCell(text: string): CellResult<number> {
-  const amountPaise = parseRupees(text);
+  const amountPaise = parseRupees(toDecimalPoint(text));
   if (amountPaise !== null) return { value: amountPaise };
   if (SCIENTIFIC_NOTATION.test(text)) return { issueCode: 'scientific_notation' };
 

@@ -27,7 +27,6 @@ export const IMPORT_ISSUE_CODES = [
   'conflicting_pay_type',
   'invalid_date',
   'serial_date',
-  'month_first_date',
   'ambiguous_date',
   'invalid_boolean',
   'unknown_outlet',

@@ -43,7 +43,6 @@ export function isMonthFirstDate(text: string): boolean {
 export function parseDateCell(text: string, options: DateOptions): CellResult<string> {
   const dateText = toDateText(text);
   if (SERIAL_NUMBER.test(dateText)) return { issueCode: 'serial_date' };
-  if (isMonthFirstDate(dateText)) return { issueCode: 'month_first_date' };
   if (options.hasMonthFirstDates && hasTwoReadings(dateText)) {
     return { issueCode: 'ambiguous_date' };
   }
@@ -66,11 +65,13 @@ function isMonthNumber(value: number): boolean {
 function hasTwoReadings(dateText: string): boolean {
   const [, first, second] = YEAR_LAST.exec(dateText) ?? [];
 
-  return isMonthNumber(Number(first)) && Number(first) !== Number(second);
+  return [first, second].map(Number).every(isMonthNumber) && Number(first) !== Number(second);
 }
 
-/** Rewrites `2024-01-05`, `Jan 5, 2024` and `5 Jan 2024` as day/month/year. */
+/** Rewrites `2024-01-05`, `01/25/2024`, `Jan 5, 2024` and `5 Jan 2024` as day/month/year. */
 function toDayFirstText(dateText: string): string {
+  if (isMonthFirstDate(dateText)) return dateText.replace(YEAR_LAST, '$2/$1/$3');
+
   return dateText
     .replace(YEAR_FIRST, '$3/$2/$1')
     .replace(MONTH_NAME_THEN_DAY, '$2 $1 $3')

@@ -3,12 +3,21 @@ import { describe, expect, it } from 'vitest';
 import { planGrid, planRow } from './test/builders';
 
 describe('values as owners write them', () => {
-  it.each(['15,000', '₹15000', 'Rs. 15,000/-', ' ₹ 15,000.00 ', '१५०००', '15000 p.m.'])(
-    'reads the salary "%s"',
-    (text) => {
-      expect(planRow({ Salary: text }).staff.ratePaise).toBe(1_500_000);
-    },
-  );
+  it.each([
+    '15,000',
+    '₹15000',
+    'Rs. 15,000/-',
+    ' ₹ 15,000.00 ',
+    '१५०००',
+    '15000 p.m.',
+    '15 000',
+    '15\u00A0000',
+    '15.000,00',
+    'Rs. 15 000,00',
+    '１５０００',
+  ])('reads the salary "%s"', (text) => {
+    expect(planRow({ Salary: text }).staff.ratePaise).toBe(1_500_000);
+  });
 
   it.each([
     '+91 98765-43210',
@@ -40,6 +49,10 @@ describe('values as owners write them', () => {
     '३ अप्रैल २०२४',
   ])('reads the date "%s"', (text) => {
     expect(planRow({ DOJ: text }).staff.joinDate).toBe('2024-04-03');
+  });
+
+  it('reads a date that has no day-first reading month first', () => {
+    expect(planRow({ DOJ: '04/25/2024' }).staff.joinDate).toBe('2024-04-25');
   });
 
   it('reads the year 98 as 1998', () => {
@@ -96,7 +109,6 @@ describe('ambiguous and damaged values', () => {
     ['Salary', '0', 'amount_not_positive'],
     ['Salary', '9876543210', 'amount_too_large'],
     ['Pay type', 'weekly', 'invalid_pay_type'],
-    ['DOJ', '04/25/2024', 'month_first_date'],
     ['DOJ', '31/02/2024', 'invalid_date'],
     ['DOJ', 'April 2024', 'invalid_date'],
     ['DOJ', '2024-04-02T18:30:00Z', 'invalid_date'],

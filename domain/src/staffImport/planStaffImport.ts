@@ -14,6 +14,7 @@ import type {
   InvalidImportRow,
   ValidImportRow,
 } from './responses';
+import type { SheetRow } from './sheet';
 import { toMatchKey } from './toMatchKey';
 
 export interface ImportContext {
@@ -29,8 +30,11 @@ export interface ImportContext {
   deriveStaffId: (person: ImportedStaff) => string;
 }
 
-/** Returns what an import does with each row of `table`, in the sheet's order. */
-export function planStaffImport(table: StaffTable, context: ImportContext): ImportRow[] {
+/** Returns a parser for one of `table.staffRows`, so that the caller can yield between rows. */
+export function createRowParser(
+  table: StaffTable,
+  context: ImportContext,
+): (row: SheetRow) => ImportRow {
   const { outletId, payType, today } = context;
   const options: RowOptions = {
     today,
@@ -39,7 +43,15 @@ export function planStaffImport(table: StaffTable, context: ImportContext): Impo
     outletsByKey: groupBy(context.outlets, ({ name }) => toMatchKey(name)),
   };
 
-  const parsedRows = table.staffRows.map((row) => parseStaffRow(row, table, options));
+  return (row) => parseStaffRow(row, table, options);
+}
+
+/** Returns what an import does with each row of `table`, in the sheet's order. */
+export function planStaffImport(
+  parsedRows: readonly ImportRow[],
+  table: StaffTable,
+  context: ImportContext,
+): ImportRow[] {
   const rows = markStoredStaff(rejectDuplicates(parsedRows, table), table, context);
 
   return [...rows, ...table.skippedRows].sort(

@@ -16,6 +16,8 @@ export interface Sheet {
 // Zero-width spaces and direction marks, which come with text copied from a chat or a contact.
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
+const FULL_WIDTH_ASCII = /[\uFF01-\uFF5E]+/g;
+
 // Exports keep a value as text by writing `="0123"` or `'+91…`.
 const TEXT_MARKER = /^="(.*)"$|^'([-+=@\d].*)$/;
 
@@ -24,6 +26,7 @@ const MAX_EXCERPT_LENGTH = 60;
 export function normaliseCell(text: string): string {
   return text
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(FULL_WIDTH_ASCII, (characters) => characters.normalize('NFKC'))
     .replace(/\s+/g, ' ')
     .trim()
     .replace(TEXT_MARKER, '$1$2')

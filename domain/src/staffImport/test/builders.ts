@@ -1,4 +1,10 @@
-import { findStaffTable, getIdentityKey, normaliseCell, planStaffImport } from '..';
+import {
+  createRowParser,
+  findStaffTable,
+  getIdentityKey,
+  normaliseCell,
+  planStaffImport,
+} from '..';
 
 export function buildSheet(grid: string[][]) {
   const rows = grid.map((cells, index) => ({
@@ -9,8 +15,9 @@ export function buildSheet(grid: string[][]) {
   return { name: '', delimiter: ',', rows };
 }
 
-export function planGrid(grid: string[][], context = {}) {
-  return planStaffImport(findStaffTable(buildSheet(grid)), {
+export function planGrid(grid: string[][], overrides = {}) {
+  const table = findStaffTable(buildSheet(grid));
+  const context = {
     outletId: 'vijay-nagar',
     payType: 'monthly',
     today: '2026-09-22',
@@ -20,8 +27,10 @@ export function planGrid(grid: string[][], context = {}) {
     ],
     storedStaff: [],
     deriveStaffId: getIdentityKey,
-    ...context,
-  });
+    ...overrides,
+  };
+
+  return planStaffImport(table.staffRows.map(createRowParser(table, context)), table, context);
 }
 
 /** Plans one row, given as cell texts by header, that has a name and a salary unless overridden. */

@@ -1,7 +1,14 @@
-import { type ImportOptions, type ImportRow, planStaffImport } from '@dinbahi/domain/staffImport';
+import {
+  createRowParser,
+  type ImportContext,
+  type ImportOptions,
+  type ImportRow,
+  planStaffImport,
+} from '@dinbahi/domain/staffImport';
 import { toLocalDate } from '@dinbahi/domain/time';
 
 import type { Database } from '../../db/database';
+import { mapInTimeSlices } from '../../mapInTimeSlices';
 import type { OutletAccess } from '../access';
 import { deriveStaffId } from './deriveStaffId';
 import type { StaffFile } from './files/readStaffFile';
@@ -31,12 +38,15 @@ export async function loadImportRows(
     .orderBy('id')
     .execute();
 
-  return planStaffImport(table, {
+  const context: ImportContext = {
     outletId: outlet.id,
     payType: options.payType,
     today: toLocalDate(now.getTime(), timeZone),
     outlets,
     storedStaff,
     deriveStaffId: (person) => deriveStaffId(businessId, person),
-  });
+  };
+  const parsedRows = await mapInTimeSlices(table.staffRows, createRowParser(table, context));
+
+  return planStaffImport(parsedRows, table, context);
 }

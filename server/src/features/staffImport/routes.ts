@@ -19,7 +19,7 @@ import { readStaffFile } from './files/readStaffFile';
 import { importStaff } from './importStaff';
 import { type ImportRequest, loadImportRows } from './loadImportRows';
 
-// Parsing blocks the event loop, so one user must not be able to do it continuously.
+// Reading a file blocks the event loop, so one user must not be able to do it continuously.
 const UPLOAD_LIMIT: RateLimit = { name: 'staff_import', maxRequests: 60, windowSeconds: 600 };
 
 async function receiveImport(

@@ -113,7 +113,6 @@ export const staffImport = {
     conflicting_pay_type: 'This row gives two different pay types. Keep one',
     invalid_date: 'Write a real date as day/month/year, like 25/04/2024',
     serial_date: 'This date was saved as a plain number. Write it like 25/04/2024',
-    month_first_date: 'This date has the month first. Put the day first, like 25/04/2024',
     ambiguous_date:
       'This column has month-first dates, so this is unclear. Write it like 3 Apr 2024',
     invalid_boolean: 'Write yes or no',
