@@ -112,17 +112,14 @@ describe('permissions', () => {
 
   it('asks for the location once a refused camera is allowed in Settings', async () => {
     const { phone } = await startStaffPhone();
-    const { appState, camera, location } = phone.device;
+    const { camera, location } = phone.device;
     camera.setPermission('undetermined', 'denied');
     location.setForegroundAccess('undetermined');
     await phone.press(SCAN_BUTTON);
     await phone.findByText('Camera is not allowed');
 
-    await act(async () => {
-      appState.setForeground(false);
-      camera.setPermission('granted');
-      appState.setForeground(true);
-    });
+    camera.setPermission('granted');
+    await returnFromSettings(phone);
 
     expect(await phone.findByTestId('qr-scanner')).toBeOnTheScreen();
   });
