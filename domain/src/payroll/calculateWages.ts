@@ -30,7 +30,8 @@ export function calculateWages(input: WageInput): Wages {
 }
 
 export function listPayslipDays(input: WageInput): PayslipDay[] {
-  return listDayPays(input).map((dayPay) => ({ ...dayPay.day, ...roundLines([dayPay]) }));
+  // On Node 20, spreading two objects takes several times as long as `Object.assign`.
+  return listDayPays(input).map((dayPay) => Object.assign({}, dayPay.day, roundLines([dayPay])));
 }
 
 /** Returns what attendance earned, before adjustments and advances. */

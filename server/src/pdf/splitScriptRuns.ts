@@ -28,10 +28,15 @@ const ARABIC_PATTERN = /\p{Script_Extensions=Arabic}/u;
 /** Zero-width joiners and dandas, which the Indic scripts share. */
 const SHARED_CHARACTER_PATTERN = /\p{Join_Control}|[।॥]/u;
 
+const ASCII_PATTERN = /^\p{ASCII}+$/u;
+
 /** Splits `text` where the font must change. Digits, punctuation and ₹ count as Latin. */
 export function splitScriptRuns(text: string): ScriptRun[] {
-  const runs: ScriptRun[] = [];
+  if (ASCII_PATTERN.test(text)) {
+    return [{ script: 'Latin', text }];
+  }
 
+  const runs: ScriptRun[] = [];
   for (const character of text) {
     const lastRun = runs.at(-1);
     const script = getScript(character, lastRun?.script ?? 'Latin');

@@ -69,10 +69,10 @@ function selectPings(
 ): RawBuilder<{ id: string; pings: Ping[] }> {
   return sql`
     select id, to_json(array(
-      select json_build_object(
-        'atMs', ${toEpochMs('at')}, 'lat', lat, 'lng', lng, 'accuracyM', accuracy_m, 'source', source
-      )
-      from location_pings where staff_id = person.id and ${matchPingTime(range)} order by at
+      select ping from (
+        select ${toEpochMs('at')} as "atMs", lat, lng, accuracy_m as "accuracyM", source
+        from location_pings where staff_id = person.id and ${matchPingTime(range)} order by at
+      ) as ping
     )) as pings
     from unnest(${staffIds}::uuid[]) as person (id)
   `;

@@ -17,9 +17,11 @@ function selectStaff(
   date: LocalDate,
 ): SelectQueryBuilder<Tables, 'staff' | 'outlets' | 'payTerms', StaffRow> {
   // The earliest pay terms also apply before their own date.
-  const payTermsDate = sql<LocalDate>`(
-    select coalesce(max(effective_from) filter (where effective_from <= ${date}), min(effective_from))
-    from pay_terms where staff_id = staff.id
+  const payTerms = sql<Tables['payTerms']>`(
+    select * from pay_terms
+    where staff_id = staff.id
+    order by effective_from > ${date}::date, abs(effective_from - ${date}::date)
+    limit 1
   )`;
 
   return db
@@ -27,11 +29,7 @@ function selectStaff(
     .innerJoin('outlets', (join) =>
       join.on('outlets.id', '=', selectOutletIdOnDate(date).$notNull()),
     )
-    .innerJoin('payTerms', (join) =>
-      join
-        .onRef('payTerms.staffId', '=', 'staff.id')
-        .on('payTerms.effectiveFrom', '=', payTermsDate),
-    )
+    .crossJoinLateral(payTerms.as('payTerms'))
     .select(['staff.id', 'staff.businessId', 'userId', 'staff.name', 'phone', 'email', 'role'])
     .select(['isField', 'joinDate', 'endDate', 'status', 'inviteCode', 'inviteExpiresAt'])
     .select(['outlets.id as outletId', 'outlets.name as outletName'])
