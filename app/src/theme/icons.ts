@@ -7,10 +7,8 @@ import Add from 'iconsax-react-native/dist/cjs/Add';
 import AddCircle from 'iconsax-react-native/dist/cjs/AddCircle';
 import ArrowDown2 from 'iconsax-react-native/dist/cjs/ArrowDown2';
 import ArrowLeft2 from 'iconsax-react-native/dist/cjs/ArrowLeft2';
-import ArrowRight from 'iconsax-react-native/dist/cjs/ArrowRight';
 import ArrowRight2 from 'iconsax-react-native/dist/cjs/ArrowRight2';
 import ArrowSwapHorizontal from 'iconsax-react-native/dist/cjs/ArrowSwapHorizontal';
-import ArrowUp2 from 'iconsax-react-native/dist/cjs/ArrowUp2';
 import Bank from 'iconsax-react-native/dist/cjs/Bank';
 import Briefcase from 'iconsax-react-native/dist/cjs/Briefcase';
 import Buildings from 'iconsax-react-native/dist/cjs/Buildings';
@@ -30,7 +28,6 @@ import CloseCircle from 'iconsax-react-native/dist/cjs/CloseCircle';
 import CloudChange from 'iconsax-react-native/dist/cjs/CloudChange';
 import CloudCross from 'iconsax-react-native/dist/cjs/CloudCross';
 import Coffee from 'iconsax-react-native/dist/cjs/Coffee';
-import Copy from 'iconsax-react-native/dist/cjs/Copy';
 import Crown from 'iconsax-react-native/dist/cjs/Crown';
 import Danger from 'iconsax-react-native/dist/cjs/Danger';
 import DirectInbox from 'iconsax-react-native/dist/cjs/DirectInbox';
@@ -39,7 +36,6 @@ import DocumentText from 'iconsax-react-native/dist/cjs/DocumentText';
 import DocumentUpload from 'iconsax-react-native/dist/cjs/DocumentUpload';
 import Edit2 from 'iconsax-react-native/dist/cjs/Edit2';
 import Eye from 'iconsax-react-native/dist/cjs/Eye';
-import Flag from 'iconsax-react-native/dist/cjs/Flag';
 import Flash from 'iconsax-react-native/dist/cjs/Flash';
 import FlashSlash from 'iconsax-react-native/dist/cjs/FlashSlash';
 import Gallery from 'iconsax-react-native/dist/cjs/Gallery';
@@ -79,16 +75,12 @@ import Setting2 from 'iconsax-react-native/dist/cjs/Setting2';
 import Share from 'iconsax-react-native/dist/cjs/Share';
 import ShieldTick from 'iconsax-react-native/dist/cjs/ShieldTick';
 import Shop from 'iconsax-react-native/dist/cjs/Shop';
-import Slash from 'iconsax-react-native/dist/cjs/Slash';
 import Sms from 'iconsax-react-native/dist/cjs/Sms';
-import Stop from 'iconsax-react-native/dist/cjs/Stop';
 import Sun1 from 'iconsax-react-native/dist/cjs/Sun1';
 import TaskSquare from 'iconsax-react-native/dist/cjs/TaskSquare';
 import TickCircle from 'iconsax-react-native/dist/cjs/TickCircle';
-import TickSquare from 'iconsax-react-native/dist/cjs/TickSquare';
 import Timer1 from 'iconsax-react-native/dist/cjs/Timer1';
 import Trash from 'iconsax-react-native/dist/cjs/Trash';
-import TrendUp from 'iconsax-react-native/dist/cjs/TrendUp';
 import Unlock from 'iconsax-react-native/dist/cjs/Unlock';
 import User from 'iconsax-react-native/dist/cjs/User';
 import UserAdd from 'iconsax-react-native/dist/cjs/UserAdd';
@@ -119,14 +111,9 @@ export const icons = {
   check: TickCircle,
   checkIn: Login,
   checkOut: Logout,
-  checkboxOff: Stop,
-  checkboxOn: TickSquare,
   checklist: TaskSquare,
   clock: Clock,
   close: CloseCircle,
-  collapse: ArrowUp2,
-  continue: ArrowRight,
-  copy: Copy,
   danger: Danger,
   delete: Trash,
   document: DocumentText,
@@ -134,7 +121,6 @@ export const icons = {
   edit: Edit2,
   email: Sms,
   expand: ArrowDown2,
-  flag: Flag,
   gallery: Gallery,
   gps: Gps,
   holiday: Gift,
@@ -165,7 +151,6 @@ export const icons = {
   refresh: Refresh,
   repayment: MoneyTick,
   report: Chart2,
-  revoke: Slash,
   scan: Scan,
   search: SearchNormal1,
   send: Send2,
@@ -185,7 +170,6 @@ export const icons = {
   torchOff: FlashSlash,
   trail: Routing2,
   transfer: ArrowSwapHorizontal,
-  trendUp: TrendUp,
   unlock: Unlock,
   upload: DocumentUpload,
   user: User,

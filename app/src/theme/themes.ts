@@ -1,4 +1,4 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { darkPalette, lightPalette, type Palette } from './palettes';
 
@@ -15,11 +15,15 @@ export interface AppTheme extends MD3Theme {
   tones: Record<Tone, ToneColors>;
 }
 
-function buildTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
+/**
+ * Both themes extend `DefaultTheme`. Paper's Babel plugin cannot rewrite an import of
+ * `MD3DarkTheme`, which would therefore bundle every component.
+ */
+function buildTheme(palette: Palette): AppTheme {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...palette,
       onBackground: palette.onSurface,
       onPrimaryContainer: palette.primary,
@@ -36,8 +40,8 @@ function buildTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
   };
 }
 
-export const lightTheme = buildTheme(MD3LightTheme, lightPalette);
-export const darkTheme = buildTheme(MD3DarkTheme, darkPalette);
+export const lightTheme = buildTheme(lightPalette);
+export const darkTheme: AppTheme = { ...buildTheme(darkPalette), dark: true };
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();

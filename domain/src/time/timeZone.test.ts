@@ -19,3 +19,7 @@ it('converts a minute past 1440 to an instant on the next date', () => {
 it('converts a wall-clock time after a daylight-saving change', () => {
   expect(toInstantMs('2026-03-29', 9 * 60, 'Europe/London')).toBe(Date.parse('2026-03-29T08:00Z'));
 });
+
+it.each(['1970', '2100'])('keeps the offset of India in %s', (year) => {
+  expect(formatTimeOfDay(Date.parse(`${year}-07-01T00:00Z`), 'Asia/Kolkata')).toBe('05:30');
+});

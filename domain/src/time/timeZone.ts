@@ -1,4 +1,6 @@
-import moment from 'moment-timezone';
+// 0.6 MB smaller than the full data. A zone keeps its last offset after 2030: that is right for
+// India, but a zone with daylight saving needs a build with later years by then.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-1970-2030.js';
 
 import { formatUtcDate, type LocalDate } from './localDate';
 import type { TimeOfDay } from './timeOfDay';
