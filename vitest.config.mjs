@@ -33,6 +33,7 @@ export default defineConfig({
           ...INTEGRATION_TIMEOUTS,
         },
       },
+      { test: { name: 'builds', include: ['e2e/builds/**/*.test.ts'] } },
       {
         test: {
           name: 'server-utc',

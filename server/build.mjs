@@ -11,6 +11,7 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
+  sourcemap: true,
   // Workspaces are TypeScript source, so they are the only dependencies that need bundling.
   external: Object.keys(dependencies).filter((name) => !name.startsWith('@dinbahi/')),
 });
