@@ -6,7 +6,7 @@ import { translateNotification } from '../i18n/translateNotification';
 import { selectToken } from '../redux/authSlice';
 import { notificationShown, selectIsNotificationShown } from '../redux/notificationsSlice';
 import type { AppThunk } from '../redux/store';
-import { refetchTopics } from './refetchTopics';
+import { api } from './api';
 import { sendRequest } from './sendRequest';
 
 /** These notifications add a row to the Inbox, so they also act as change events. */
@@ -50,7 +50,7 @@ export function receiveNotifications(notifications: AppNotification[]): AppThunk
     }
 
     const topics = notifications.flatMap(({ data }) => INBOX_TOPICS[data.type] ?? []);
-    dispatch(refetchTopics(topics));
+    dispatch(api.util.invalidateTags(topics));
 
     for (const notification of notifications) {
       await dispatch(showNotificationOnce(notification, isPermitted));

@@ -11,21 +11,24 @@ import type { Unsubscribe } from '../device/Unsubscribe';
 import { selectToken } from '../redux/authSlice';
 import type { AppRuntime } from '../redux/createAppRuntime';
 import { observeStore } from '../redux/observeStore';
+import { api } from './api';
 import { receiveNotifications } from './receiveNotifications';
-import { refetchTopics } from './refetchTopics';
 
-const INVALIDATION_INTERVAL_MS = 2 * SECOND_MS;
+/** The first change of a burst is fetched at once, and the others after this long without a change. */
+const INVALIDATION_DELAY_MS = 2 * SECOND_MS;
+/** The refetch interval while changes keep coming, as at the start of a large outlet's shift. */
+const MAX_INVALIDATION_DELAY_MS = 10 * SECOND_MS;
 const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
 
 function openConnection({ apiUrl, device, store }: AppRuntime, token: string): Unsubscribe {
   const changedTopics = new Set<ChangeTopic>();
   const flushChanges = debounce(
     () => {
-      store.dispatch(refetchTopics([...changedTopics]));
+      store.dispatch(api.util.invalidateTags([...changedTopics]));
       changedTopics.clear();
     },
-    INVALIDATION_INTERVAL_MS,
-    { leading: true, maxWait: INVALIDATION_INTERVAL_MS },
+    INVALIDATION_DELAY_MS,
+    { leading: true, maxWait: MAX_INVALIDATION_DELAY_MS },
   );
 
   function invalidateTopics(topics: readonly ChangeTopic[]): void {
