@@ -1,3 +1,4 @@
+import { api } from '@dinbahi/app/src/services/api';
 import { act, waitFor } from '@testing-library/react-native';
 
 import { inviteStaff } from './test';
@@ -7,7 +8,12 @@ function countRequests(phone, pattern) {
   return phone.requests.filter((request) => pattern.test(request)).length;
 }
 
+function waitForRunningReads(phone) {
+  return Promise.all(phone.getRuntime().store.dispatch(api.util.getRunningQueriesThunk()));
+}
+
 const STAFF_LIST_REQUEST = /^GET \/businesses\/.+\/staff/;
+const TODAY_REQUEST = /^GET \/outlets\/.+\/(today|reviews)/;
 
 it('shows a change made on another phone', async () => {
   const { owner, phone } = await openStaffList();
@@ -46,4 +52,52 @@ it('refetches on return to the foreground', async () => {
   await act(async () => phone.device.appState.setForeground(true));
 
   await waitFor(() => expect(countRequests(phone, STAFF_LIST_REQUEST)).toBeGreaterThan(0));
+});
+
+describe('a large read', () => {
+  it('is not refetched behind another screen', async () => {
+    const { owner, phone } = await openStaffList();
+    phone.requests.length = 0;
+
+    await inviteStaff(owner, { name: 'Pooja Verma' });
+    await phone.findByText('Pooja Verma');
+
+    expect(countRequests(phone, TODAY_REQUEST)).toBe(0);
+  });
+
+  it('is not refetched in the background', async () => {
+    const { owner, phone } = await openStaffList();
+    await phone.openTab('Today');
+    await waitForRunningReads(phone);
+    await act(async () => phone.device.appState.setForeground(false));
+    phone.requests.length = 0;
+
+    await inviteStaff(owner, { name: 'Pooja Verma' });
+    await waitFor(() => expect(phone.requests).not.toEqual([]));
+    await waitForRunningReads(phone);
+
+    expect(countRequests(phone, TODAY_REQUEST)).toBe(0);
+  });
+
+  it('shows the missed changes on return to its screen', async () => {
+    const { owner, phone } = await openStaffList();
+    await inviteStaff(owner, { name: 'Pooja Verma' });
+    await phone.findByText('Pooja Verma');
+
+    await phone.openTab('Today');
+
+    expect(await phone.findByText('Pooja Verma')).toBeOnTheScreen();
+  });
+
+  it('keeps its rows mounted behind another screen', async () => {
+    const { owner, phone } = await openStaffList();
+    await phone.openTab('Today');
+    await phone.findByText('Ravi Kumar');
+    await phone.openTab('Staff');
+
+    await inviteStaff(owner, { name: 'Pooja Verma' });
+    await phone.findByText('Pooja Verma');
+
+    expect(phone.getAllByText('Ravi Kumar', { includeHiddenElements: true })).toHaveLength(2);
+  });
 });

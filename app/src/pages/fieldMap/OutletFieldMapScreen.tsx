@@ -6,6 +6,7 @@ import { LocationMap } from '../../components/map/LocationMap';
 import { getQueryData, QueryListScreen } from '../../components/query';
 import type { MapMarker } from '../../device/map/MapService';
 import { useNow } from '../../hooks/useNow';
+import { useVisibleQuery } from '../../hooks/useVisibleQuery';
 import { useAppNavigation } from '../../navigation';
 import { useListFieldStaffQuery } from '../../services/locationsApi';
 import { useAppTheme } from '../../theme';
@@ -18,7 +19,7 @@ export function OutletFieldMapScreen({ outletId }: { outletId: string }): ReactE
   const navigation = useAppNavigation();
   const { tones } = useAppTheme();
   const nowMs = useNow();
-  const query = useListFieldStaffQuery(outletId);
+  const query = useVisibleQuery(useListFieldStaffQuery, outletId);
   const entries = getQueryData(query)?.entries ?? [];
 
   const markers = entries.flatMap((entry): MapMarker | [] =>

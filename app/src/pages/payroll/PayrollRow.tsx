@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Columns, Row, type StatusChipProps } from '../../components';
 import { QueryContent } from '../../components/query';
+import { useVisibleQuery } from '../../hooks/useVisibleQuery';
 import { useAppNavigation } from '../../navigation';
 import { type PayslipKey, useGetPayslipDetailQuery } from '../../services/payrollApi';
 import { spacing } from '../../theme';
@@ -43,7 +44,7 @@ export const PayrollRow = memo(function PayrollRow({
 });
 
 function RowBreakdown({ staffId, month }: PayslipKey): ReactElement {
-  const query = useGetPayslipDetailQuery({ staffId, month });
+  const query = useVisibleQuery(useGetPayslipDetailQuery, { staffId, month });
 
   return (
     <View style={styles.breakdown}>

@@ -1,12 +1,10 @@
 import type { PayrollMonths, PayrollRunSummary } from '@dinbahi/domain/payroll';
 import type { Month } from '@dinbahi/domain/time';
-import { useFocusEffect } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { getQueryData, type QueryResult } from '../../components/query';
-import { useAppDispatch } from '../../redux/hooks';
-import { api } from '../../services/api';
+import { useVisibleQuery } from '../../hooks/useVisibleQuery';
 import { useGetPayrollMonthsQuery, useGetPayrollRunQuery } from '../../services/payrollApi';
 
 interface OutletPayrollState {
@@ -19,21 +17,14 @@ interface OutletPayrollState {
 }
 
 export function useOutletPayroll(outletId: string): OutletPayrollState {
-  const dispatch = useAppDispatch();
   const [selectedMonth, selectMonth] = useState<Month>();
 
-  const monthsQuery = useGetPayrollMonthsQuery(outletId);
+  const monthsQuery = useVisibleQuery(useGetPayrollMonthsQuery, outletId);
   const months = getQueryData(monthsQuery);
   const month = selectedMonth ?? months?.dueMonth;
-  const runQuery = useGetPayrollRunQuery(
+  const runQuery = useVisibleQuery(
+    useGetPayrollRunQuery,
     month ? { outletId, month, includeRemainingDays: false } : skipToken,
-  );
-
-  // A draft does not follow live attendance events, so it is read again on each visit.
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(api.util.invalidateTags(['payroll']));
-    }, [dispatch]),
   );
 
   return {

@@ -1,10 +1,10 @@
 import type { Report, ReportKind } from '@dinbahi/domain/reports';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import type { QueryResult } from '../../components/query';
 import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
+import { useVisibleQuery } from '../../hooks/useVisibleQuery';
 import { type ReportRequest, useGetReportQuery } from '../../services/reportsApi';
 import { getPeriodAtDate, type ReportPeriod, toPeriodParams } from './period/reportPeriod';
 
@@ -25,11 +25,7 @@ export function useReport(kind: ReportKind, outletId: string | null): ReportStat
 
   const params = { ...toPeriodParams(period, payCycleDay), ...(outletId ? { outletId } : {}) };
   const request = { businessId, kind, params };
-  const query = useGetReportQuery(request);
-  const { refetch } = query;
-
-  // A report does not follow live attendance events, so it is read again on return to the screen.
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  const query = useVisibleQuery(useGetReportQuery, request);
 
   return { period, selectPeriod, request, query };
 }

@@ -8,6 +8,7 @@ import { usePendingLeave } from '../../hooks/usePendingLeave';
 import { useSelectedOutlet } from '../../hooks/useSelectedOutlet';
 import { useSignInRequests } from '../../hooks/useSignInRequests';
 import { useToday } from '../../hooks/useToday';
+import { useVisibleQuery } from '../../hooks/useVisibleQuery';
 import { useAppNavigation } from '../../navigation';
 import { useListReviewsQuery } from '../../services/correctionsApi';
 import { summariseReview } from '../reviews/describeReview';
@@ -23,7 +24,7 @@ export function DecisionList(): ReactElement {
   const pendingLeave = usePendingLeave(outletId);
   const today = useToday();
 
-  const reviewsQuery = useListReviewsQuery(outletId ? { outletId } : skipToken);
+  const reviewsQuery = useVisibleQuery(useListReviewsQuery, outletId ? { outletId } : skipToken);
   const {
     correctionRequests = [],
     reviews = [],

@@ -1,12 +1,15 @@
 import type { TodayGroup } from '@dinbahi/domain/attendance';
+import { MINUTE_MS } from '@dinbahi/domain/time';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components';
 import { getQueryData, QuerySectionListScreen } from '../../components/query';
 import { useToday } from '../../hooks/useToday';
+import { useVisibleQuery } from '../../hooks/useVisibleQuery';
 import { formatDateWithWeekday } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
+import { useGetTodayQuery } from '../../services/attendanceApi';
 import { OutletPicker } from '../outlets/OutletPicker';
 import { SelfieRequestBanner } from '../selfies/SelfieRequestBanner';
 import { NoStaffState } from '../staff/NoStaffState';
@@ -15,13 +18,15 @@ import { buildTodaySections } from './buildTodaySections';
 import { DecisionList } from './DecisionList';
 import { TodayEntryRow } from './TodayEntryRow';
 import { TodaySummary } from './TodaySummary';
-import { useTodayQuery } from './useTodayQuery';
+
+/** Scans arrive as live updates. Polling covers the changes that time alone causes, such as absence. */
+const POLLING_OPTIONS = { pollingInterval: MINUTE_MS };
 
 export function OutletTodayScreen({ outletId }: { outletId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const date = useToday();
-  const query = useTodayQuery(outletId, date);
+  const query = useVisibleQuery(useGetTodayQuery, { outletId, date }, POLLING_OPTIONS);
   const [selectedGroup, setSelectedGroup] = useState<TodayGroup | null>(null);
 
   const today = getQueryData(query);

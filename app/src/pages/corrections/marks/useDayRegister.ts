@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast, useConfirmDiscard, useDiscardGuard } from '../../../components';
 import { getQueryData, type QueryResult } from '../../../components/query';
 import { useToday } from '../../../hooks/useToday';
+import { useVisibleQuery } from '../../../hooks/useVisibleQuery';
 import { useAppDispatch } from '../../../redux/hooks';
 import { api } from '../../../services/api';
 import { useGetDayRegisterQuery, useMarkDayMutation } from '../../../services/correctionsApi';
@@ -36,7 +37,7 @@ export function useDayRegister(outletId: string): DayRegisterState {
   const [marks, setMarks] = useState<Marks>(new Map());
   const [markDay, { error, reset: resetError }] = useMarkDayMutation();
 
-  const query = useGetDayRegisterQuery({ outletId, date });
+  const query = useVisibleQuery(useGetDayRegisterQuery, { outletId, date });
   const unmarkedEntries = (getQueryData(query)?.entries ?? []).filter(
     (entry) => isUnmarked(entry) && !marks.has(entry.staffId),
   );

@@ -1,5 +1,5 @@
 import type { Staff, StaffStatus } from '@dinbahi/domain/staff';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, type StatusChipProps } from '../../../components';
@@ -14,7 +14,7 @@ const STATUS_TONES: Record<StaffStatus, Tone> = {
   inactive: 'neutral',
 };
 
-export function StaffRow({ staff }: { staff: Staff }): ReactElement {
+export const StaffRow = memo(function StaffRow({ staff }: { staff: Staff }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const labels = [
@@ -35,4 +35,4 @@ export function StaffRow({ staff }: { staff: Staff }): ReactElement {
       onPress={() => navigation.navigate('StaffDetail', { staffId: staff.id })}
     />
   );
-}
+});
