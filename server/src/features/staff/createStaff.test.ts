@@ -36,6 +36,7 @@ describe('POST /outlets/:outletId/staff', () => {
       joinDate: '2026-09-22',
       endDate: null,
       status: 'invited',
+      hasPayslips: false,
       inviteCode: expect.stringMatching(/^[2-9A-HJ-NP-Z]{6}$/),
       inviteExpiresAt: '2026-09-29T03:30:00.000Z',
     });
