@@ -6,6 +6,7 @@ import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 
 import type { Actor } from '../features/access/actor';
+import { limitToOneListener } from './limitToOneListener';
 
 /** Clients send nothing but the handshake. */
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
@@ -33,7 +34,7 @@ export function createSocketServer(adapterPool: Pool, logger: Logger): SocketSer
     serveClient: false,
     cors: { origin: '*' },
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
-    adapter: createAdapter(adapterPool, {
+    adapter: createAdapter(limitToOneListener(adapterPool), {
       errorHandler: (err) => logger.warn({ err }, 'Socket.IO adapter query failed'),
     }),
   });
