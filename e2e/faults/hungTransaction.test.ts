@@ -20,7 +20,8 @@ async function retryPastSuspendedProcess() {
     deployment,
     'idle_in_transaction_session_timeout',
   );
-  const workplace = await createWorkplace(server);
+  // A field worker's sync holds the lock across several statements.
+  const workplace = await createWorkplace(server, { staff: { isField: true } });
   const sync = await startBlockedSync(deployment, suspendedServer, workplace);
 
   suspendedServer.child.kill('SIGSTOP');

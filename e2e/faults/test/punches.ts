@@ -26,7 +26,7 @@ export async function listValidPunchIds({ pool }) {
   return rows.map(({ id }) => id);
 }
 
-/** Starts a sync and pauses it in its transaction, under the staff lock, until `lock.release`. */
+/** Starts a sync and pauses it at the insert of its punch until `lock.release`. */
 export async function startBlockedSync(deployment, server, workplace) {
   const punch = buildCurrentPunch(workplace);
   const lock = await lockTable(deployment, 'punches');
