@@ -2,16 +2,40 @@ import { randomUUID } from 'node:crypto';
 
 import { DEMO_OWNER, DEMO_PEOPLE } from '@dinbahi/dev-server/demo/people';
 import { PERSON_WITHOUT_PHONE } from '@dinbahi/dev-server/demo/seedCorrections';
-import { MINUTE_MS } from '@dinbahi/domain/time';
+import { DAY_MS, DEFAULT_TIME_ZONE, MINUTE_MS, toLocalDate } from '@dinbahi/domain/time';
 
 import type { Scene } from '../Scene';
 
 const { gopal, pooja, sunita, suresh } = DEMO_PEOPLE;
 
+function buildPunch({ checkpoints: { frontDoor }, outlet }, { staffId }, at: Date) {
+  return {
+    id: randomUUID(),
+    staffId,
+    checkpointId: frontDoor.id,
+    secret: frontDoor.secret,
+    at,
+    lat: outlet.lat,
+    lng: outlet.lng,
+    accuracyM: 10,
+  };
+}
+
 export const scenes: Scene[] = [
   {
     name: 'reviews',
     loginEmail: DEMO_OWNER.email,
+    prepare(demo) {
+      const yesterday = toLocalDate(demo.nowMs - DAY_MS, DEFAULT_TIME_ZONE);
+      const lunchPunches = ['13:00', '14:10'].map((time) =>
+        buildPunch(demo, demo.staff.suresh, new Date(`${yesterday}T${time}+05:30`)),
+      );
+
+      return demo.staff.suresh.client.post('/punches/sync', {
+        sentAt: new Date(demo.nowMs),
+        punches: lunchPunches,
+      });
+    },
     async run({ capture, press, t }) {
       await press(t('reviews.dayCount', { count: 2 }));
       await capture('list');
@@ -34,19 +58,10 @@ export const scenes: Scene[] = [
   {
     name: 'flags',
     loginEmail: DEMO_OWNER.email,
-    prepare({ checkpoints: { frontDoor }, nowMs, outlet, staff }) {
+    prepare(demo) {
+      const { nowMs, staff } = demo;
       const at = new Date(nowMs - 40 * MINUTE_MS);
-      const punch = {
-        id: randomUUID(),
-        staffId: staff.ravi.staffId,
-        checkpointId: frontDoor.id,
-        secret: frontDoor.secret,
-        at,
-        lat: outlet.lat,
-        lng: outlet.lng,
-        accuracyM: 10,
-        installationId: staff.suresh.staffId,
-      };
+      const punch = { ...buildPunch(demo, staff.ravi, at), installationId: staff.suresh.staffId };
 
       return staff.ravi.client.post('/punches/sync', { sentAt: at, punches: [punch] });
     },

@@ -14,7 +14,12 @@ const PUNCH = {
   deviceModel: 'Redmi 9A',
   installationId: 'first-installation',
 };
-const CORRECTED_TIMES = { inTime: '09:00', outTime: '18:00', reason: 'Phone was switched off' };
+const CORRECTED_TIMES = {
+  inTime: '09:00',
+  outTime: '18:00',
+  breakMin: 30,
+  reason: 'Phone was switched off',
+};
 
 export const attendanceRoutes: RouteCase[] = [
   {
