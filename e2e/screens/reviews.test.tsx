@@ -21,6 +21,7 @@ it('says on Today who did not check out', async () => {
 it('fixes a missing check-out with the suggested times and the scanned break', async () => {
   const { owner, staff } = await createStaffWithMondayScans(['09:05', '13:00', '14:00']);
   const phone = await openReview(owner);
+  await phone.findByLabelText('Worked, 4 h 30 min');
 
   await phone.press('Count 09:05–18:00, 1 h break');
 

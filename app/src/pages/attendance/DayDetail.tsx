@@ -12,8 +12,9 @@ export function DayDetail({ day }: { day: CalendarDay }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useMembership();
   const shift = t('attendance.shift', { start: day.shiftStart, end: day.shiftEnd });
+  const isWorkedTimeMeasured = !day.correction?.class && !day.flags.includes('missing_check_out');
   const workedSpan =
-    day.firstIn && day.lastOut && !day.correction?.class
+    day.firstIn && day.lastOut && isWorkedTimeMeasured
       ? `${formatTime(day.firstIn, timeZone)}–${formatTime(day.lastOut, timeZone)}`
       : undefined;
 
