@@ -36,7 +36,13 @@ export const staffRoutes: RouteCase[] = [
     existingIdName: 'invitedStaffId',
   },
   { route: 'GET /staff/:staffId', allowed: SUPERVISORS_AND_SELF },
-  { route: 'PATCH /staff/:staffId', allowed: SUPERVISORS, body: PROFILE },
+  {
+    route: 'PATCH /staff/:staffId',
+    variant: 'with a new name',
+    allowed: SUPERVISORS,
+    body: { name: PROFILE.name },
+  },
+  { route: 'PATCH /staff/:staffId', variant: 'with new contacts', allowed: OWNER, body: PROFILE },
   {
     route: 'PUT /staff/:staffId/pay-terms',
     allowed: SUPERVISORS,
