@@ -18,8 +18,8 @@ const TWO_PHONES_DIGIT_COUNT = 20;
 
 // `15.000` and `150,50`, where the separator may mark either thousands or decimals.
 const AMBIGUOUS_SEPARATOR = /^\D*\d{1,3}(\.\d{3})+(\D|$)|\d,\d{1,2}\D*$/;
-// `15.000,50` and `15 000,50`, where the other separator shows that the comma is decimal.
-const DECIMAL_COMMA_AMOUNT = /^(\D*\d{1,3}(?:[. ]\d{3})+),(\d{1,2}\D*)$/;
+// `15.000,50`, `15 000,50` and `15000,50`, where the comma cannot separate thousands.
+const DECIMAL_COMMA_AMOUNT = /^(\D*\d{1,3}(?:[. ]?\d{3})+),(\d{2}\D*)$/;
 const AMOUNT_WITH_UNIT = /^(.*\d)(\D+)$/;
 
 const TRUE_KEYS = toMatchKeys('yes, y, true, 1, haan, हाँ, हा');

@@ -13,6 +13,7 @@ describe('values as owners write them', () => {
     '15 000',
     '15\u00A0000',
     '15.000,00',
+    '15000,00',
     'Rs. 15 000,00',
     '１５０００',
   ])('reads the salary "%s"', (text) => {
