@@ -77,6 +77,36 @@ export const DEMO_PEOPLE = {
 
 export type DemoPersonKey = keyof typeof DEMO_PEOPLE;
 
+export const RESTAURANT_SHIFT: Schedule = {
+  shiftStart: '16:00',
+  shiftEnd: '01:00',
+  graceMin: 15,
+  breakMin: 0,
+  weeklyOff: [1],
+};
+
+export const RESTAURANT_PEOPLE = {
+  ramesh: {
+    name: 'रमेश प्रजापत',
+    email: 'ramesh@example.com',
+    phone: '9876543221',
+    pay: { payType: 'monthly', ratePaise: 21_000_00, otRatePerHourPaise: 120_00 },
+  },
+  imran: {
+    name: 'Imran Qureshi',
+    email: 'imran@example.com',
+    phone: '9876543222',
+    pay: { payType: 'daily', ratePaise: 500_00, otRatePerHourPaise: 70_00 },
+  },
+  neha: {
+    name: 'Neha Solanki',
+    email: 'neha@example.com',
+    phone: '9876543223',
+    pay: { payType: 'hourly', ratePaise: 70_00, otRatePerHourPaise: 0 },
+    ownSchedule: { ...RESTAURANT_SHIFT, shiftStart: '19:00', shiftEnd: '23:30' },
+  },
+} satisfies Record<string, DemoPerson>;
+
 /** Added today, and has not accepted the invite. */
 export const INVITED_PERSON: DemoPerson = {
   name: 'Deepak Chouhan',

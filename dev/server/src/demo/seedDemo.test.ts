@@ -1,3 +1,4 @@
+import { toLocalDate } from '@dinbahi/domain/time';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { startTestServer } from '../../../../server/test';
@@ -22,6 +23,21 @@ it("leaves yesterday's missing check-out to review", async () => {
   const [day] = await listDays(demo.staff.suresh, '2026-09-21', '2026-09-21');
 
   expect(day.flags).toEqual(['missing_check_out']);
+});
+
+it('lists the shop before the restaurant, so that the app opens the shop', async () => {
+  const { memberships } = await demo.ownerClient.get('/me');
+
+  expect(memberships.map(({ businessName }) => businessName)).toEqual([
+    'Agrawal Namkeen',
+    'Malwa Rasoi',
+  ]);
+});
+
+it("counts the cook's check-out after midnight on the day that his shift began", async () => {
+  const [day] = await listDays(demo.restaurant.staff.ramesh, '2026-07-01', '2026-07-01');
+
+  expect(toLocalDate(Date.parse(day.lastOut), 'Asia/Kolkata')).toBe('2026-07-02');
 });
 
 it('lists its QR codes for the fake camera', async () => {

@@ -9,7 +9,7 @@ import {
 
 import type { DevServer } from '../startDevServer';
 import type { Demo } from './Demo';
-import { INVITED_PERSON } from './people';
+import { DEMO_PEOPLE, INVITED_PERSON } from './people';
 import { seedBroadcasts } from './seedBroadcasts';
 import { seedBusiness } from './seedBusiness';
 import { seedCorrections } from './seedCorrections';
@@ -18,6 +18,7 @@ import { seedLeave } from './seedLeave';
 import { seedLocations } from './seedLocations';
 import { seedPayroll } from './seedPayroll';
 import { seedPunches } from './seedPunches';
+import { seedRestaurant } from './seedRestaurant';
 import { seedSelfies } from './seedSelfies';
 import { invitePerson, seedStaff } from './seedStaff';
 
@@ -34,15 +35,16 @@ const FEATURE_SEEDS: ((demo: Demo) => Promise<unknown>)[] = [
   (demo) => invitePerson(demo, INVITED_PERSON),
 ];
 
-/** Creates the demo business through the API, and leaves the server's clock frozen at `nowMs`. */
+/** Creates the demo businesses through the API, and leaves the server's clock frozen at `nowMs`. */
 export async function seedDemo(server: DevServer, nowMs: number): Promise<Demo> {
   const today = toLocalDate(nowMs, DEFAULT_TIME_ZONE);
   const startDate = getMonthRange(addMonths(getMonth(today), -2)).from;
 
   server.clock.setTime(toInstantMs(startDate, 0, DEFAULT_TIME_ZONE));
   const demoBusiness = await seedBusiness(server);
-  const staff = await seedStaff(server, demoBusiness);
-  const demo: Demo = { ...demoBusiness, server, staff, startDate, today, nowMs };
+  const staff = await seedStaff(server, demoBusiness, DEMO_PEOPLE);
+  const restaurant = await seedRestaurant(server, demoBusiness.ownerClient);
+  const demo: Demo = { ...demoBusiness, server, staff, restaurant, startDate, today, nowMs };
 
   for (const seedFeature of FEATURE_SEEDS) {
     server.clock.setTime(nowMs);

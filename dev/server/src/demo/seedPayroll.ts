@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
 import type { Advance, CreateAdvanceInput } from '@dinbahi/domain/advances';
+import type { Outlet } from '@dinbahi/domain/outlets';
 import type { CreateAdjustmentInput, PayrollRunSummary } from '@dinbahi/domain/payroll';
 import type { PayslipPage, RunProgress } from '@dinbahi/domain/payslips';
 import { addMonths, getMonth, type Month } from '@dinbahi/domain/time';
@@ -31,8 +32,8 @@ function addAdjustment(
   });
 }
 
-async function seedFinalMonth(demo: Demo, month: Month): Promise<void> {
-  const { ownerClient, outlet, staff } = demo;
+async function seedFinalMonthEntries(demo: Demo, month: Month): Promise<void> {
+  const { staff } = demo;
   await recordAdvance(demo, staff.meena, {
     amountPaise: 7_000_00,
     date: `${month}-10`,
@@ -44,14 +45,17 @@ async function seedFinalMonth(demo: Demo, month: Month): Promise<void> {
     amountPaise: 1_500_00,
     isRecurring: true,
   });
+}
 
+async function finaliseRun({ ownerClient }: Demo, outlet: Outlet, month: Month): Promise<void> {
   const runPath = `/outlets/${outlet.id}/payroll-runs/${month}`;
   const { totalNetPaise } = await ownerClient.get<PayrollRunSummary>(runPath);
   await ownerClient.post(`${runPath}/finalise`, { expectedTotalNetPaise: totalNetPaise });
 }
 
 /** Sends the payslips, and marks most of them paid. */
-async function seedPayslips({ ownerClient, outlet, staff }: Demo, month: Month): Promise<void> {
+async function seedPayslips(demo: Demo, outlet: Outlet, month: Month): Promise<void> {
+  const { ownerClient, restaurant, staff } = demo;
   const methodsByStaffId = new Map([
     [staff.kavita.staffId, 'bank'],
     [staff.meena.staffId, 'bank'],
@@ -59,6 +63,9 @@ async function seedPayslips({ ownerClient, outlet, staff }: Demo, month: Month):
     [staff.arif.staffId, 'upi'],
     [staff.ravi.staffId, 'cash'],
     [staff.sunita.staffId, 'cash'],
+    [restaurant.staff.ramesh.staffId, 'upi'],
+    [restaurant.staff.imran.staffId, 'cash'],
+    [restaurant.staff.neha.staffId, 'upi'],
   ]);
 
   const runPath = `/outlets/${outlet.id}/payroll-runs/${month}`;
@@ -103,7 +110,10 @@ async function seedDraftMonth(demo: Demo, month: Month): Promise<void> {
 export async function seedPayroll(demo: Demo): Promise<void> {
   const firstMonth = getMonth(demo.startDate);
 
-  await seedFinalMonth(demo, firstMonth);
-  await seedPayslips(demo, firstMonth);
+  await seedFinalMonthEntries(demo, firstMonth);
+  for (const outlet of [demo.outlet, demo.restaurant.outlet]) {
+    await finaliseRun(demo, outlet, firstMonth);
+    await seedPayslips(demo, outlet, firstMonth);
+  }
   await seedDraftMonth(demo, addMonths(firstMonth, 1));
 }

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import type { PunchInput, SyncPunchesResult } from '@dinbahi/domain/attendance';
+import type { Checkpoint } from '@dinbahi/domain/outlets';
 import { getShiftLengthMin } from '@dinbahi/domain/schedule';
 import {
   addDays,
@@ -13,7 +14,6 @@ import {
 } from '@dinbahi/domain/time';
 
 import type { Demo } from './Demo';
-import { DAY_SHIFT } from './people';
 import type { DemoStaff } from './seedStaff';
 
 /** Just inside the 48 hours after which the server rejects a punch, to keep the requests few. */
@@ -38,7 +38,7 @@ export function listAbsentDates(demo: Demo, person: DemoStaff): LocalDate[] {
 }
 
 function listScheduledDates({ startDate, today }: Demo, person: DemoStaff): LocalDate[] {
-  const { weeklyOff } = person.ownSchedule ?? DAY_SHIFT;
+  const { weeklyOff } = person.ownSchedule ?? person.outlet;
   const dates = listDates({ from: startDate, to: today });
   return dates.filter((date) => !weeklyOff.includes(getWeekday(date)));
 }
@@ -64,7 +64,7 @@ function getDayPattern({ staff, today }: Demo, person: DemoStaff, date: LocalDat
 }
 
 function listPunchTimesMs(demo: Demo, person: DemoStaff): number[] {
-  const schedule = person.ownSchedule ?? DAY_SHIFT;
+  const schedule = person.ownSchedule ?? person.outlet;
   const startMin = toMinuteOfDay(schedule.shiftStart);
   const endMin = startMin + getShiftLengthMin(schedule);
   const absentDates = listAbsentDates(demo, person);
@@ -78,16 +78,23 @@ function listPunchTimesMs(demo: Demo, person: DemoStaff): number[] {
     });
 }
 
+function getCheckpoint({ checkpoints, restaurant }: Demo, person: DemoStaff): Checkpoint {
+  if (person.outlet === restaurant.outlet) {
+    return restaurant.checkpoint;
+  }
+  return person.isField ? checkpoints.storeRoom : checkpoints.frontDoor;
+}
+
 async function syncPunches(demo: Demo, person: DemoStaff, timesMs: number[]): Promise<void> {
-  const checkpoint = person.isField ? demo.checkpoints.storeRoom : demo.checkpoints.frontDoor;
+  const checkpoint = getCheckpoint(demo, person);
   const punches: PunchInput[] = timesMs.map((atMs) => ({
     id: randomUUID(),
     staffId: person.staffId,
     checkpointId: checkpoint.id,
     secret: checkpoint.secret,
     at: new Date(atMs).toISOString(),
-    lat: demo.outlet.lat,
-    lng: demo.outlet.lng,
+    lat: person.outlet.lat,
+    lng: person.outlet.lng,
     accuracyM: 12,
     deviceModel: 'Redmi A3',
     installationId: person.staffId,
@@ -106,7 +113,7 @@ async function syncPunches(demo: Demo, person: DemoStaff, timesMs: number[]): Pr
 
 /** Replays every scan from `startDate` until now, moving the server's clock along. */
 export async function seedPunches(demo: Demo): Promise<void> {
-  const timelines = Object.values(demo.staff).map((person) => ({
+  const timelines = Object.values({ ...demo.staff, ...demo.restaurant.staff }).map((person) => ({
     person,
     timesMs: listPunchTimesMs(demo, person),
   }));

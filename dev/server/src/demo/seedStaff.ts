@@ -1,17 +1,21 @@
+import type { Outlet } from '@dinbahi/domain/outlets';
 import type { StaffDetail } from '@dinbahi/domain/staff';
 
 import type { DevServer } from '../startDevServer';
 import { signInByEmail, type DemoClient } from './demoClient';
-import { DEMO_PEOPLE, type DemoPerson, type DemoPersonKey } from './people';
+import type { DemoPerson } from './people';
 import type { DemoBusiness } from './seedBusiness';
+
+type Employer = Pick<DemoBusiness, 'ownerClient' | 'outlet'>;
 
 export interface DemoStaff extends DemoPerson {
   staffId: string;
+  outlet: Outlet;
   client: DemoClient;
 }
 
 export function invitePerson(
-  { ownerClient, outlet }: DemoBusiness,
+  { ownerClient, outlet }: Employer,
   { name, email, phone, isField, pay }: DemoPerson,
 ): Promise<StaffDetail> {
   return ownerClient.post(`/outlets/${outlet.id}/staff`, { name, email, phone, isField, ...pay });
@@ -19,14 +23,14 @@ export function invitePerson(
 
 async function addActiveStaff(
   server: DevServer,
-  demoBusiness: DemoBusiness,
+  employer: Employer,
   person: DemoPerson,
 ): Promise<DemoStaff> {
-  const { id: staffId, inviteCode } = await invitePerson(demoBusiness, person);
+  const { id: staffId, inviteCode } = await invitePerson(employer, person);
   const client = await signInByEmail(server, person.email);
   await client.post('/invites/accept', { inviteCode });
 
-  const { ownerClient } = demoBusiness;
+  const { ownerClient, outlet } = employer;
   if (person.isManager) {
     await ownerClient.put(`/staff/${staffId}/role`, { role: 'manager' });
   }
@@ -34,16 +38,17 @@ async function addActiveStaff(
     await ownerClient.put(`/staff/${staffId}/schedule`, { schedule: person.ownSchedule });
   }
 
-  return { ...person, staffId, client };
+  return { ...person, staffId, outlet, client };
 }
 
-export async function seedStaff(
+export async function seedStaff<Key extends string>(
   server: DevServer,
-  demoBusiness: DemoBusiness,
-): Promise<Record<DemoPersonKey, DemoStaff>> {
-  const entries = Object.entries(DEMO_PEOPLE).map(async ([key, person]) => [
+  employer: Employer,
+  people: Record<Key, DemoPerson>,
+): Promise<Record<Key, DemoStaff>> {
+  const entries = Object.entries<DemoPerson>(people).map(async ([key, person]) => [
     key,
-    await addActiveStaff(server, demoBusiness, person),
+    await addActiveStaff(server, employer, person),
   ]);
 
   return Object.fromEntries(await Promise.all(entries));
