@@ -1,10 +1,11 @@
-import type { PayrollMonths, PayslipSummary } from '@dinbahi/domain/payroll';
+import type { PayrollMonths } from '@dinbahi/domain/payroll';
 import { addMonths, type Month } from '@dinbahi/domain/time';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, MonthBar, SearchField } from '../../components';
 import { getQueryData, QueryListScreen } from '../../components/query';
+import { useNameSearch } from '../../hooks/useNameSearch';
 import { useAppNavigation } from '../../navigation';
 import { OutletPicker } from '../outlets/OutletPicker';
 import { UnsettledRunBanner } from '../payslips/UnsettledRunBanner';
@@ -13,15 +14,13 @@ import { PayrollRow } from './PayrollRow';
 import { RunTotalCard } from './RunTotalCard';
 import { useOutletPayroll } from './useOutletPayroll';
 
-/** A shorter list is quicker to scroll than to search. */
-const MIN_SEARCHABLE_ROWS = 20;
-
 export function OutletPayrollScreen({ outletId }: { outletId: string }): ReactElement {
   const { t } = useTranslation();
   const { months, month, selectMonth, query } = useOutletPayroll(outletId);
-  const [search, setSearch] = useState('');
   const run = getQueryData(query);
-  const isSearchable = search !== '' || (run?.payslips.length ?? 0) >= MIN_SEARCHABLE_ROWS;
+  const { isSearchable, isSearching, setSearchText, matchesName } = useNameSearch(
+    run?.payslips.length ?? 0,
+  );
 
   const listHeader = months && month && (
     <>
@@ -34,7 +33,7 @@ export function OutletPayrollScreen({ outletId }: { outletId: string }): ReactEl
           onSelectMonth={selectMonth}
         />
       )}
-      {isSearchable && <SearchField label={t('payroll.search')} onSearch={setSearch} />}
+      {isSearchable && <SearchField label={t('payroll.search')} onSearch={setSearchText} />}
     </>
   );
 
@@ -46,11 +45,11 @@ export function OutletPayrollScreen({ outletId }: { outletId: string }): ReactEl
       query={query}
       listHeader={listHeader}
       listTitle={t('payroll.staffListTitle')}
-      getItems={({ payslips }) => filterByName(payslips, search)}
+      getItems={({ payslips }) => payslips.filter(({ staffName }) => matchesName(staffName))}
       getKey={(payslip) => payslip.staffId}
       renderItem={(payslip) => run && <PayrollRow payslip={payslip} month={run.month} />}
       emptyState={
-        search ? <EmptyState icon="search" title={t('payroll.noMatch')} /> : <EmptyRunState />
+        isSearching ? <EmptyState icon="search" title={t('payroll.noMatch')} /> : <EmptyRunState />
       }
     />
   );
@@ -77,8 +76,4 @@ function EmptyRunState(): ReactElement {
 /** Once the current month is final, adjustments go into the next one. */
 function getLastSelectableMonth({ currentMonth, latestFinalMonth }: PayrollMonths): Month {
   return latestFinalMonth === currentMonth ? addMonths(currentMonth, 1) : currentMonth;
-}
-
-function filterByName(payslips: PayslipSummary[], search: string): PayslipSummary[] {
-  return payslips.filter(({ staffName }) => staffName.toLowerCase().includes(search.toLowerCase()));
 }

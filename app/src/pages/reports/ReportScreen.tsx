@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, SearchField } from '../../components';
 import { getQueryData, QueryListScreen } from '../../components/query';
+import { useNameSearch } from '../../hooks/useNameSearch';
 import { formatDateRange } from '../../i18n';
 import type { AppScreenProps } from '../../navigation';
 import { PeriodBar } from './period/PeriodBar';
@@ -15,18 +16,15 @@ import { ShareButtons } from './ShareButtons';
 import { SummaryCard } from './SummaryCard';
 import { useReport } from './useReport';
 
-/** A shorter list is quicker to scroll than to search. */
-const MIN_SEARCHABLE_ROWS = 20;
-
 export function ReportScreen({ route }: AppScreenProps<'Report'>): ReactElement {
   const { kind, outlet } = route.params;
   const { t } = useTranslation();
   const { period, selectPeriod, request, query } = useReport(kind, outlet?.id ?? null);
-  const [search, setSearch] = useState('');
   const [selectedRow, selectRow] = useState<ReportRow>();
 
   const report = getQueryData(query);
   const rowCount = report?.rows.length ?? 0;
+  const { isSearchable, setSearchText, matchesName } = useNameSearch(rowCount);
   const periodProps = { period, onChange: selectPeriod };
   const outletName = outlet?.name ?? t('common.allOutlets');
 
@@ -43,13 +41,11 @@ export function ReportScreen({ route }: AppScreenProps<'Report'>): ReactElement 
             {REPORT_TABLES[kind].dayUnit && <PeriodModePicker {...periodProps} />}
             <PeriodBar {...periodProps} />
             {report && rowCount > 0 && <SummaryCard report={report} />}
-            {(search !== '' || rowCount >= MIN_SEARCHABLE_ROWS) && (
-              <SearchField label={t('payroll.search')} onSearch={setSearch} />
-            )}
+            {isSearchable && <SearchField label={t('payroll.search')} onSearch={setSearchText} />}
           </>
         }
         listTitle={t('reports.staffCount', { count: rowCount })}
-        getItems={(data) => filterRows(data, search)}
+        getItems={({ rows }) => rows.filter(({ name }) => matchesName(name))}
         getKey={(row) => row.staffId}
         renderItem={(row) => (
           <PersonRow kind={kind} row={row} isOutletShown={!outlet} onPress={selectRow} />
@@ -72,8 +68,4 @@ export function ReportScreen({ route }: AppScreenProps<'Report'>): ReactElement 
       )}
     </>
   );
-}
-
-function filterRows({ rows }: Report, search: string): ReportRow[] {
-  return rows.filter(({ name }) => name.toLowerCase().includes(search.toLowerCase()));
 }

@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, DayBar, EmptyState, FormError, SearchField } from '../../../components';
 import { getQueryData, QuerySectionListScreen } from '../../../components/query';
+import { useNameSearch } from '../../../hooks/useNameSearch';
 import { useToday } from '../../../hooks/useToday';
 import type { AppScreenProps } from '../../../navigation';
 import { buildRegisterSections } from './buildRegisterSections';
@@ -14,16 +15,18 @@ const MIN_SEARCHABLE_ENTRY_COUNT = 12;
 export function MarkDayScreen({ route }: AppScreenProps<'MarkDay'>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const [searchText, setSearchText] = useState('');
   const { date, query, marks, unmarkedCount, ...register } = useDayRegister(route.params.outletId);
 
   const entryCount = getQueryData(query)?.entries.length ?? 0;
-  const isSearching = searchText !== '';
+  const { isSearchable, isSearching, setSearchText, matchesName } = useNameSearch(
+    entryCount,
+    MIN_SEARCHABLE_ENTRY_COUNT,
+  );
 
   const listHeader = (
     <>
       <DayBar date={date} maxDate={today} onChange={register.changeDate} />
-      {(isSearching || entryCount >= MIN_SEARCHABLE_ENTRY_COUNT) && (
+      {isSearchable && (
         <SearchField label={t('corrections.register.search')} onSearch={setSearchText} />
       )}
       {unmarkedCount > 0 && !isSearching && (
@@ -54,7 +57,12 @@ export function MarkDayScreen({ route }: AppScreenProps<'MarkDay'>): ReactElemen
       query={query}
       listHeader={listHeader}
       footer={footer}
-      getSections={({ entries }) => buildRegisterSections(t, entries, searchText)}
+      getSections={({ entries }) =>
+        buildRegisterSections(
+          t,
+          entries.filter(({ name }) => matchesName(name)),
+        )
+      }
       getKey={(entry) => entry.staffId}
       renderItem={(entry) => (
         <RegisterRow entry={entry} mark={marks.get(entry.staffId)} onMark={register.setMark} />

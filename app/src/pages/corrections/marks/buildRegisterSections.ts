@@ -8,16 +8,11 @@ const GROUPS = ['manual', 'scanned', 'away'] as const;
 export function buildRegisterSections(
   t: TFunction,
   entries: RegisterEntry[],
-  searchText: string,
 ): ListSection<RegisterEntry>[] {
-  const matches = entries.filter(({ name }) =>
-    name.toLowerCase().includes(searchText.toLowerCase()),
-  );
-
   return GROUPS.map((group) => ({
     key: group,
     title: t(`corrections.register.groups.${group}`),
-    data: matches.filter((entry) => getGroup(entry) === group),
+    data: entries.filter((entry) => getGroup(entry) === group),
   }));
 }
 
