@@ -3,5 +3,6 @@ export * from './formatDates';
 export * from './formatDistance';
 export * from './formatFileSize';
 export * from './formatTimes';
+export * from './joinTexts';
 export * from './languages';
 export * from './translateErrorCode';

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { joinParts } from '../../i18n';
 import { sizes, spacing, type IconName, type Tone } from '../../theme';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
@@ -32,7 +33,7 @@ export interface RowProps {
 
 export function Row({ trailing, onPress, ...content }: RowProps): ReactElement {
   const { title, detail, chip, value, isDestructive } = content;
-  const label = [title, detail, chip?.label, value].filter(Boolean).join(', ');
+  const label = joinParts([title, detail, chip?.label, value], ', ');
   const hasChevron = !chip && !value && !trailing && !isDestructive;
 
   return (

@@ -12,7 +12,7 @@ import {
   Row,
   type StatusChipProps,
 } from '../../components';
-import { formatDateWithYear } from '../../i18n';
+import { formatDateWithYear, joinParts } from '../../i18n';
 import { AdvanceActions } from './AdvanceActions';
 import { AdvanceEntryRow } from './AdvanceEntryRow';
 
@@ -31,7 +31,7 @@ export function AdvanceCard({ advance, canEdit }: AdvanceCardProps): ReactElemen
         icon="advance"
         tone={isOpen ? 'primary' : 'neutral'}
         title={t('advances.given')}
-        detail={[formatDateWithYear(t, advance.date), advance.note].filter(Boolean).join(' · ')}
+        detail={joinParts([formatDateWithYear(t, advance.date), advance.note])}
         chip={isOpen ? undefined : getClosedChip(t, advance)}
         value={formatRupees(advance.amountPaise)}
       />

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupedList, Row } from '../../components';
 import { useMembership } from '../../hooks/useMembership';
-import { formatDateTime, formatDateWithWeekday, formatDuration, formatTime } from '../../i18n';
+import {
+  formatDateTime,
+  formatDateWithWeekday,
+  formatDuration,
+  formatTime,
+  joinParts,
+} from '../../i18n';
 import { describeDay } from './describeDay';
 import { PunchRow } from './PunchRow';
 
@@ -25,9 +31,10 @@ export function DayDetail({ day }: { day: CalendarDay }): ReactElement {
           icon="calendarEdit"
           tone="info"
           title={t('attendance.correctedBy', { name: day.correction.correctedByName })}
-          detail={[day.correction.reason, formatDateTime(t, day.correction.correctedAt, timeZone)]
-            .filter(Boolean)
-            .join(' · ')}
+          detail={joinParts([
+            day.correction.reason,
+            formatDateTime(t, day.correction.correctedAt, timeZone),
+          ])}
         />
       )}
       {day.flags.map((flag) => (

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components';
 import { useMembership } from '../../hooks/useMembership';
-import { formatDistance, formatDuration } from '../../i18n';
+import { formatDistance, formatDuration, joinLines, joinParts } from '../../i18n';
 import type { IconName } from '../../theme';
 import { formatPosition } from '../selfies/formatPosition';
 import type { TrailEntry } from './buildTrailEntries';
@@ -57,5 +57,5 @@ function describePoint(t: TFunction, point: TrailPoint): string {
     stayMin > 0 && t('locations.trail.stay', { duration: formatDuration(t, stayMin) }),
   ];
 
-  return [facts.filter(Boolean).join(' · '), formatPosition(t, point)].filter(Boolean).join('\n');
+  return joinLines([joinParts(facts), formatPosition(t, point)]);
 }

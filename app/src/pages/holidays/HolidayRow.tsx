@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Row, useConfirm } from '../../components';
 import { useApiAction } from '../../hooks/useApiAction';
 import { useMembership } from '../../hooks/useMembership';
-import { formatDateWithWeekday } from '../../i18n';
+import { formatDateWithWeekday, joinParts } from '../../i18n';
 import { useRemoveHolidayMutation } from '../../services/holidaysApi';
 
 interface HolidayRowProps {
@@ -43,7 +43,7 @@ export function HolidayRow({ holiday, outletName }: HolidayRowProps): ReactEleme
     <Row
       icon="holiday"
       title={name}
-      detail={[date, scope].filter(Boolean).join(' · ')}
+      detail={joinParts([date, scope])}
       trailing={
         canRemove && (
           <IconButton

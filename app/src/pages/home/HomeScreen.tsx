@@ -6,6 +6,7 @@ import { QueryFallback, QueryStaleNote, refreshQuery } from '../../components/qu
 import { useMembership } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
 import { useScanDay } from '../../hooks/useScanDay';
+import { joinParts } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useAppDispatch } from '../../redux/hooks';
 import { syncQueue } from '../../redux/queue/syncQueue';
@@ -35,7 +36,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen
       title={t('home.greeting', { name: staffName.split(' ')[0] })}
-      subtitle={[outletName, shift].filter(Boolean).join(' · ')}
+      subtitle={joinParts([outletName, shift])}
       leading={<Avatar name={staffName} size={52} isOnBackdrop />}
       onRefresh={() => Promise.all([dispatch(syncQueue()), refreshQuery(query)])}
     >

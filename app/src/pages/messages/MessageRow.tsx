@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText, IconTile, StatusChip, Touchable, type StatusChipProps } from '../../components';
 import { useMembership } from '../../hooks/useMembership';
-import { formatTime } from '../../i18n';
+import { formatTime, joinParts } from '../../i18n';
 import { createStyleHook, radii, spacing, type IconName, type Tone } from '../../theme';
 
 interface MessageRowProps {
@@ -34,7 +34,7 @@ export function MessageRow({
   const labels = [isUnread && t('inbox.unread'), title, preview, chip?.label, time];
 
   return (
-    <Touchable label={labels.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+    <Touchable label={joinParts(labels, ', ')} onPress={onPress} style={styles.row}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>

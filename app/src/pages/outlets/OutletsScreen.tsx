@@ -6,6 +6,7 @@ import { Button, Row } from '../../components';
 import { QueryListScreen } from '../../components/query';
 import { useMembership } from '../../hooks/useMembership';
 import { useSelectedOutlet } from '../../hooks/useSelectedOutlet';
+import { joinParts } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { formatShift } from './formatShift';
 import { NoOutletState } from './NoOutletState';
@@ -48,7 +49,7 @@ function OutletRow({ outlet }: { outlet: Outlet }): ReactElement {
     <Row
       icon="outlet"
       title={outlet.name}
-      detail={[formatShift(outlet), outlet.address].filter(Boolean).join(' · ')}
+      detail={joinParts([formatShift(outlet), outlet.address])}
       maxLines={2}
       chip={hasCheckpoint ? undefined : { label: t('outlets.noCheckpoint'), tone: 'warning' }}
       onPress={() => navigation.navigate('Outlet', { outletId: outlet.id })}

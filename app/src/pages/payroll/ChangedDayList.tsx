@@ -12,13 +12,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupedList, Row } from '../../components';
+import { joinParts } from '../../i18n';
 import { DayTotalCard } from './DayTotalCard';
 import {
   describeAdjustment,
   describePayDay,
   formatDayTitle,
   formatSignedRupees,
-  joinParts,
 } from './describePayroll';
 
 /** Explains the change in the previous month's pay. Renders nothing if there is none. */

@@ -6,9 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupedList, Row } from '../../components';
-import { formatDateRange } from '../../i18n';
+import { formatDateRange, joinParts } from '../../i18n';
 import { formatPayRate } from '../staff/formatPayRate';
-import { joinParts } from './describePayroll';
 
 interface RateListProps {
   rates: readonly PayslipRate[];

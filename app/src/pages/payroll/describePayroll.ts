@@ -16,6 +16,7 @@ import {
   formatDuration,
   formatMonth,
   formatWeekday,
+  joinParts,
 } from '../../i18n';
 import { formatPayRate } from '../staff/formatPayRate';
 
@@ -87,8 +88,4 @@ export function describePayDay(t: TFunction, day: PayslipDay): string {
 
 export function formatSignedRupees(amountPaise: number): string {
   return `${amountPaise > 0 ? '+' : ''}${formatRupees(amountPaise)}`;
-}
-
-export function joinParts(parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../../components';
+import { joinParts } from '../../i18n';
 import { spacing } from '../../theme';
 import { MarkStrip } from './charts/MarkStrip';
 import { describeRow } from './describeRow';
@@ -30,7 +31,7 @@ export const PersonRow = memo(function PersonRow({
         {...figures}
         avatarName={row.name}
         title={row.name}
-        detail={[isOutletShown && row.outletName, ...details].filter(Boolean).join(' · ')}
+        detail={joinParts([isOutletShown && row.outletName, ...details])}
         onPress={() => onPress(row)}
       />
       {kind === 'muster-roll' && row.days && (

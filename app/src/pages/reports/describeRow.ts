@@ -7,6 +7,7 @@ import {
 import type { TFunction } from 'i18next';
 
 import type { StatusChipProps } from '../../components';
+import { joinParts } from '../../i18n';
 import type { Tone } from '../../theme';
 import { DAY_CLASS_APPEARANCE } from '../attendance/describeDay';
 import { formatFigure } from './formatCells';
@@ -44,7 +45,7 @@ export function describeRow(t: TFunction, kind: ReportKind, row: ReportRow): Row
 
   switch (kind) {
     case 'daily-attendance': {
-      const times = [inTime, outTime].filter(Boolean).join('–');
+      const times = joinParts([inTime, outTime], '–');
       const note = row.note ? t(`reports.terms.${row.note}`) : '';
       return { chip, details: [times, note, ...describeFigures('lateMin', 'overtimeMin')] };
     }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
+import { joinParts } from '../../i18n';
 import { useDecideCorrectionMutation } from '../../services/correctionsApi';
 import { describeWorkedTime, formatTimes } from '../corrections/describeTimes';
 import { type Decision, DecisionSheet } from './DecisionSheet';
@@ -41,7 +42,7 @@ export function RequestDecisionSheet({
       <Banner
         icon="calendarEdit"
         message={t('reviews.requestedTimes', { times: formatTimes(t, request) })}
-        detail={[describeWorkedTime(t, request), reason].filter(Boolean).join(' · ')}
+        detail={joinParts([describeWorkedTime(t, request), reason])}
       />
     </DecisionSheet>
   );

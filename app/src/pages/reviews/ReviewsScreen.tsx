@@ -7,7 +7,7 @@ import { Banner, EmptyState, Row } from '../../components';
 import { getQueryData, QuerySectionListScreen } from '../../components/query';
 import { useSelectedOutlet } from '../../hooks/useSelectedOutlet';
 import { useToday } from '../../hooks/useToday';
-import { formatMonth, formatRelativeDate } from '../../i18n';
+import { formatMonth, formatRelativeDate, joinParts } from '../../i18n';
 import type { AppScreenProps } from '../../navigation';
 import { useListReviewsQuery } from '../../services/correctionsApi';
 import { formatTimes } from '../corrections/describeTimes';
@@ -54,7 +54,7 @@ export function ReviewsScreen({ route }: AppScreenProps<'Reviews'>): ReactElemen
     <>
       <QuerySectionListScreen<unknown, ReviewItem>
         title={t('reviews.title')}
-        subtitle={[outletName, month && formatMonth(t, month)].filter(Boolean).join(' · ')}
+        subtitle={joinParts([outletName, month && formatMonth(t, month)])}
         query={query}
         getSections={() => [
           {

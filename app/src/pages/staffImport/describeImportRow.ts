@@ -3,7 +3,7 @@ import type { ImportColumn, ImportIssue, ValidImportRow } from '@dinbahi/domain/
 import { formatPhone } from '@dinbahi/domain/text';
 import type { TFunction } from 'i18next';
 
-import { formatDateWithYear } from '../../i18n';
+import { formatDateWithYear, joinLines, joinParts } from '../../i18n';
 import { describePayTerms } from '../staff/forms/describePayTerms';
 
 /** Formats as `Column C (Salary)`. */
@@ -15,7 +15,7 @@ export function formatColumn(t: TFunction, { letter, header }: ImportColumn): st
 
 /** Formats as `Row 4 · Asha Devi`. */
 export function formatRowTitle(t: TFunction, rowNumber: number, label: string): string {
-  return joinTexts([t('staffImport.row', { rowNumber }), label], ' · ');
+  return joinParts([t('staffImport.row', { rowNumber }), label]);
 }
 
 /** Formats as `Column C (Salary): “15.000”`. */
@@ -26,7 +26,7 @@ export function formatIssueLocation(
 ): string {
   const column = columns.find(({ letter }) => letter === columnLetter);
 
-  return joinTexts([column && formatColumn(t, column), text && `“${text}”`], ': ');
+  return joinParts([column && formatColumn(t, column), text && `“${text}”`], ': ');
 }
 
 /** Lists every value that was read, so that the owner can spot a misreading. */
@@ -36,10 +36,10 @@ export function describeValidRow(
   outlets: readonly Outlet[],
 ): string {
   const phone = staff.phone ? formatPhone(staff.phone) : t('staffImport.noPhone');
-  const contact = joinTexts([phone, staff.email], ' · ');
+  const contact = joinParts([phone, staff.email]);
   if (status === 'existing') {
     const namesakeHint = !staff.phone && t('staffImport.preview.existingNameHint');
-    return joinTexts([contact, t('staffImport.preview.existingHint'), namesakeHint], '\n');
+    return joinLines([contact, t('staffImport.preview.existingHint'), namesakeHint]);
   }
 
   const job = [
@@ -49,9 +49,5 @@ export function describeValidRow(
   ];
   const warning = hasNamesake && t('staffImport.preview.namesakeHint');
 
-  return joinTexts([contact, describePayTerms(t, staff), joinTexts(job, ' · '), warning], '\n');
-}
-
-function joinTexts(texts: (string | false | null | undefined)[], separator: string): string {
-  return texts.filter(Boolean).join(separator);
+  return joinLines([contact, describePayTerms(t, staff), joinParts(job), warning]);
 }

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, type StatusChipProps } from '../../../components';
+import { joinParts } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import type { Tone } from '../../../theme';
 import { formatPayRate } from '../formatPayRate';
@@ -30,7 +31,7 @@ export const StaffRow = memo(function StaffRow({ staff }: { staff: Staff }): Rea
     <Row
       avatarName={staff.name}
       title={staff.name}
-      detail={`${labels.filter(Boolean).join(' · ')}\n${formatPayRate(t, staff)}`}
+      detail={`${joinParts(labels)}\n${formatPayRate(t, staff)}`}
       chip={chip}
       onPress={() => navigation.navigate('StaffDetail', { staffId: staff.id })}
     />
