@@ -3,29 +3,26 @@ import { formatRupees } from '@dinbahi/domain/money';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Columns, useConfirm } from '../../components';
-import { useApiAction } from '../../hooks/useApiAction';
+import { Button, Columns } from '../../components';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useVoidAdvanceMutation } from '../../services/advancesApi';
 import { RepaymentSheet } from './RepaymentSheet';
 
 export function AdvanceActions({ advance }: { advance: Advance }): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const runAction = useApiAction();
+  const runIfConfirmed = useConfirmedAction();
   const [isRepaying, setIsRepaying] = useState(false);
   const [voidAdvance] = useVoidAdvanceMutation();
 
   async function voidIfConfirmed(): Promise<void> {
-    const isConfirmed = await confirm({
+    await runIfConfirmed({
       title: t('advances.void.title', { amount: formatRupees(advance.amountPaise) }),
       message: t('advances.void.message'),
       confirmLabel: t('advances.void.confirm'),
       cancelLabel: t('advances.void.keep'),
       isDestructive: true,
+      action: () => voidAdvance(advance.id).unwrap(),
     });
-    if (isConfirmed) {
-      await runAction(() => voidAdvance(advance.id).unwrap());
-    }
   }
 
   return (

@@ -3,8 +3,8 @@ import { formatRupees } from '@dinbahi/domain/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row, useConfirm } from '../../components';
-import { useApiAction } from '../../hooks/useApiAction';
+import { Row } from '../../components';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { formatDateWithYear, formatMonth } from '../../i18n';
 import { useRemoveRepaymentMutation } from '../../services/advancesApi';
 
@@ -16,22 +16,19 @@ interface AdvanceEntryRowProps {
 
 export function AdvanceEntryRow({ advanceId, entry, canEdit }: AdvanceEntryRowProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const runAction = useApiAction();
+  const runIfConfirmed = useConfirmedAction();
   const [removeRepayment] = useRemoveRepaymentMutation();
   const isRemovable = canEdit && entry.kind === 'repayment';
   const date = entry.month ? formatMonth(t, entry.month) : formatDateWithYear(t, entry.date);
 
   async function removeIfConfirmed(): Promise<void> {
-    const isConfirmed = await confirm({
+    await runIfConfirmed({
       title: t('advances.repay.removeTitle'),
       message: t('advances.repay.removeMessage', { amount: formatRupees(entry.amountPaise) }),
       confirmLabel: t('advances.repay.remove'),
       isDestructive: true,
+      action: () => removeRepayment({ advanceId, repaymentId: entry.id }).unwrap(),
     });
-    if (isConfirmed) {
-      await runAction(() => removeRepayment({ advanceId, repaymentId: entry.id }).unwrap());
-    }
   }
 
   return (

@@ -2,27 +2,25 @@ import type { CalendarDay } from '@dinbahi/domain/attendance';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row, useConfirm } from '../../components';
-import { useApiAction } from '../../hooks/useApiAction';
+import { Row } from '../../components';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useRemoveCorrectionMutation } from '../../services/correctionsApi';
 
 export function UndoCorrectionRow({ day }: { day: CalendarDay }): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const runAction = useApiAction();
+  const runIfConfirmed = useConfirmedAction();
   const [removeCorrection] = useRemoveCorrectionMutation();
 
-  async function undoCorrection(): Promise<void> {
-    const isConfirmed = await confirm({
+  async function undoIfConfirmed(): Promise<void> {
+    await runIfConfirmed({
       icon: 'calendarRemove',
       title: t('corrections.undo.title'),
       message: t('corrections.undo.message'),
       confirmLabel: t('corrections.undo.confirm'),
       isDestructive: true,
+      action: () => removeCorrection(day).unwrap(),
+      successMessage: t('corrections.undo.done'),
     });
-    if (isConfirmed) {
-      await runAction(() => removeCorrection(day).unwrap(), t('corrections.undo.done'));
-    }
   }
 
   return (
@@ -30,7 +28,7 @@ export function UndoCorrectionRow({ day }: { day: CalendarDay }): ReactElement {
       isDestructive
       icon="calendarRemove"
       title={t('corrections.undo.action')}
-      onPress={undoCorrection}
+      onPress={undoIfConfirmed}
     />
   );
 }

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState, IconButton, Screen, useConfirm } from '../../components';
+import { EmptyState, IconButton, Screen } from '../../components';
 import { RemoteImage } from '../../components/display/RemoteImage';
 import type { LocalFile } from '../../device/files/LocalFile';
-import { useApiAction } from '../../hooks/useApiAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFileActions } from '../../hooks/useFileActions';
 import { useMembership } from '../../hooks/useMembership';
 import { formatFileSize } from '../../i18n';
@@ -21,9 +21,8 @@ export function DocumentScreen({ navigation, route }: AppScreenProps<'Document'>
   const { document, staffName } = route.params;
   const { id, staffId, name, mimeType, sizeBytes } = document;
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const dispatch = useAppDispatch();
-  const runAction = useApiAction();
+  const runIfConfirmed = useConfirmedAction();
   const { printFile } = useFileActions(downloadDocument);
   const [deleteDocument] = useDeleteDocumentMutation();
   const canDelete = useMembership().staffId !== staffId;
@@ -35,19 +34,18 @@ export function DocumentScreen({ navigation, route }: AppScreenProps<'Document'>
     return dispatch(downloadFile({ path, fileName, mimeType }));
   }
 
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+  async function deleteIfConfirmed(): Promise<void> {
+    const isDeleted = await runIfConfirmed({
       icon: 'delete',
       title: t('documents.deleteTitle', { name }),
       message: t('documents.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
+      action: () => deleteDocument(document).unwrap(),
+      successMessage: t('documents.deleted'),
     });
-    if (!isConfirmed) {
-      return;
-    }
 
-    if (await runAction(() => deleteDocument(document).unwrap(), t('documents.deleted'))) {
+    if (isDeleted) {
       navigation.goBack();
     }
   }
@@ -62,7 +60,7 @@ export function DocumentScreen({ navigation, route }: AppScreenProps<'Document'>
             icon="delete"
             tone="error"
             label={t('common.delete')}
-            onPress={confirmDelete}
+            onPress={deleteIfConfirmed}
           />
         )
       }

@@ -2,8 +2,8 @@ import type { Holiday } from '@dinbahi/domain/outlets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, Row, useConfirm } from '../../components';
-import { useApiAction } from '../../hooks/useApiAction';
+import { IconButton, Row } from '../../components';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useMembership } from '../../hooks/useMembership';
 import { formatDateWithWeekday, joinParts } from '../../i18n';
 import { useRemoveHolidayMutation } from '../../services/holidaysApi';
@@ -16,8 +16,7 @@ interface HolidayRowProps {
 export function HolidayRow({ holiday, outletName }: HolidayRowProps): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
-  const confirm = useConfirm();
-  const runAction = useApiAction();
+  const runIfConfirmed = useConfirmedAction();
   const [removeHoliday] = useRemoveHolidayMutation();
 
   const { name } = holiday;
@@ -26,17 +25,15 @@ export function HolidayRow({ holiday, outletName }: HolidayRowProps): ReactEleme
   const canRemove = membership.role === 'owner' || holiday.outletId === membership.outletId;
 
   async function removeIfConfirmed(): Promise<void> {
-    const isConfirmed = await confirm({
+    await runIfConfirmed({
       icon: 'calendarRemove',
       title: t('holidays.removal.title', { name }),
       message: t('holidays.removal.message', { date }),
       confirmLabel: t('holidays.removal.confirm'),
       isDestructive: true,
+      action: () => removeHoliday(holiday.id).unwrap(),
+      successMessage: t('holidays.removal.done'),
     });
-
-    if (isConfirmed) {
-      await runAction(() => removeHoliday(holiday.id).unwrap(), t('holidays.removal.done'));
-    }
   }
 
   return (

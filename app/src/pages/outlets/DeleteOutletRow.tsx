@@ -2,33 +2,30 @@ import type { Outlet } from '@dinbahi/domain/outlets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row, useConfirm } from '../../components';
-import { useApiAction } from '../../hooks/useApiAction';
+import { Row } from '../../components';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAppNavigation } from '../../navigation';
 import { useDeleteOutletMutation } from '../../services/outletsApi';
 
 export function DeleteOutletRow({ outlet }: { outlet: Outlet }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
-  const runAction = useApiAction();
+  const runIfConfirmed = useConfirmedAction();
   const [deleteOutlet] = useDeleteOutletMutation();
 
   async function deleteIfConfirmed(): Promise<void> {
-    const isConfirmed = await confirm({
+    await runIfConfirmed({
       icon: 'delete',
       title: t('outlets.deletion.title', { name: outlet.name }),
       message: t('outlets.deletion.message'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-
-    if (isConfirmed) {
-      await runAction(async () => {
+      action: async () => {
         await deleteOutlet(outlet.id).unwrap();
         navigation.goBack();
-      }, t('outlets.deletion.done'));
-    }
+      },
+      successMessage: t('outlets.deletion.done'),
+    });
   }
 
   return (

@@ -7,8 +7,9 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, GroupedList, IconButton, Row, SwitchRow, useConfirm } from '../../components';
+import { Button, GroupedList, IconButton, Row, SwitchRow } from '../../components';
 import { useApiAction } from '../../hooks/useApiAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import {
   useRemoveAdjustmentMutation,
   useSetDismissedDifferenceMutation,
@@ -75,22 +76,19 @@ function ManualAdjustmentRow({
   adjustment,
 }: AdjustmentRowProps<ManualAdjustment>): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const runAction = useApiAction();
+  const runIfConfirmed = useConfirmedAction();
   const [removeAdjustment] = useRemoveAdjustmentMutation();
   const { staffId, month } = payslip;
   const { id: adjustmentId, kind, label, amountPaise } = adjustment;
 
   async function removeIfConfirmed(): Promise<void> {
-    const isConfirmed = await confirm({
+    await runIfConfirmed({
       title: t('payroll.adjustments.removeTitle', { label }),
       message: kind === 'recurring' ? t('payroll.adjustments.removeRecurring') : undefined,
       confirmLabel: t('payroll.adjustments.remove'),
       isDestructive: true,
+      action: () => removeAdjustment({ staffId, month, adjustmentId }).unwrap(),
     });
-    if (isConfirmed) {
-      await runAction(() => removeAdjustment({ staffId, month, adjustmentId }).unwrap());
-    }
   }
 
   return (

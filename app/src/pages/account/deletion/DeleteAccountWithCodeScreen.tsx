@@ -19,7 +19,7 @@ export function DeleteAccountWithCodeScreen({
   const runAction = useApiAction();
   const [deleteAccount] = useDeleteAccountWithCodeMutation();
 
-  async function confirmAndDelete(): Promise<void> {
+  async function deleteIfConfirmed(): Promise<void> {
     if (!(await confirmDeletion())) {
       return;
     }
@@ -38,7 +38,7 @@ export function DeleteAccountWithCodeScreen({
           label={t('accountDeletion.submit')}
           icon="delete"
           variant="destructive"
-          onPress={confirmAndDelete}
+          onPress={deleteIfConfirmed}
         />
       }
     >

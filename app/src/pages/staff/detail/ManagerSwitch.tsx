@@ -2,29 +2,26 @@ import type { Staff } from '@dinbahi/domain/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SwitchRow, useConfirm } from '../../../components';
-import { useApiAction } from '../../../hooks/useApiAction';
+import { SwitchRow } from '../../../components';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useSetRoleMutation } from '../../../services/staffApi';
 
 export function ManagerSwitch({ staff }: { staff: Staff }): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const runAction = useApiAction();
+  const runIfConfirmed = useConfirmedAction();
   const [setRole, { isLoading }] = useSetRoleMutation();
 
   async function changeRole(isManager: boolean): Promise<void> {
     const role = isManager ? 'manager' : 'staff';
     const action = isManager ? 'grant' : 'revoke';
-    const isConfirmed = await confirm({
+    await runIfConfirmed({
       icon: 'shield',
       title: t(`staff.role.${action}Title`, { name: staff.name }),
       message: t(`staff.role.${action}Message`, { outlet: staff.outletName }),
       confirmLabel: t(`staff.role.${action}`),
+      action: () => setRole({ staffId: staff.id, role }).unwrap(),
+      successMessage: t('common.saved'),
     });
-
-    if (isConfirmed) {
-      await runAction(() => setRole({ staffId: staff.id, role }).unwrap(), t('common.saved'));
-    }
   }
 
   return (

@@ -2,28 +2,28 @@ import type { Staff } from '@dinbahi/domain/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row, useConfirm } from '../../../components';
-import { useApiAction } from '../../../hooks/useApiAction';
+import { Row } from '../../../components';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useAppNavigation } from '../../../navigation';
 import { useResetAccessMutation } from '../../../services/staffApi';
 
 export function ResetAccessRow({ staff }: { staff: Staff }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
-  const runAction = useApiAction();
+  const runIfConfirmed = useConfirmedAction();
   const [resetAccess] = useResetAccessMutation();
 
-  async function confirmAndResetAccess(): Promise<void> {
-    const isConfirmed = await confirm({
+  async function resetIfConfirmed(): Promise<void> {
+    const isReset = await runIfConfirmed({
       icon: 'lock',
       title: t('staff.reset.confirmTitle', { name: staff.name }),
       message: t('staff.reset.confirmMessage'),
       confirmLabel: t('staff.reset.confirm'),
       isDestructive: true,
+      action: () => resetAccess(staff.id).unwrap(),
     });
 
-    if (isConfirmed && (await runAction(() => resetAccess(staff.id).unwrap()))) {
+    if (isReset) {
       navigation.navigate('StaffInvite', { staffId: staff.id });
     }
   }
@@ -33,7 +33,7 @@ export function ResetAccessRow({ staff }: { staff: Staff }): ReactElement {
       icon="lock"
       title={t('staff.reset.title')}
       detail={t('staff.reset.detail')}
-      onPress={confirmAndResetAccess}
+      onPress={resetIfConfirmed}
     />
   );
 }

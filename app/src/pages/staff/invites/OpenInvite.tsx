@@ -24,7 +24,7 @@ export function OpenInvite({ staff }: { staff: Staff }): ReactElement {
     return runAction(() => reissueInvite(staff.id).unwrap());
   }
 
-  async function confirmAndReplaceCode(): Promise<void> {
+  async function replaceCodeIfConfirmed(): Promise<void> {
     const isConfirmed = await confirm({
       icon: 'refresh',
       title: t('staff.invite.reissueTitle'),
@@ -68,7 +68,7 @@ export function OpenInvite({ staff }: { staff: Staff }): ReactElement {
         </AppText>
       </Card>
       <InviteShareMenu staff={staff} inviteCode={inviteCode} />
-      <Button label={t('staff.invite.reissue')} variant="text" onPress={confirmAndReplaceCode} />
+      <Button label={t('staff.invite.reissue')} variant="text" onPress={replaceCodeIfConfirmed} />
     </>
   );
 }
