@@ -2,28 +2,23 @@ import { updateProfileSchema } from '@dinbahi/domain/auth';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, FormScreen, showToast, TextField } from '../../components';
-import { useApiForm } from '../../hooks/useApiForm';
+import { Card, FormScreen, TextField } from '../../components';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useMembership } from '../../hooks/useMembership';
-import type { AppScreenProps } from '../../navigation';
 import { selectAccount } from '../../redux/authSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { useUpdateProfileMutation } from '../../services/accountApi';
 
-export function ProfileScreen({ navigation }: AppScreenProps<'Profile'>): ReactElement {
+export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { role, staffName } = useMembership();
   const user = useAppSelector(selectAccount)?.user;
   const [updateProfile] = useUpdateProfileMutation();
 
-  const form = useApiForm({
+  const form = useEditForm({
     schema: updateProfileSchema,
     initialValues: { name: user?.name || staffName },
-    async onSubmit(input) {
-      await updateProfile(input).unwrap();
-      showToast(t('common.saved'));
-      navigation.goBack();
-    },
+    saveInput: (input) => updateProfile(input).unwrap(),
   });
 
   return (

@@ -9,16 +9,7 @@ import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  Card,
-  FormError,
-  GroupedList,
-  Row,
-  Screen,
-  TextField,
-} from '../../components';
+import { Banner, Card, GroupedList, Row, Screen, TextField } from '../../components';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useAppDispatch } from '../../redux/hooks';
 import { startSession } from '../../redux/session';
@@ -26,6 +17,7 @@ import { useVerifySignInCodeMutation } from '../../services/accountApi';
 import { hasErrorCode } from '../../services/requestError';
 import { DeleteAccountRow } from '../account/deletion/DeleteAccountRow';
 import { ResendCodeButton } from './ResendCodeButton';
+import { SignInActions } from './SignInActions';
 
 interface SignInCodeScreenProps {
   recipient: RequestCodeInput;
@@ -76,14 +68,7 @@ export function SignInCodeScreen({
             autoFocus
             onSubmitEditing={form.submitForm}
           />
-          <FormError message={form.status} />
-          <Button
-            label={t('auth.signIn')}
-            icon="signIn"
-            variant="dark"
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
+          <SignInActions submitLabel={t('auth.signIn')} />
           <ResendCodeButton recipient={recipient} channel={channel} />
         </Card>
         {deactivatedEmail && onDeleteAccount && (

@@ -4,17 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Banner,
-  Button,
-  Card,
-  FormError,
-  GroupedList,
-  Row,
-  Screen,
-  SegmentedTabs,
-  TextField,
-} from '../../components';
+import { Banner, Card, GroupedList, Row, Screen, SegmentedTabs, TextField } from '../../components';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useLanguage } from '../../hooks/useLanguage';
 import { LANGUAGE_OPTIONS } from '../../i18n';
@@ -23,6 +13,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { useRequestSignInCodeMutation } from '../../services/accountApi';
 import { BrandRow } from './BrandRow';
 import { Greeting } from './Greeting';
+import { SignInActions } from './SignInActions';
 
 interface SignInScreenProps {
   onCodeRequested: (recipient: RequestCodeInput) => void;
@@ -63,14 +54,7 @@ export function SignInScreen({ onCodeRequested, onJoinByQr }: SignInScreenProps)
             returnKeyType="go"
             onSubmitEditing={form.submitForm}
           />
-          <FormError message={form.status} />
-          <Button
-            label={t('auth.getCode')}
-            icon="signIn"
-            variant="dark"
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
+          <SignInActions submitLabel={t('auth.getCode')} />
         </Card>
         {onJoinByQr && (
           <GroupedList>

@@ -2,16 +2,8 @@ import { updateBusinessSchema } from '@dinbahi/domain/businesses';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  FormScreen,
-  GroupedList,
-  IntegerField,
-  Row,
-  showToast,
-  TextField,
-} from '../../components';
-import { useApiForm } from '../../hooks/useApiForm';
+import { Card, FormScreen, GroupedList, IntegerField, Row, TextField } from '../../components';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useMembership } from '../../hooks/useMembership';
 import { useAppNavigation } from '../../navigation';
 import {
@@ -27,14 +19,10 @@ export function BusinessSettingsScreen(): ReactElement {
   const { businessId, businessName, payCycleDay, timeZone } = owner;
   const { currentData: settings } = useGetBusinessSettingsQuery(businessId);
   const [updateBusiness] = useUpdateBusinessMutation();
-  const form = useApiForm({
+  const form = useEditForm({
     schema: updateBusinessSchema.required(),
     initialValues: { name: businessName, payCycleDay },
-    async onSubmit(input) {
-      await updateBusiness({ businessId, ...input }).unwrap();
-      showToast(t('common.saved'));
-      navigation.goBack();
-    },
+    saveInput: (input) => updateBusiness({ businessId, ...input }).unwrap(),
   });
 
   return (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Card, FormScreen } from '../../../components';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useMembership } from '../../../hooks/useMembership';
 import type { AppScreenProps } from '../../../navigation';
 import { useUpdateStaffMutation } from '../../../services/staffApi';
@@ -11,7 +12,6 @@ import { StaffLoader } from '../StaffLoader';
 import { ContactFields } from './ContactFields';
 import { JobFields } from './JobFields';
 import { NameField } from './NameField';
-import { useStaffForm } from './useStaffForm';
 
 export function EditStaffScreen({ route }: AppScreenProps<'EditStaff'>): ReactElement {
   return (
@@ -27,7 +27,7 @@ function EditStaffForm({ staff }: { staff: Staff }): ReactElement {
   const [updateStaff] = useUpdateStaffMutation();
   const { name, phone, email, joinDate, isField } = staff;
 
-  const form = useStaffForm({
+  const form = useEditForm({
     schema: updateStaffSchema,
     initialValues: {
       name,
@@ -45,7 +45,6 @@ function EditStaffForm({ staff }: { staff: Staff }): ReactElement {
       title={t('staff.form.edit')}
       subtitle={name}
       submitLabel={t('common.save')}
-      submitIcon="check"
     >
       <Card variant="form">
         <NameField />

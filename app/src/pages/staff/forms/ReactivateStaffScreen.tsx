@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, DateField, FormScreen } from '../../../components';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useToday } from '../../../hooks/useToday';
 import { formatDateWithYear } from '../../../i18n';
 import type { AppScreenProps } from '../../../navigation';
 import { useReactivateStaffMutation } from '../../../services/staffApi';
 import { StaffLoader } from '../StaffLoader';
-import { useStaffForm } from './useStaffForm';
 
 export function ReactivateStaffScreen({ route }: AppScreenProps<'ReactivateStaff'>): ReactElement {
   return (
@@ -24,7 +24,7 @@ function ReactivateStaffForm({ staff }: { staff: Staff }): ReactElement {
   const [reactivateStaff] = useReactivateStaffMutation();
   const endDate = staff.endDate ?? today;
 
-  const form = useStaffForm({
+  const form = useEditForm({
     schema: reactivateStaffSchema,
     initialValues: { rejoinDate: today },
     saveInput: (input) => reactivateStaff({ ...input, staffId: staff.id }).unwrap(),

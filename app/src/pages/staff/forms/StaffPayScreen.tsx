@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, DateField, FormScreen } from '../../../components';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useToday } from '../../../hooks/useToday';
 import type { AppScreenProps } from '../../../navigation';
 import { useSetPayTermsMutation } from '../../../services/staffApi';
@@ -14,7 +15,6 @@ import { StaffLoader } from '../StaffLoader';
 import { describePayTerms } from './describePayTerms';
 import { HistoryList } from './HistoryList';
 import { PayFields } from './PayFields';
-import { useStaffForm } from './useStaffForm';
 
 export function StaffPayScreen({ route }: AppScreenProps<'StaffPay'>): ReactElement {
   return (
@@ -30,7 +30,7 @@ function StaffPayForm({ staff }: { staff: StaffDetail }): ReactElement {
   const [setPayTerms] = useSetPayTermsMutation();
   const { payType, ratePaise, otRatePerHourPaise } = staff;
 
-  const form = useStaffForm({
+  const form = useEditForm({
     schema: setPayTermsSchema,
     initialValues: { payType, ratePaise, otRatePerHourPaise, effectiveFrom },
     saveInput: (input) => setPayTerms({ ...input, staffId: staff.id }).unwrap(),
@@ -42,7 +42,6 @@ function StaffPayForm({ staff }: { staff: StaffDetail }): ReactElement {
       title={t('staff.pay.title')}
       subtitle={staff.name}
       submitLabel={t('common.save')}
-      submitIcon="check"
     >
       <Card variant="form">
         <PayFields payType={form.values.payType} />

@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { Card, ChoiceField, DateField, FormScreen, Screen } from '../../../components';
 import { QueryFallback } from '../../../components/query';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useSelectedOutlet } from '../../../hooks/useSelectedOutlet';
 import { useToday } from '../../../hooks/useToday';
 import type { AppScreenProps } from '../../../navigation';
@@ -16,7 +17,6 @@ import { ScheduleFields } from '../../outlets/ScheduleFields';
 import { describeOwnSchedule } from '../describeOwnSchedule';
 import { StaffLoader } from '../StaffLoader';
 import { HistoryList } from './HistoryList';
-import { useStaffForm } from './useStaffForm';
 
 interface FormValues extends Schedule, EffectiveDated {
   source: 'outlet' | 'own';
@@ -64,7 +64,7 @@ function StaffScheduleForm({ staff, outletSchedule }: StaffScheduleFormProps): R
     return { ...(schedule ?? outletSchedule), source: schedule ? 'own' : 'outlet', effectiveFrom };
   }
 
-  const form = useStaffForm({
+  const form = useEditForm({
     schema: formSchema,
     initialValues: toFormValues({ schedule: currentSchedule, effectiveFrom: defaultDate }),
     saveInput: (input) =>
@@ -81,7 +81,6 @@ function StaffScheduleForm({ staff, outletSchedule }: StaffScheduleFormProps): R
       title={t('staff.schedule.title')}
       subtitle={staff.name}
       submitLabel={t('common.save')}
-      submitIcon="check"
     >
       <Card variant="form">
         <ChoiceField

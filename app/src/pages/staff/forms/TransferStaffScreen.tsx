@@ -7,13 +7,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Card, DateField, FormScreen } from '../../../components';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useToday } from '../../../hooks/useToday';
 import type { AppScreenProps } from '../../../navigation';
 import { useTransferStaffMutation } from '../../../services/staffApi';
 import { StaffLoader } from '../StaffLoader';
 import { HistoryList } from './HistoryList';
 import { OutletField } from './OutletField';
-import { useStaffForm } from './useStaffForm';
 
 export function TransferStaffScreen({ route }: AppScreenProps<'TransferStaff'>): ReactElement {
   return (
@@ -28,7 +28,7 @@ function TransferStaffForm({ staff }: { staff: StaffDetail }): ReactElement {
   const effectiveFrom = getDefaultEffectiveFrom(staff.joinDate, useToday());
   const [transferStaff] = useTransferStaffMutation();
 
-  const form = useStaffForm({
+  const form = useEditForm({
     schema: transferStaffSchema,
     initialValues: { outletId: '', effectiveFrom },
     saveInput: (input) => transferStaff({ ...input, staffId: staff.id }).unwrap(),

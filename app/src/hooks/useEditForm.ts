@@ -2,21 +2,21 @@ import type { FormikValues } from 'formik';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { showToast } from '../../../components';
-import { useApiForm, type ApiForm } from '../../../hooks/useApiForm';
-import { useAppNavigation } from '../../../navigation';
+import { showToast } from '../components';
+import { useAppNavigation } from '../navigation';
+import { useApiForm, type ApiForm } from './useApiForm';
 
-interface StaffFormOptions<Values, Input> {
+interface EditFormOptions<Values, Input> {
   schema: z.ZodType<Input>;
   initialValues: Values;
   saveInput: (input: Input) => Promise<unknown>;
 }
 
 /** Returns a form that closes its screen once `saveInput` has succeeded. */
-export function useStaffForm<Values extends FormikValues, Input>({
+export function useEditForm<Values extends FormikValues, Input>({
   saveInput,
   ...options
-}: StaffFormOptions<Values, Input>): ApiForm<Values> {
+}: EditFormOptions<Values, Input>): ApiForm<Values> {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
