@@ -6,6 +6,7 @@ import { DateField, FormSheet, SelectField, TextField } from '../../components';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useMembership } from '../../hooks/useMembership';
 import { useCreateHolidayMutation } from '../../services/holidaysApi';
+import { buildOutletOptions } from '../outlets/buildOutletOptions';
 
 interface AddHolidaySheetProps {
   outlets: readonly Outlet[];
@@ -28,7 +29,7 @@ export function AddHolidaySheet({ outlets, onAdded, onClose }: AddHolidaySheetPr
 
   const outletOptions = [
     { value: null, label: t('common.allOutlets') },
-    ...outlets.map(({ id, name }) => ({ value: id, label: name })),
+    ...buildOutletOptions(outlets),
   ];
 
   return (

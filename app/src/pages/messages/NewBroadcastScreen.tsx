@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, FormScreen, SelectField, TextField } from '../../components';
 import { useMembership } from '../../hooks/useMembership';
 import { useSelectedOutlet } from '../../hooks/useSelectedOutlet';
+import { buildOutletOptions } from '../outlets/buildOutletOptions';
 import { useBroadcastForm } from './useBroadcastForm';
 
 export function NewBroadcastScreen(): ReactElement {
@@ -17,7 +18,7 @@ export function NewBroadcastScreen(): ReactElement {
   const audience = outletName ?? t('messages.everyone');
   const outletOptions = [
     { value: null, label: t('messages.everyone') },
-    ...outlets.map(({ id, name }) => ({ value: id, label: name })),
+    ...buildOutletOptions(outlets),
   ];
 
   return (

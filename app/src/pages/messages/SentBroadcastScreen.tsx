@@ -2,8 +2,8 @@ import type { Broadcast, ReadStatus } from '@dinbahi/domain/broadcasts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, SegmentedTabs } from '../../components';
-import { getQueryData, QueryFallback, QueryListScreen } from '../../components/query';
+import { EmptyState, SegmentedTabs } from '../../components';
+import { getQueryData, QueryFallbackScreen, QueryListScreen } from '../../components/query';
 import type { AppScreenProps } from '../../navigation';
 import { useGetBroadcastQuery, useListRecipientsInfiniteQuery } from '../../services/broadcastsApi';
 import { MessageCard } from './MessageCard';
@@ -18,11 +18,7 @@ export function SentBroadcastScreen({ route }: AppScreenProps<'SentBroadcast'>):
   const broadcast = getQueryData<Broadcast>(broadcastQuery);
 
   if (!broadcast) {
-    return (
-      <Screen title={t('messages.message')}>
-        <QueryFallback query={broadcastQuery} />
-      </Screen>
-    );
+    return <QueryFallbackScreen title={t('messages.message')} query={broadcastQuery} />;
   }
 
   const { body, outletName, readCount, recipientCount } = broadcast;

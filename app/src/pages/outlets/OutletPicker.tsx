@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PillPicker } from '../../components';
 import { useSelectedOutlet } from '../../hooks/useSelectedOutlet';
+import { buildOutletOptions } from './buildOutletOptions';
 
 export function OutletPicker(): ReactElement | null {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function OutletPicker(): ReactElement | null {
   return (
     <PillPicker
       label={t('outlets.outlet')}
-      options={outlets.map(({ id, name }) => ({ value: id, label: name }))}
+      options={buildOutletOptions(outlets)}
       value={outlet.id}
       onChange={selectOutlet}
     />

@@ -8,6 +8,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { useSelectedOutlet } from '../../hooks/useSelectedOutlet';
 import { useAppNavigation } from '../../navigation';
 import { useGetWeeklyReportQuery } from '../../services/reportsApi';
+import { buildOutletOptions } from '../outlets/buildOutletOptions';
 import { REPORT_APPEARANCE } from './reportAppearance';
 import { WeeklyReportMenu } from './WeeklyReportMenu';
 
@@ -23,7 +24,7 @@ export function ReportsScreen(): ReactElement {
   const outlet = namedOutlets.find(({ id }) => outlets.length === 1 || id === outletId);
   const outletOptions = [
     { value: null, label: t('common.allOutlets') },
-    ...outlets.map(({ id, name }) => ({ value: id, label: name })),
+    ...buildOutletOptions(outlets),
   ];
   const kinds = REPORT_KINDS.filter((kind) => role === 'owner' || kind !== 'wage-register');
 

@@ -2,8 +2,7 @@ import type { StaffDetail } from '@dinbahi/domain/staff';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components';
-import { getQueryData, QueryFallback, type QueryResult } from '../../components/query';
+import { getQueryData, QueryFallbackScreen, type QueryResult } from '../../components/query';
 import { useGetStaffQuery } from '../../services/staffApi';
 
 interface StaffLoaderProps {
@@ -20,8 +19,6 @@ export function StaffLoader({ staffId, children }: StaffLoaderProps): ReactEleme
   return staff ? (
     children(staff, query)
   ) : (
-    <Screen title={t('staff.title')}>
-      <QueryFallback query={query} />
-    </Screen>
+    <QueryFallbackScreen title={t('staff.title')} query={query} />
   );
 }

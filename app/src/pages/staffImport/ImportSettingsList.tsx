@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupedList, PickerRow, Row } from '../../components';
+import { buildOutletOptions } from '../outlets/buildOutletOptions';
 import { ColumnsRow } from './ColumnsRow';
 import type { ImportDraft, ImportSettings } from './useStaffImport';
 
@@ -55,7 +56,7 @@ export function ImportSettingsList({
         <PickerRow
           icon="outlet"
           title={t('staffImport.settings.outlet', { count: outletCount })}
-          options={outlets.map(({ id, name }) => ({ value: id, label: name }))}
+          options={buildOutletOptions(outlets)}
           value={settings.outletId}
           onChange={(outletId) => onChange({ outletId })}
         />

@@ -2,8 +2,7 @@ import type { LeaveContext } from '@dinbahi/domain/leave';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../../components';
-import { getQueryData, QueryFallback } from '../../../components/query';
+import { getQueryData, QueryFallbackScreen } from '../../../components/query';
 import { useGetLeaveContextQuery } from '../../../services/leaveApi';
 
 interface LeaveContextLoaderProps {
@@ -19,8 +18,6 @@ export function LeaveContextLoader({ staffId, children }: LeaveContextLoaderProp
   return context ? (
     children(context)
   ) : (
-    <Screen title={t('leave.title')}>
-      <QueryFallback query={query} />
-    </Screen>
+    <QueryFallbackScreen title={t('leave.title')} query={query} />
   );
 }

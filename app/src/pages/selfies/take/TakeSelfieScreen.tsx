@@ -1,8 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../../components';
-import { getQueryData, QueryFallback } from '../../../components/query';
+import { getQueryData, QueryFallbackScreen } from '../../../components/query';
 import { useMembership } from '../../../hooks/useMembership';
 import type { AppScreenProps } from '../../../navigation';
 import { isRefusal } from '../../../services/requestError';
@@ -37,11 +36,7 @@ export function TakeSelfieScreen({ route }: AppScreenProps<'TakeSelfie'>): React
     return <SentStep delivery={queueItem.status} />;
   }
   if (!expiresAt || isRefusal(query.error)) {
-    return (
-      <Screen title={t('selfies.take.title')}>
-        <QueryFallback query={query} />
-      </Screen>
-    );
+    return <QueryFallbackScreen title={t('selfies.take.title')} query={query} />;
   }
 
   return (

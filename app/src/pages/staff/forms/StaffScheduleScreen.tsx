@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Card, ChoiceField, DateField, FormScreen, Screen } from '../../../components';
-import { QueryFallback } from '../../../components/query';
+import { Card, ChoiceField, DateField, FormScreen } from '../../../components';
+import { QueryFallbackScreen } from '../../../components/query';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { useSelectedOutlet } from '../../../hooks/useSelectedOutlet';
 import { useToday } from '../../../hooks/useToday';
@@ -40,9 +40,7 @@ export function StaffScheduleScreen({ route }: AppScreenProps<'StaffSchedule'>):
         return outlet ? (
           <StaffScheduleForm staff={staff} outletSchedule={scheduleSchema.parse(outlet)} />
         ) : (
-          <Screen title={t('staff.schedule.title')}>
-            <QueryFallback query={query} />
-          </Screen>
+          <QueryFallbackScreen title={t('staff.schedule.title')} query={query} />
         );
       }}
     </StaffLoader>

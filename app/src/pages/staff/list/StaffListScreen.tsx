@@ -8,18 +8,17 @@ import { useMembership } from '../../../hooks/useMembership';
 import { useSelectedOutlet } from '../../../hooks/useSelectedOutlet';
 import { useAppNavigation } from '../../../navigation';
 import { useListStaffInfiniteQuery } from '../../../services/staffApi';
+import { buildOutletOptions } from '../../outlets/buildOutletOptions';
 import { NoOutletScreen } from '../../outlets/NoOutletScreen';
 import { StaffEmptyState } from './StaffEmptyState';
 import { StaffRow } from './StaffRow';
-
-const ALL_OUTLETS = 'all';
 
 export function StaffListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { businessId } = useMembership();
   const { outlets, query: outletsQuery } = useSelectedOutlet();
-  const [outletChoice, setOutletChoice] = useState(ALL_OUTLETS);
+  const [outletChoice, setOutletChoice] = useState<string | null>(null);
   const [employment, setEmployment] = useState<'current' | 'former'>('current');
   const [search, setSearch] = useState('');
 
@@ -32,8 +31,8 @@ export function StaffListScreen(): ReactElement {
   }
 
   const outletOptions = [
-    { value: ALL_OUTLETS, label: t('common.allOutlets') },
-    ...outlets.map(({ id, name }) => ({ value: id, label: name })),
+    { value: null, label: t('common.allOutlets') },
+    ...buildOutletOptions(outlets),
   ];
 
   return (
@@ -44,7 +43,7 @@ export function StaffListScreen(): ReactElement {
           <PillPicker
             label={t('staff.outlet')}
             options={outletOptions}
-            value={outletId ?? ALL_OUTLETS}
+            value={outletId ?? null}
             onChange={setOutletChoice}
           />
         )
