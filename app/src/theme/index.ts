@@ -1,3 +1,4 @@
+export type { Appearance } from './Appearance';
 export { createStyleHook } from './createStyleHook';
 export { icons, type IconName } from './icons';
 export { floatingShadow, radii, sizes, spacing } from './measurements';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../components';
 import { useMembership } from '../../hooks/useMembership';
 import { formatTime } from '../../i18n';
-import type { IconName, Tone } from '../../theme';
+import type { Appearance } from '../../theme';
 
-const KIND_APPEARANCE: Record<PunchKind, { icon: IconName; tone: Tone }> = {
+const KIND_APPEARANCE: Record<PunchKind, Appearance> = {
   in: { icon: 'checkIn', tone: 'success' },
   out: { icon: 'checkOut', tone: 'primary' },
   ignored: { icon: 'recurring', tone: 'neutral' },

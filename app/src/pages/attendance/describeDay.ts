@@ -1,9 +1,9 @@
 import type { CalendarDay, DayClass } from '@dinbahi/domain/attendance';
 import type { TFunction } from 'i18next';
 
-import type { IconName, Tone } from '../../theme';
+import type { Appearance, IconName, Tone } from '../../theme';
 
-export const DAY_CLASS_APPEARANCE: Record<DayClass, { tone: Tone; icon: IconName }> = {
+export const DAY_CLASS_APPEARANCE: Record<DayClass, Appearance> = {
   full: { tone: 'success', icon: 'check' },
   half: { tone: 'warning', icon: 'clock' },
   part: { tone: 'warning', icon: 'timer' },

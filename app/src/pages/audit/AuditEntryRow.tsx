@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../components';
 import { useMembership } from '../../hooks/useMembership';
 import { formatTime } from '../../i18n';
-import { AUDIT_ICONS } from './auditIcons';
+import { AUDIT_APPEARANCE } from './auditAppearance';
 import { listEventDetails } from './listEventDetails';
 
 export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
@@ -15,13 +15,13 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
   const byline = t('audit.byline', { name: actorName, time: formatTime(createdAt, timeZone) });
 
   // A newer server may record an action that this version of the app does not know.
-  if (!(event.action in AUDIT_ICONS)) {
+  if (!(event.action in AUDIT_APPEARANCE)) {
     return <Row icon="log" tone="neutral" title={t('audit.unknownAction')} detail={byline} />;
   }
 
   return (
     <Row
-      {...AUDIT_ICONS[event.action]}
+      {...AUDIT_APPEARANCE[event.action]}
       title={t(`audit.actions.${event.action}`, { name: subjectName ?? '' })}
       detail={[...listEventDetails(t, event), byline].join('\n')}
     />

@@ -2,12 +2,12 @@ import { type FieldStaffEntry, MAX_PING_GAP_MS } from '@dinbahi/domain/locations
 import type { TFunction } from 'i18next';
 
 import { formatAge } from '../../i18n';
-import type { IconName, Tone } from '../../theme';
+import type { Appearance } from '../../theme';
 
 type Presence = 'live' | 'stale' | 'offDuty';
 
 // Android's map pins take only a hue, so none of these tones is grey.
-const APPEARANCES: Record<Presence, { icon: IconName; tone: Tone }> = {
+const PRESENCE_APPEARANCE: Record<Presence, Appearance> = {
   live: { icon: 'location', tone: 'success' },
   stale: { icon: 'clock', tone: 'warning' },
   offDuty: { icon: 'checkOut', tone: 'info' },
@@ -25,10 +25,10 @@ export function describePresence(
   t: TFunction,
   entry: FieldStaffEntry,
   nowMs: number,
-): { label: string; icon: IconName; tone: Tone } {
+): Appearance & { label: string } {
   const presence = getPresence(entry, nowMs);
 
-  return { label: t(`locations.map.presence.${presence}`), ...APPEARANCES[presence] };
+  return { label: t(`locations.map.presence.${presence}`), ...PRESENCE_APPEARANCE[presence] };
 }
 
 export function describeLatestPing(

@@ -1,8 +1,8 @@
 import type { ReportKind } from '@dinbahi/domain/reports';
 
-import type { IconName, Tone } from '../../theme';
+import type { Appearance } from '../../theme';
 
-export const REPORT_APPEARANCE: Record<ReportKind, { icon: IconName; tone: Tone }> = {
+export const REPORT_APPEARANCE: Record<ReportKind, Appearance> = {
   'daily-attendance': { icon: 'userCheck', tone: 'success' },
   'muster-roll': { icon: 'calendarCheck', tone: 'success' },
   'late-arrivals': { icon: 'clock', tone: 'warning' },

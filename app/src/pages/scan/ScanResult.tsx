@@ -10,7 +10,7 @@ import { formatTime, translateErrorCode } from '../../i18n';
 import { useAppSelector } from '../../redux/hooks';
 import type { PunchItem } from '../../redux/queue/queueItem';
 import { selectScanContext } from '../../redux/scanContextSlice';
-import type { IconName, Tone } from '../../theme';
+import type { Appearance } from '../../theme';
 import { DeliveryRow } from './DeliveryRow';
 import { getScanOutcome, type ScanOutcomeType } from './getScanOutcome';
 import { ResultMark } from './ResultMark';
@@ -20,15 +20,14 @@ import { useAnnouncement } from './useAnnouncement';
 /** A less accurate fix can put someone who stands at the poster beyond the distance limit. */
 const WEAK_FIX_ACCURACY_M = 100;
 
-const APPEARANCES: Record<ScanOutcomeType, { icon: IconName; tone: Tone; haptic: HapticPattern }> =
-  {
-    in: { icon: 'check', tone: 'success', haptic: 'success' },
-    out: { icon: 'check', tone: 'success', haptic: 'success' },
-    ignored: { icon: 'recurring', tone: 'info', haptic: 'warning' },
-    saved: { icon: 'check', tone: 'info', haptic: 'success' },
-    unconfirmed: { icon: 'warning', tone: 'warning', haptic: 'error' },
-    rejected: { icon: 'close', tone: 'error', haptic: 'error' },
-  };
+const OUTCOME_APPEARANCE: Record<ScanOutcomeType, Appearance & { haptic: HapticPattern }> = {
+  in: { icon: 'check', tone: 'success', haptic: 'success' },
+  out: { icon: 'check', tone: 'success', haptic: 'success' },
+  ignored: { icon: 'recurring', tone: 'info', haptic: 'warning' },
+  saved: { icon: 'check', tone: 'info', haptic: 'success' },
+  unconfirmed: { icon: 'warning', tone: 'warning', haptic: 'error' },
+  rejected: { icon: 'close', tone: 'error', haptic: 'error' },
+};
 
 interface ScanResultProps {
   item: PunchItem;
@@ -44,7 +43,7 @@ export function ScanResult({ item, onScanAgain, onDone }: ScanResultProps): Reac
   const checkpoint = context?.checkpoints.find(({ id }) => id === item.payload.checkpointId);
 
   const outcome = getScanOutcome(item, day);
-  const { icon, tone, haptic } = APPEARANCES[outcome.type];
+  const { icon, tone, haptic } = OUTCOME_APPEARANCE[outcome.type];
   const title = t(`scan.result.${outcome.type}`, { time: formatTime(item.atMs, timeZone) });
   const reason = outcome.reason && translateErrorCode(t, outcome.reason);
   const isFixWeak = outcome.reason === 'moved' && item.payload.accuracyM > WEAK_FIX_ACCURACY_M;

@@ -8,10 +8,10 @@ import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
 import { formatRelativeDate, formatTime } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import type { IconName, Tone } from '../../theme';
+import type { Appearance } from '../../theme';
 import { useIsRequestExpired } from './useIsRequestExpired';
 
-const APPEARANCES: Record<SelfieStatus, { icon: IconName; tone: Tone }> = {
+const STATUS_APPEARANCE: Record<SelfieStatus, Appearance> = {
   pending: { icon: 'timer', tone: 'warning' },
   done: { icon: 'camera', tone: 'success' },
   expired: { icon: 'clock', tone: 'error' },
@@ -26,7 +26,7 @@ export function SelfieRequestRow({ request }: { request: SelfieRequest }): React
   const isExpired = useIsRequestExpired(request.status === 'pending' ? request : undefined);
 
   const status = isExpired ? 'expired' : request.status;
-  const { icon, tone } = APPEARANCES[status];
+  const { icon, tone } = STATUS_APPEARANCE[status];
   const date = formatRelativeDate(t, toLocalDate(Date.parse(requestedAt), timeZone), today);
   const detail =
     status === 'expired' && selfie

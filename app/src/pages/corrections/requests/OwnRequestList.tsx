@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupedList, Row } from '../../../components';
 import { formatDate } from '../../../i18n';
-import type { IconName, Tone } from '../../../theme';
+import type { Appearance } from '../../../theme';
 import { formatTimes } from '../describeTimes';
 
-const STATUS_APPEARANCE: Record<CorrectionRequestStatus, { icon: IconName; tone: Tone }> = {
+const STATUS_APPEARANCE: Record<CorrectionRequestStatus, Appearance> = {
   pending: { icon: 'clock', tone: 'warning' },
   approved: { icon: 'check', tone: 'success' },
   rejected: { icon: 'close', tone: 'error' },

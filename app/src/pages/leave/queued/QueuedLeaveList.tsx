@@ -6,11 +6,11 @@ import { GroupedList, Row } from '../../../components';
 import { useToday } from '../../../hooks/useToday';
 import { translateErrorCode } from '../../../i18n';
 import type { LeaveRequestItem } from '../../../redux/queue/queueItem';
-import type { IconName, Tone } from '../../../theme';
+import type { Appearance } from '../../../theme';
 import { formatLeaveDates, formatLeaveTitle } from '../describeLeave';
 import { QueuedLeaveSheet } from './QueuedLeaveSheet';
 
-const STATUS_STYLES: Record<LeaveRequestItem['status'], { icon: IconName; tone: Tone }> = {
+const STATUS_APPEARANCE: Record<LeaveRequestItem['status'], Appearance> = {
   pending: { icon: 'sync', tone: 'warning' },
   received: { icon: 'check', tone: 'info' },
   rejected: { icon: 'danger', tone: 'error' },
@@ -39,12 +39,12 @@ export function QueuedLeaveList({ items, leaveTypes }: QueuedLeaveListProps): Re
         {items.map((item) => (
           <Row
             key={item.id}
-            {...STATUS_STYLES[item.status]}
+            {...STATUS_APPEARANCE[item.status]}
             title={formatLeaveTitle(t, item.payload)}
             detail={formatDetail(item)}
             chip={{
               label: t(`leave.queued.statuses.${item.status}`),
-              tone: STATUS_STYLES[item.status].tone,
+              tone: STATUS_APPEARANCE[item.status].tone,
             }}
             onPress={item.status === 'received' ? undefined : () => setOpenId(item.id)}
           />

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Screen } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
-import type { IconName, Tone } from '../../../theme';
+import type { Appearance } from '../../../theme';
 import { ResultMark } from '../../scan/ResultMark';
 import { useAnnouncement } from '../../scan/useAnnouncement';
 
 type SelfieDelivery = 'pending' | 'received' | 'late';
 
-const APPEARANCES: Record<SelfieDelivery, { icon: IconName; tone: Tone }> = {
+const DELIVERY_APPEARANCE: Record<SelfieDelivery, Appearance> = {
   pending: { icon: 'sync', tone: 'info' },
   received: { icon: 'check', tone: 'success' },
   late: { icon: 'clock', tone: 'warning' },
@@ -19,7 +19,7 @@ const APPEARANCES: Record<SelfieDelivery, { icon: IconName; tone: Tone }> = {
 export function SentStep({ delivery }: { delivery: SelfieDelivery }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { icon, tone } = APPEARANCES[delivery];
+  const { icon, tone } = DELIVERY_APPEARANCE[delivery];
   const title = t(`selfies.sent.${delivery}.title`);
 
   useAnnouncement(title, 'success');

@@ -1,8 +1,8 @@
 import type { AuditAction } from '@dinbahi/domain/audit';
 
-import type { IconName, Tone } from '../../theme';
+import type { Appearance } from '../../theme';
 
-export const AUDIT_ICONS: Record<AuditAction, { icon: IconName; tone: Tone }> = {
+export const AUDIT_APPEARANCE: Record<AuditAction, Appearance> = {
   attendance_corrected: { icon: 'calendarEdit', tone: 'warning' },
   correction_removed: { icon: 'calendarRemove', tone: 'warning' },
   review_dismissed: { icon: 'calendarCheck', tone: 'warning' },
