@@ -1,3 +1,4 @@
+import { getYear } from '@dinbahi/domain/leave';
 import {
   addDays,
   getMonth,
@@ -7,6 +8,8 @@ import {
   type Month,
 } from '@dinbahi/domain/time';
 import type { TFunction } from 'i18next';
+
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 // Names come from the app's strings because Intl's output differs between Android versions.
 
@@ -62,10 +65,6 @@ export function formatDateRange(t: TFunction, { from, to }: DateRange): string {
   return `${formatEnd(t, from)} – ${formatEnd(t, to)}`;
 }
 
-function getYear(date: LocalDate | Month): string {
-  return date.slice(0, 4);
-}
-
 function getMonthName(
   t: TFunction,
   date: LocalDate | Month,
@@ -74,6 +73,6 @@ function getMonthName(
   return t(key, { returnObjects: true })[Number(date.slice(5, 7)) - 1] ?? '';
 }
 
-function getDayOfMonth(date: LocalDate): number {
+export function getDayOfMonth(date: LocalDate): number {
   return Number(date.slice(8, 10));
 }

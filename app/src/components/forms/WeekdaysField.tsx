@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatWeekday } from '../../i18n';
+import { formatWeekday, WEEKDAYS_FROM_MONDAY } from '../../i18n';
 import { Chip } from '../controls/Chip';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useFormField } from './useFormField';
-
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 /** The Formik value is a sorted array of 0 (Sunday) to 6 (Saturday). */
 export function WeekdaysField({ name, ...labelProps }: FieldProps): ReactElement {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../../components';
-import { formatDate } from '../../i18n';
+import { formatDate, getDayOfMonth } from '../../i18n';
 import { createStyleHook, radii, sizes, useAppTheme } from '../../theme';
 import { describeDay } from './describeDay';
 
@@ -21,7 +21,7 @@ export function DayCell({ date, day, isSelected, onPress }: DayCellProps): React
   const { t } = useTranslation();
   const { tones } = useAppTheme();
   const styles = useStyles();
-  const dayOfMonth = Number(date.slice(-2));
+  const dayOfMonth = getDayOfMonth(date);
 
   if (!day) {
     return (

@@ -11,10 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components';
-import { formatWeekday } from '../../i18n';
+import { formatWeekday, WEEKDAYS_FROM_MONDAY } from '../../i18n';
 import { DayCell } from './DayCell';
-
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 interface MonthGridProps {
   month: Month;

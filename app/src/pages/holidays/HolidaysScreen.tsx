@@ -1,5 +1,5 @@
+import { getYear } from '@dinbahi/domain/leave';
 import type { HolidayList } from '@dinbahi/domain/outlets';
-import type { LocalDate } from '@dinbahi/domain/time';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -59,8 +59,4 @@ export function HolidaysScreen(): ReactElement {
       )}
     </>
   );
-}
-
-function getYear(date: LocalDate): number {
-  return Number(date.slice(0, 4));
 }
