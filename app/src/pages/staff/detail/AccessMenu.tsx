@@ -6,7 +6,7 @@ import { GroupedList, Row } from '../../../components';
 import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation';
 import { JoinByQrRow } from '../invites/JoinByQrRow';
-import { useCodeMessages } from '../invites/useCodeMessages';
+import { useSendSignInCode } from '../invites/useSendSignInCode';
 import { ManagerSwitch } from './ManagerSwitch';
 import { ResetAccessRow } from './ResetAccessRow';
 
@@ -14,7 +14,7 @@ export function AccessMenu({ staff }: { staff: Staff }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { role } = useMembership();
-  const { sendSignInCode } = useCodeMessages();
+  const sendSignInCode = useSendSignInCode();
   const canGrantAccess = role === 'owner' && staff.status === 'active';
   const canShareCode = canGrantAccess && staff.phone !== null;
 

@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupedList, Row } from '../../../components';
+import { useContactLinks } from '../../../hooks/useContactLinks';
 import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation';
 import { JoinByQrRow } from './JoinByQrRow';
-import { useCodeMessages } from './useCodeMessages';
+import { useSendSignInCode } from './useSendSignInCode';
 
 interface InviteShareMenuProps {
   staff: Staff;
@@ -18,7 +19,8 @@ export function InviteShareMenu({ staff, inviteCode }: InviteShareMenuProps): Re
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { role, businessName: business } = useMembership();
-  const { openSms, openEmail, sendSignInCode } = useCodeMessages();
+  const { openSms, openEmail } = useContactLinks();
+  const sendSignInCode = useSendSignInCode();
 
   const { id: staffId, name, phone, email } = staff;
   const canShareSignInCode = role === 'owner' && phone !== null;

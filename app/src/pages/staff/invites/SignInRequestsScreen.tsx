@@ -8,13 +8,13 @@ import { useMembership } from '../../../hooks/useMembership';
 import { useNow } from '../../../hooks/useNow';
 import { formatAge } from '../../../i18n';
 import { useListSignInRequestsQuery } from '../../../services/signInCodesApi';
-import { useCodeMessages } from './useCodeMessages';
+import { useSendSignInCode } from './useSendSignInCode';
 
 export function SignInRequestsScreen(): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow();
   const query = useListSignInRequestsQuery(useMembership().businessId);
-  const { sendSignInCode } = useCodeMessages();
+  const sendSignInCode = useSendSignInCode();
 
   return (
     <QueryListScreen
