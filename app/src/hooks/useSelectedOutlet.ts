@@ -6,7 +6,7 @@ import { outletSelected, selectSelectedOutletId } from '../redux/preferencesSlic
 import { useListOutletsQuery } from '../services/outletsApi';
 import { useMembership } from './useMembership';
 
-export interface OutletSelection {
+interface OutletSelection {
   /** The chosen outlet, else the first. Undefined until the list loads, and when it is empty. */
   outlet: Outlet | undefined;
   outlets: Outlet[];

@@ -8,7 +8,7 @@ import type { AppParamList } from './routeParams';
 
 export type { AppParamList, SignedOutParamList, TabParamList } from './routeParams';
 
-export type AppNavigation = NativeStackNavigationProp<AppParamList>;
+type AppNavigation = NativeStackNavigationProp<AppParamList>;
 
 export type AppScreenProps<Name extends keyof AppParamList> = NativeStackScreenProps<
   AppParamList,

@@ -3,12 +3,12 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from './rootReducer';
 
 /** Android gives AsyncStorage 6 MB in total. The rest stays free for the offline queue. */
-export const MAX_CACHE_SIZE_BYTES = 2_000_000;
+const MAX_CACHE_SIZE_BYTES = 2_000_000;
 /** Android cannot read back an AsyncStorage value above about 2 MB. */
 export const MAX_ENTRY_SIZE_BYTES = 1_000_000;
 const MAX_ENTRY_COUNT = 200;
 
-export interface ReadCacheEntry {
+interface ReadCacheEntry {
   queryCacheKey: string;
   fetchedAtMs: number;
   sizeBytes: number;

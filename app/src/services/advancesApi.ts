@@ -7,7 +7,7 @@ import type {
 
 import { api, invalidateOnSuccess } from './api';
 
-export const advancesApi = api.injectEndpoints({
+const advancesApi = api.injectEndpoints({
   endpoints: (build) => ({
     getAdvanceLedger: build.query<AdvanceLedger, string>({
       query: (staffId) => ({ url: `/staff/${staffId}/advances` }),

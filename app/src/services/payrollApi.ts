@@ -36,7 +36,7 @@ function getPayslipUrl({ staffId, month }: PayslipKey): string {
   return `/staff/${staffId}/payroll/${month}`;
 }
 
-export const payrollApi = api.injectEndpoints({
+const payrollApi = api.injectEndpoints({
   endpoints: (build) => ({
     getPayrollMonths: build.query<PayrollMonths, string>({
       query: (outletId) => ({ url: `/outlets/${outletId}/payroll-months` }),

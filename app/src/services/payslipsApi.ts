@@ -12,7 +12,7 @@ import { getRunUrl, type RunKey } from './payrollApi';
 
 const invalidatePayslips = invalidateOnSuccess('payslips');
 
-export const payslipsApi = api.injectEndpoints({
+const payslipsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getRunProgress: build.query<RunProgress, RunKey>({
       query: (key) => ({ url: `${getRunUrl(key)}/progress` }),

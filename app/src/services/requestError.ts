@@ -2,7 +2,7 @@ import type { ApiErrorBody, ErrorCode, FieldErrors } from '@dinbahi/domain/api';
 import { z } from 'zod';
 
 /** The API answered with its own error body. */
-export interface ApiRequestError {
+interface ApiRequestError {
   kind: 'api';
   status: number;
   code: ErrorCode;
@@ -14,7 +14,7 @@ export interface ApiRequestError {
  * No answer of the API arrived, so a write may or may not have been committed.
  * `foreign_response` is a reply from something else, such as a Wi-Fi login page.
  */
-export interface TransportError {
+interface TransportError {
   kind: 'network' | 'timeout' | 'foreign_response';
 }
 

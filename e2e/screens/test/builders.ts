@@ -12,7 +12,7 @@ export function generateEmail() {
 }
 
 /** Returns an Indian mobile number in E.164. */
-export function generatePhoneNumber() {
+function generatePhoneNumber() {
   sequenceNumber += 1;
   return `+91${9876500000 + sequenceNumber}`;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { SectionListScreen, type SectionListScreenProps } from './SectionListScreen';
 
-export interface ListScreenProps<Item> extends Omit<SectionListScreenProps<Item>, 'sections'> {
+interface ListScreenProps<Item> extends Omit<SectionListScreenProps<Item>, 'sections'> {
   items: readonly Item[];
   listTitle?: string;
 }

@@ -10,7 +10,7 @@ export interface Size {
   height: number;
 }
 
-export interface Projection {
+interface Projection {
   metresPerPixel: number;
   projectPoint(point: MapPoint): { x: number; y: number };
 }

@@ -10,8 +10,7 @@ const MAX_CENTRE_ACCURACY_M = 100;
 export type CentreFailure =
   'denied' | 'blocked' | 'approximate' | 'services_off' | 'timeout' | 'inaccurate';
 
-export type CentreResult =
-  { fix: LocationFix; failure?: never } | { fix?: never; failure: CentreFailure };
+type CentreResult = { fix: LocationFix; failure?: never } | { fix?: never; failure: CentreFailure };
 
 /** Requests location access, then takes a fix that is accurate enough for an outlet's centre. */
 export async function measureCentre(location: LocationService): Promise<CentreResult> {

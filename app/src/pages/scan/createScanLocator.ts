@@ -13,7 +13,7 @@ interface FixAttempt {
   endedAtMs: number;
 }
 
-export interface ScanLocator {
+interface ScanLocator {
   /** Starts a fix, so that it is ready when a code is decoded. */
   prefetchFix(): void;
   /** Resolves to null if no fix was taken close to `scannedAtMs`. */

@@ -10,7 +10,7 @@ import type { ScanDay } from '../../services/buildScanDay';
  */
 export type ScanOutcomeType = PunchKind | 'saved' | 'unconfirmed' | 'rejected';
 
-export interface ScanOutcome {
+interface ScanOutcome {
   type: ScanOutcomeType;
   reason: ErrorCode | null;
 }

@@ -18,7 +18,7 @@ interface QueueEnvelope {
   reason: ErrorCode | null;
 }
 
-export interface PunchPayload extends CheckpointCode, MeasuredPosition {
+interface PunchPayload extends CheckpointCode, MeasuredPosition {
   isMocked: boolean;
   /** The result of validating the scan against the cached checkpoints. The server overrules it. */
   offlineRejection: PunchRejectionReason | null;

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@dinbahi/app/src/device/Unsubscribe';
 
-export interface Observable<Value> {
+interface Observable<Value> {
   get(): Value;
   set(value: Value): void;
   /** Calls `listener` on every `set`, also when the value is unchanged. */

@@ -12,7 +12,7 @@ import {
 
 import type { LeaveRequestPayload } from '../../../redux/queue/queueItem';
 
-export interface LeavePreview {
+interface LeavePreview {
   /** Undefined if the chosen type is offered only as unpaid leave. */
   balance: LeaveBalance | undefined;
   refusal: LeaveRefusalCode | null;
