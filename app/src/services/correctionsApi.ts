@@ -20,7 +20,7 @@ interface DayKey {
   date: LocalDate;
 }
 
-const invalidateAttendance = invalidateOnSuccess('attendance');
+const invalidatesTags = invalidateOnSuccess('attendance');
 
 function getDayPath({ staffId, date }: DayKey): string {
   return `/staff/${staffId}/attendance/${date}`;
@@ -30,11 +30,11 @@ const correctionsApi = api.injectEndpoints({
   endpoints: (build) => ({
     correctDay: build.mutation<CalendarDay, DayKey & { input: CorrectDayInput }>({
       query: (day) => ({ method: 'PUT', url: `${getDayPath(day)}/correction`, data: day.input }),
-      invalidatesTags: invalidateAttendance,
+      invalidatesTags,
     }),
     removeCorrection: build.mutation<void, DayKey>({
       query: (day) => ({ method: 'DELETE', url: `${getDayPath(day)}/correction` }),
-      invalidatesTags: invalidateAttendance,
+      invalidatesTags,
     }),
     listReviews: build.query<OutletReviews, ReviewFilterInput & { outletId: string }>({
       query: ({ outletId, ...params }) => ({ url: `/outlets/${outletId}/reviews`, params }),
@@ -42,7 +42,7 @@ const correctionsApi = api.injectEndpoints({
     }),
     dismissReview: build.mutation<void, DayKey>({
       query: (day) => ({ method: 'POST', url: `${getDayPath(day)}/dismiss-review` }),
-      invalidatesTags: invalidateAttendance,
+      invalidatesTags,
     }),
     getDayRegister: build.query<DayRegister, { outletId: string; date: LocalDate }>({
       query: ({ outletId, date }) => ({ url: `/outlets/${outletId}/attendance/${date}` }),
@@ -54,7 +54,7 @@ const correctionsApi = api.injectEndpoints({
         url: `/outlets/${outletId}/attendance-marks`,
         data,
       }),
-      invalidatesTags: invalidateAttendance,
+      invalidatesTags,
     }),
     markRange: build.mutation<{ dayCount: number }, MarkRangeInput & { staffId: string }>({
       query: ({ staffId, ...data }) => ({
@@ -62,7 +62,7 @@ const correctionsApi = api.injectEndpoints({
         url: `/staff/${staffId}/attendance-marks`,
         data,
       }),
-      invalidatesTags: invalidateAttendance,
+      invalidatesTags,
     }),
     listCorrectionRequests: build.query<CorrectionRequestList, DateRange & { staffId: string }>({
       query: ({ staffId, ...params }) => ({ url: `/staff/${staffId}/correction-requests`, params }),
@@ -70,7 +70,7 @@ const correctionsApi = api.injectEndpoints({
     }),
     requestCorrection: build.mutation<CorrectionRequest, CreateCorrectionRequestInput>({
       query: (data) => ({ method: 'POST', url: '/correction-requests', data }),
-      invalidatesTags: invalidateAttendance,
+      invalidatesTags,
     }),
     decideCorrection: build.mutation<CorrectionRequest, CorrectionDecisionInput & { id: string }>({
       query: ({ id, ...data }) => ({
@@ -78,7 +78,7 @@ const correctionsApi = api.injectEndpoints({
         url: `/correction-requests/${id}/decision`,
         data,
       }),
-      invalidatesTags: invalidateAttendance,
+      invalidatesTags,
     }),
   }),
 });

@@ -16,7 +16,7 @@ interface PendingLeaveFilter {
   outletId?: string;
 }
 
-const invalidateLeaveReads = invalidateOnSuccess('leave', 'attendance', 'payroll');
+const invalidatesTags = invalidateOnSuccess('leave', 'attendance', 'payroll');
 
 const leaveApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -57,15 +57,15 @@ const leaveApi = api.injectEndpoints({
     }),
     recordLeave: build.mutation<LeaveRequest, CreateLeaveRequestInput>({
       query: (data) => ({ method: 'POST', url: '/leave-requests', data }),
-      invalidatesTags: invalidateLeaveReads,
+      invalidatesTags,
     }),
     decideLeave: build.mutation<LeaveRequest, LeaveDecisionInput & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'POST', url: `/leave-requests/${id}/decision`, data }),
-      invalidatesTags: invalidateLeaveReads,
+      invalidatesTags,
     }),
     cancelLeave: build.mutation<LeaveRequest, string>({
       query: (id) => ({ method: 'POST', url: `/leave-requests/${id}/cancel` }),
-      invalidatesTags: invalidateLeaveReads,
+      invalidatesTags,
     }),
   }),
 });

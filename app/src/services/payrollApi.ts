@@ -28,11 +28,11 @@ export interface PayslipKey {
 
 type PayslipOverride = PayslipKey & { amountPaise: number | null };
 
-export function getRunUrl({ outletId, month }: RunKey): string {
+export function getRunPath({ outletId, month }: RunKey): string {
   return `/outlets/${outletId}/payroll-runs/${month}`;
 }
 
-function getPayslipUrl({ staffId, month }: PayslipKey): string {
+function getPayslipPath({ staffId, month }: PayslipKey): string {
   return `/staff/${staffId}/payroll/${month}`;
 }
 
@@ -44,7 +44,7 @@ const payrollApi = api.injectEndpoints({
     }),
     getPayrollRun: build.query<PayrollRunSummary, RunKey & { includeRemainingDays: boolean }>({
       query: ({ includeRemainingDays, ...key }) => ({
-        url: getRunUrl(key),
+        url: getRunPath(key),
         params: { includeRemainingDays },
       }),
       providesTags: DRAFT_TOPICS,
@@ -53,7 +53,7 @@ const payrollApi = api.injectEndpoints({
       {
         query: ({ input, ...key }) => ({
           method: 'POST',
-          url: `${getRunUrl(key)}/finalise`,
+          url: `${getRunPath(key)}/finalise`,
           data: input,
           timeout: FINALISE_TIMEOUT_MS,
         }),
@@ -62,13 +62,13 @@ const payrollApi = api.injectEndpoints({
       },
     ),
     getPayslipDetail: build.query<PayslipDetail, PayslipKey>({
-      query: (key) => ({ url: getPayslipUrl(key) }),
+      query: (key) => ({ url: getPayslipPath(key) }),
       providesTags: DRAFT_TOPICS,
     }),
     addAdjustment: build.mutation<PayslipDetail, PayslipKey & { input: CreateAdjustmentInput }>({
       query: ({ input, ...key }) => ({
         method: 'POST',
-        url: `${getPayslipUrl(key)}/adjustments`,
+        url: `${getPayslipPath(key)}/adjustments`,
         data: input,
       }),
       invalidatesTags: invalidateOnSuccess('payroll'),
@@ -76,14 +76,14 @@ const payrollApi = api.injectEndpoints({
     removeAdjustment: build.mutation<PayslipDetail, PayslipKey & { adjustmentId: string }>({
       query: ({ adjustmentId, ...key }) => ({
         method: 'DELETE',
-        url: `${getPayslipUrl(key)}/adjustments/${adjustmentId}`,
+        url: `${getPayslipPath(key)}/adjustments/${adjustmentId}`,
       }),
       invalidatesTags: invalidateOnSuccess('payroll'),
     }),
     setAdvanceRecovery: build.mutation<PayslipDetail, PayslipOverride>({
       query: ({ amountPaise, ...key }) => ({
         method: 'PUT',
-        url: `${getPayslipUrl(key)}/advance-recovery`,
+        url: `${getPayslipPath(key)}/advance-recovery`,
         data: { amountPaise },
       }),
       invalidatesTags: invalidateOnSuccess('payroll'),
@@ -91,7 +91,7 @@ const payrollApi = api.injectEndpoints({
     setDismissedDifference: build.mutation<PayslipDetail, PayslipOverride>({
       query: ({ amountPaise, ...key }) => ({
         method: 'PUT',
-        url: `${getPayslipUrl(key)}/dismissed-difference`,
+        url: `${getPayslipPath(key)}/dismissed-difference`,
         data: { amountPaise },
       }),
       invalidatesTags: invalidateOnSuccess('payroll'),

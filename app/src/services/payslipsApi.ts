@@ -8,14 +8,14 @@ import type {
 } from '@dinbahi/domain/payslips';
 
 import { api, cursorPaging, invalidateOnSuccess, type PageCursor } from './api';
-import { getRunUrl, type RunKey } from './payrollApi';
+import { getRunPath, type RunKey } from './payrollApi';
 
-const invalidatePayslips = invalidateOnSuccess('payslips');
+const invalidatesTags = invalidateOnSuccess('payslips');
 
 const payslipsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getRunProgress: build.query<RunProgress, RunKey>({
-      query: (key) => ({ url: `${getRunUrl(key)}/progress` }),
+      query: (key) => ({ url: `${getRunPath(key)}/progress` }),
       providesTags: ['payslips', 'staff'],
     }),
     listRunPayslips: build.infiniteQuery<
@@ -25,29 +25,29 @@ const payslipsApi = api.injectEndpoints({
     >({
       infiniteQueryOptions: cursorPaging,
       query: ({ queryArg: { view, ...key }, pageParam }) => ({
-        url: `${getRunUrl(key)}/payslips`,
+        url: `${getRunPath(key)}/payslips`,
         params: { view, cursor: pageParam },
       }),
       providesTags: ['payslips', 'staff'],
     }),
     sendPayslips: build.mutation<RunProgress, RunKey>({
-      query: (key) => ({ method: 'POST', url: `${getRunUrl(key)}/send` }),
-      invalidatesTags: invalidatePayslips,
+      query: (key) => ({ method: 'POST', url: `${getRunPath(key)}/send` }),
+      invalidatesTags,
     }),
     createPaymentBatch: build.mutation<RunProgress, RunKey & { method: PaymentMethod }>({
       query: ({ method, ...key }) => ({
         method: 'POST',
-        url: `${getRunUrl(key)}/payment-batches`,
+        url: `${getRunPath(key)}/payment-batches`,
         data: { method },
       }),
-      invalidatesTags: invalidatePayslips,
+      invalidatesTags,
     }),
     undoPaymentBatch: build.mutation<RunProgress, RunKey & { batchId: string }>({
       query: ({ batchId, ...key }) => ({
         method: 'DELETE',
-        url: `${getRunUrl(key)}/payment-batches/${batchId}`,
+        url: `${getRunPath(key)}/payment-batches/${batchId}`,
       }),
-      invalidatesTags: invalidatePayslips,
+      invalidatesTags,
     }),
     listStaffPayslips: build.infiniteQuery<PayslipPage, string, PageCursor>({
       infiniteQueryOptions: cursorPaging,
@@ -63,7 +63,7 @@ const payslipsApi = api.injectEndpoints({
     }),
     markPayslipRead: build.mutation<void, string>({
       query: (payslipId) => ({ method: 'POST', url: `/payslips/${payslipId}/read` }),
-      invalidatesTags: invalidatePayslips,
+      invalidatesTags,
     }),
     setPayment: build.mutation<PayslipState, { payslipId: string; method: PaymentMethod | null }>({
       query: ({ payslipId, method }) => {
@@ -71,7 +71,7 @@ const payslipsApi = api.injectEndpoints({
 
         return method ? { method: 'PUT', url, data: { method } } : { method: 'DELETE', url };
       },
-      invalidatesTags: invalidatePayslips,
+      invalidatesTags,
     }),
   }),
 });

@@ -23,7 +23,7 @@ export interface ReportRequest {
   params: Record<string, string>;
 }
 
-function getReportUrl({ businessId, kind }: ReportRequest): string {
+function getReportPath({ businessId, kind }: ReportRequest): string {
   return `/businesses/${businessId}/reports/${kind}`;
 }
 
@@ -31,7 +31,7 @@ const reportsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getReport: build.query<Report, ReportRequest>({
       query: (request) => ({
-        url: getReportUrl(request),
+        url: getReportPath(request),
         params: request.params,
         timeout: MINUTE_MS,
       }),
@@ -70,7 +70,7 @@ export function downloadReport(
   const query = new URLSearchParams({ ...request.params, ...options });
 
   return downloadFile({
-    path: `${getReportUrl(request)}?${query.toString()}`,
+    path: `${getReportPath(request)}?${query.toString()}`,
     fileName: getReportFileName(report, options.format),
     mimeType: MIME_TYPES[options.format],
   });

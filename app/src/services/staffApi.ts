@@ -15,7 +15,7 @@ import type {
 
 import { api, cursorPaging, invalidateOnSuccess, type PageCursor } from './api';
 
-type ForStaff<Input> = Input & { staffId: string };
+type WithStaffId<Input> = Input & { staffId: string };
 
 const invalidatesTags = invalidateOnSuccess(
   'staff',
@@ -47,11 +47,11 @@ const staffApi = api.injectEndpoints({
       }),
       invalidatesTags,
     }),
-    updateStaff: build.mutation<StaffDetail, ForStaff<UpdateStaffInput>>({
+    updateStaff: build.mutation<StaffDetail, WithStaffId<UpdateStaffInput>>({
       query: ({ staffId, ...data }) => ({ method: 'PATCH', url: `/staff/${staffId}`, data }),
       invalidatesTags,
     }),
-    setPayTerms: build.mutation<StaffDetail, ForStaff<SetPayTermsInput>>({
+    setPayTerms: build.mutation<StaffDetail, WithStaffId<SetPayTermsInput>>({
       query: ({ staffId, ...data }) => ({
         method: 'PUT',
         url: `/staff/${staffId}/pay-terms`,
@@ -59,15 +59,15 @@ const staffApi = api.injectEndpoints({
       }),
       invalidatesTags,
     }),
-    setOwnSchedule: build.mutation<StaffDetail, ForStaff<SetOwnScheduleInput>>({
+    setOwnSchedule: build.mutation<StaffDetail, WithStaffId<SetOwnScheduleInput>>({
       query: ({ staffId, ...data }) => ({ method: 'PUT', url: `/staff/${staffId}/schedule`, data }),
       invalidatesTags,
     }),
-    setRole: build.mutation<StaffDetail, ForStaff<SetRoleInput>>({
+    setRole: build.mutation<StaffDetail, WithStaffId<SetRoleInput>>({
       query: ({ staffId, ...data }) => ({ method: 'PUT', url: `/staff/${staffId}/role`, data }),
       invalidatesTags,
     }),
-    transferStaff: build.mutation<StaffDetail, ForStaff<TransferStaffInput>>({
+    transferStaff: build.mutation<StaffDetail, WithStaffId<TransferStaffInput>>({
       query: ({ staffId, ...data }) => ({
         method: 'POST',
         url: `/staff/${staffId}/transfer`,
@@ -75,7 +75,7 @@ const staffApi = api.injectEndpoints({
       }),
       invalidatesTags,
     }),
-    deactivateStaff: build.mutation<StaffDetail, ForStaff<DeactivateStaffInput>>({
+    deactivateStaff: build.mutation<StaffDetail, WithStaffId<DeactivateStaffInput>>({
       query: ({ staffId, ...data }) => ({
         method: 'POST',
         url: `/staff/${staffId}/deactivate`,
@@ -83,7 +83,7 @@ const staffApi = api.injectEndpoints({
       }),
       invalidatesTags,
     }),
-    reactivateStaff: build.mutation<StaffDetail, ForStaff<ReactivateStaffInput>>({
+    reactivateStaff: build.mutation<StaffDetail, WithStaffId<ReactivateStaffInput>>({
       query: ({ staffId, ...data }) => ({
         method: 'POST',
         url: `/staff/${staffId}/reactivate`,

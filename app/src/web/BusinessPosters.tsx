@@ -14,7 +14,11 @@ import { spacing } from '../theme';
 import { NoCheckpointState } from './NoCheckpointState';
 import { OutletPosters } from './OutletPosters';
 
-export function BusinessPosters({ ownerships }: { ownerships: Membership[] }): ReactElement {
+export function BusinessPosters({
+  ownerMemberships,
+}: {
+  ownerMemberships: Membership[];
+}): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const membership = useMembership();
@@ -28,7 +32,7 @@ export function BusinessPosters({ ownerships }: { ownerships: Membership[] }): R
       <View style={styles.pickers}>
         <PillPicker
           label={t('account.business')}
-          options={ownerships.map(({ businessId, businessName }) => ({
+          options={ownerMemberships.map(({ businessId, businessName }) => ({
             value: businessId,
             label: businessName,
           }))}

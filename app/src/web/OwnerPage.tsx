@@ -17,23 +17,24 @@ export function OwnerPage(): ReactElement {
   const account = useAppSelector(selectAccount);
   const selectedMembership = useAppSelector(selectMembership);
 
-  const ownerships = account?.memberships.filter(({ role }) => role === 'owner') ?? [];
-  const ownership = selectedMembership?.role === 'owner' ? selectedMembership : ownerships[0];
+  const ownerMemberships = account?.memberships.filter(({ role }) => role === 'owner') ?? [];
+  const ownerMembership =
+    selectedMembership?.role === 'owner' ? selectedMembership : ownerMemberships[0];
 
   return (
     <Screen>
       <TopBar />
       {!account && <QueryFallback query={accountQuery} />}
-      {account && !ownership && (
+      {account && !ownerMembership && (
         <EmptyState
           icon="phone"
           title={t('web.notOwner.title')}
           message={t('web.notOwner.message')}
         />
       )}
-      {ownership && (
-        <MembershipContext value={ownership}>
-          <BusinessPosters ownerships={ownerships} />
+      {ownerMembership && (
+        <MembershipContext value={ownerMembership}>
+          <BusinessPosters ownerMemberships={ownerMemberships} />
         </MembershipContext>
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { hasErrorCode } from '../hasErrorCode';
+import { hasNativeErrorCode } from '../hasNativeErrorCode';
 import { allocateCacheFile } from './cacheDirectory';
 import type { LocalFile } from './LocalFile';
 
@@ -11,7 +11,7 @@ async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    if (hasErrorCode(error, CANCELLATION_CODES)) {
+    if (hasNativeErrorCode(error, CANCELLATION_CODES)) {
       return null;
     }
     throw error;

@@ -1,6 +1,6 @@
 import { printAsync, type PrintOptions } from 'expo-print';
 
-import { hasErrorCode } from '../hasErrorCode';
+import { hasNativeErrorCode } from '../hasNativeErrorCode';
 
 /** In points. expo-print defaults to US Letter. */
 export const A4_PAGE_SIZE = { width: 595, height: 842 };
@@ -10,7 +10,7 @@ export async function openPrintDialog(options: PrintOptions): Promise<void> {
     await printAsync(options);
   } catch (error) {
     // iOS rejects when the user closes the dialog without printing.
-    if (!hasErrorCode(error, ['ERR_PRINT_INCOMPLETE'])) {
+    if (!hasNativeErrorCode(error, ['ERR_PRINT_INCOMPLETE'])) {
       throw error;
     }
   }

@@ -7,7 +7,7 @@ import { useDevice } from '../../device/DeviceProvider';
 import { useApiAction } from '../../hooks/useApiAction';
 import { useAppDispatch } from '../../redux/hooks';
 import { downloadFile } from '../../services/downloadFile';
-import { getRunUrl } from '../../services/payrollApi';
+import { getRunPath } from '../../services/payrollApi';
 import type { RunProps } from './RunProps';
 
 export function PrintAllRow({
@@ -34,7 +34,7 @@ export function PrintAllRow({
 
   async function printPart(part: number): Promise<void> {
     const request = {
-      path: `${getRunUrl(runKey)}/pdf?part=${part}`,
+      path: `${getRunPath(runKey)}/pdf?part=${part}`,
       fileName: getPayslipFileName(runKey.month, outletName),
       mimeType: 'application/pdf',
     };

@@ -11,7 +11,7 @@ import { useAppSelector } from '../../redux/hooks';
 import type { PunchItem } from '../../redux/queue/queueItem';
 import { selectScanContext } from '../../redux/scanContextSlice';
 import type { Appearance } from '../../theme';
-import { DeliveryRow } from './DeliveryRow';
+import { PunchDeliveryRow } from './PunchDeliveryRow';
 import { getScanOutcome, type ScanOutcomeType } from './getScanOutcome';
 import { ResultMark } from './ResultMark';
 import { ScanDayRow } from './ScanDayRow';
@@ -75,7 +75,7 @@ export function ScanResult({ item, onScanAgain, onDone }: ScanResultProps): Reac
         {isFixWeak && (
           <Row icon="gps" tone="warning" title={t('scan.weakFix')} detail={t('scan.weakFixHint')} />
         )}
-        {item.status !== 'rejected' && <DeliveryRow item={item} />}
+        {item.status !== 'rejected' && <PunchDeliveryRow item={item} />}
       </GroupedList>
     </Screen>
   );

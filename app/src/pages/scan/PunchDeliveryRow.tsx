@@ -5,7 +5,7 @@ import { Row } from '../../components';
 import type { PunchItem } from '../../redux/queue/queueItem';
 
 /** Says whether a punch has reached the server or is only on the phone. */
-export function DeliveryRow({ item }: { item: PunchItem }): ReactElement {
+export function PunchDeliveryRow({ item }: { item: PunchItem }): ReactElement {
   const { t } = useTranslation();
 
   if (item.status === 'received') {
