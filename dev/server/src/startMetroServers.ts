@@ -25,7 +25,11 @@ export function startMetroServers(checkpointListUrl: string): MetroServers {
         name: 'app',
         command: `expo start --dev-client --port ${METRO_PORT}`,
         cwd: getWorkspaceDirectory('app'),
-        env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: getPhoneApiUrl() },
+        env: {
+          ...EXPO_ENVIRONMENT,
+          EXPO_PUBLIC_API_URL: getPhoneApiUrl(),
+          EXPO_PUBLIC_WEB_API_URL: getPhoneApiUrl(),
+        },
       },
       {
         name: 'preview',
