@@ -15,6 +15,10 @@ describe('translations', () => {
   it('have the same keys and placeholders in Hindi as in English', () => {
     expect(listSignatures(translations.hi).sort()).toEqual(listSignatures(translations.en).sort());
   });
+
+  it('spell Hindi words one way, with no nukta on क, ख or ग', () => {
+    expect(JSON.stringify(translations.hi).match(/\S*[कखग]\u093C\S*/g)).toBeNull();
+  });
 });
 
 describe('createI18n', () => {

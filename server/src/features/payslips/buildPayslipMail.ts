@@ -15,7 +15,7 @@ export function buildPayslipMail(to: string, payslip: PrintablePayslip, pdf: Buf
     text: [
       `Hello ${staffName},`,
       `Your payslip for ${formatDateRange(period)} is attached. Net pay: ${netPay}.`,
-      `${formatMonth(month, 'hi')} की आपकी सैलरी स्लिप इस ई-मेल के साथ है। कुल सैलरी: ${netPay}।`,
+      `${formatMonth(month, 'hi')} की आपकी सैलरी स्लिप इस ई-मेल के साथ है। हाथ में सैलरी: ${netPay}।`,
       businessName,
     ].join('\n\n'),
     attachments: [

@@ -9,7 +9,7 @@ export const attendance: typeof en.attendance = {
   overtime: 'ओवरटाइम',
   noScans: 'इस दिन कोई स्कैन नहीं',
   scanRejected: 'स्कैन नहीं गिना गया',
-  correctedBy: '{{name}} ने लगाई',
+  correctedBy: 'हाज़िरी {{name}} ने लगाई',
   paidLeave: 'पैसे वाली छुट्टी',
   unpaidLeave: 'बिना पैसे की छुट्टी',
   emptyMonth: {
@@ -20,7 +20,7 @@ export const attendance: typeof en.attendance = {
     full: 'पूरा दिन',
     half: 'आधा दिन',
     part: 'कुछ घंटे',
-    absent: 'ग़ैरहाज़िर',
+    absent: 'गैरहाज़िर',
     leave: 'छुट्टी पर',
     off: 'ऑफ़',
   },
@@ -43,7 +43,7 @@ export const attendance: typeof en.attendance = {
     missing_check_out: 'जाते समय स्कैन नहीं किया',
     worked_on_leave: 'छुट्टी में काम किया',
     shared_device: 'एक ही फ़ोन से दो लोगों का स्कैन',
-    clock_skew: 'फ़ोन की घड़ी ग़लत थी',
+    clock_skew: 'फ़ोन की घड़ी गलत थी',
     revoked_checkpoint_secret: 'जो कोड स्कैन किया, वह बाद में रद्द हुआ',
   },
   rejections: {

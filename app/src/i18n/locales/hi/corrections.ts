@@ -1,7 +1,7 @@
 import type * as en from '../en';
 
 export const corrections: typeof en.corrections = {
-  correctDay: 'यह दिन ठीक करें',
+  correctDay: 'हाज़िरी सुधारें',
   countAs: 'इस दिन को क्या मानें',
   byTimes: 'आने-जाने का समय',
   inTime: 'कब आए',
@@ -19,13 +19,13 @@ export const corrections: typeof en.corrections = {
     outside: 'बाहर का काम',
   },
   dayNotOver: 'यह दिन अभी चल रहा है। बाद के स्कैन से आपकी लगाई हाज़िरी नहीं बदलेगी।',
-  saved: 'दिन ठीक हो गया',
+  saved: 'हाज़िरी सुधार दी',
   undo: {
-    action: 'बदलाव हटाएँ',
-    title: 'यह बदलाव हटाएँ?',
+    action: 'सुधार हटाएँ',
+    title: 'यह सुधार हटाएँ?',
     message: 'यह दिन फिर से स्कैन के हिसाब से गिना जाएगा।',
     confirm: 'हटाएँ',
-    done: 'बदलाव हट गया',
+    done: 'सुधार हट गया',
   },
   request: {
     action: 'स्कैन करना भूल गए',
@@ -51,7 +51,7 @@ export const corrections: typeof en.corrections = {
     save_other: '{{count}} की हाज़िरी सेव करें',
     saved: 'हाज़िरी सेव हो गई',
     empty: 'यहाँ कोई नहीं है',
-    emptyHint: 'स्टाफ़ काम शुरू करने की तारीख़ से यहाँ दिखता है।',
+    emptyHint: 'स्टाफ़ काम शुरू करने की तारीख से यहाँ दिखता है।',
     noMatchHint: 'नाम की स्पेलिंग जाँचें।',
   },
   range: {
@@ -68,8 +68,8 @@ export const corrections: typeof en.corrections = {
     saved_other: '{{count}} दिन की हाज़िरी लग गई',
   },
   errors: {
-    day_not_correctable: 'यह दिन बदला नहीं जा सकता। काम की पहली और आख़िरी तारीख़ जाँचें।',
+    day_not_correctable: 'यह दिन बदला नहीं जा सकता। काम की पहली और आखिरी तारीख जाँचें।',
     correction_request_pending: 'इस दिन की अर्ज़ी आप भेज चुके हैं। जवाब का इंतज़ार करें।',
-    correction_request_decided: 'इस अर्ज़ी पर फ़ैसला हो चुका है। बदलना हो तो वह दिन ठीक करें।',
+    correction_request_decided: 'इस अर्ज़ी पर फ़ैसला हो चुका है। बदलना हो तो उस दिन की हाज़िरी सुधारें।',
   },
 };

@@ -7,7 +7,7 @@ export const home: typeof en.home = {
   scanIn: 'आते समय स्कैन करें',
   scanOut: 'जाते समय स्कैन करें',
   notCheckedIn: 'अभी हाज़िरी नहीं लगी',
-  dayOff: 'आज छुट्टी का दिन है',
+  dayOff: 'आज आपका ऑफ़ है',
   onLeave: 'आज आप छुट्टी पर हैं',
   checkedInAt: 'आप {{time}} बजे आए',
   checkedOutAt: 'आप {{time}} बजे गए',

@@ -27,7 +27,7 @@ export const locations: typeof en.locations = {
     accept: 'मंज़ूर है, चालू करें',
     decline: 'अभी नहीं',
     turnOn: 'लोकेशन चालू करें',
-    allowInSettings: 'सेटिंग में लोकेशन खोलें और “हमेशा” वाली अनुमति चुनें।',
+    allowInSettings: 'सेटिंग में लोकेशन खोलें और “हमेशा” वाली इजाज़त चुनें।',
     turnOnInSettings: 'फ़ोन की सेटिंग में लोकेशन चालू करें।',
   },
   map: {
@@ -36,7 +36,7 @@ export const locations: typeof en.locations = {
     noPing: 'अभी कोई लोकेशन नहीं',
     presence: { live: 'ड्यूटी पर', stale: 'अपडेट नहीं', offDuty: 'ड्यूटी पर नहीं' },
     problems: {
-      permission_denied: 'ऐप बंद होने पर लोकेशन की अनुमति नहीं दी है। सिर्फ़ स्कैन और सेल्फ़ी की जगह दिखेगी।',
+      permission_denied: 'ऐप बंद होने पर लोकेशन की इजाज़त नहीं दी है। सिर्फ़ स्कैन और सेल्फ़ी की जगह दिखेगी।',
       services_off: 'इनके फ़ोन में लोकेशन बंद है। चालू करने को कहें।',
     },
     empty: 'यहाँ कोई फ़ील्ड स्टाफ़ नहीं',

@@ -13,10 +13,10 @@ export const notifications: typeof en.notifications = {
     rejected: 'आपकी छुट्टी नामंज़ूर हो गई',
     cancelled: 'आपकी छुट्टी रद्द हो गई',
   },
-  correctionRequested: '{{name}} ने हाज़िरी में सुधार माँगा है',
+  correctionRequested: '{{name}} ने हाज़िरी की अर्ज़ी भेजी है',
   correctionDecided: {
     approved: 'आपकी हाज़िरी सुधार दी गई',
-    rejected: 'हाज़िरी का सुधार नामंज़ूर हो गया',
+    rejected: 'हाज़िरी की अर्ज़ी नामंज़ूर हो गई',
   },
   attendanceOn: '{{date}} की हाज़िरी',
   payslipSent: 'आपकी सैलरी स्लिप आ गई',

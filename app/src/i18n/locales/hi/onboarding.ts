@@ -1,11 +1,11 @@
 import type * as en from '../en';
 
 export const onboarding: typeof en.onboarding = {
-  welcome: 'दिनबही में स्वागत है',
+  welcome: 'दिनबही में आपका स्वागत है',
   accessClosed: 'आपका खाता बंद है',
   accessEnded: '{{businessName}} ने आपका खाता बंद कर दिया है। गलती से हुआ हो तो मालिक से बात करें।',
   ownBusiness: 'मेरा अपना बिज़नेस है',
-  ownBusinessDetail: 'QR कोड छापें, स्टाफ़ जोड़ें और सैलरी का हिसाब रखें।',
+  ownBusinessDetail: 'QR कोड प्रिंट करें, स्टाफ़ जोड़ें और सैलरी का हिसाब रखें।',
   invited: 'मुझे इनवाइट मिला है',
   invitedDetail: 'मालिक का भेजा इनवाइट कोड डालें।',
   yourBusiness: 'आपका बिज़नेस',

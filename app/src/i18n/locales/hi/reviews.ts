@@ -13,9 +13,9 @@ export const reviews: typeof en.reviews = {
   summaries: {
     missing_check_out: '{{name}} ने {{day}} जाते समय स्कैन नहीं किया',
     rejected_scan: '{{day}} {{name}} का स्कैन नहीं गिना गया',
-    clock_skew: '{{day}} {{name}} के फ़ोन की घड़ी ग़लत थी',
+    clock_skew: '{{day}} {{name}} के फ़ोन की घड़ी गलत थी',
     revoked_checkpoint_secret: '{{name}} ने {{day}} पुराना कोड स्कैन किया',
-    shared_device: '{{name}} ने {{day}} साझा फ़ोन से स्कैन किया',
+    shared_device: '{{day}} {{name}} और किसी दूसरे का स्कैन एक ही फ़ोन से हुआ',
     worked_on_leave: '{{name}} ने {{day}} छुट्टी में काम किया',
     scanned_after_correction: '{{day}} {{name}} के स्कैन लगी हुई हाज़िरी से अलग हैं',
   },

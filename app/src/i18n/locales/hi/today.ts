@@ -9,7 +9,7 @@ export const today: typeof en.today = {
   showEveryone: 'सबको दिखाएँ',
   groups: {
     present: 'जो आए',
-    absent: 'ग़ैरहाज़िर',
+    absent: 'गैरहाज़िर',
     late: 'लेट',
     onLeave: 'छुट्टी पर',
     notInYet: 'अभी नहीं आए',
