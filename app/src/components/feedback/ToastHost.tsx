@@ -1,9 +1,20 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastProps,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 
-import { createStyleHook, floatingShadow, radii, sizes, spacing } from '../../theme';
+import {
+  createStyleHook,
+  floatingShadow,
+  radii,
+  sizes,
+  spacing,
+  useIsMotionReduced,
+} from '../../theme';
 import { AppText } from '../display/AppText';
 import { IconTile } from '../display/IconTile';
 import type { ToastTone } from './showToast';
@@ -18,11 +29,19 @@ const TOAST_CONFIG: ToastConfig = {
   info: (toast) => <ToastCard {...toast} tone="info" />,
 };
 
+const INSTANT_ANIMATION: ToastProps['animationConfig'] = { type: 'timing', duration: 0 };
+
+function AppToast(props: ToastProps): ReactElement {
+  const animationConfig = useIsMotionReduced() ? INSTANT_ANIMATION : undefined;
+
+  return <Toast {...props} config={TOAST_CONFIG} animationConfig={animationConfig} />;
+}
+
 /** Displays what `showToast` is given. Mount it once, after the navigator. */
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
 
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  return <AppToast position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
 }
 
 /**
@@ -43,8 +62,7 @@ export function ModalToastHost(): ReactElement {
   );
 
   return (
-    <Toast
-      config={TOAST_CONFIG}
+    <AppToast
       topOffset={top + spacing.gap}
       onShow={(toast) => (visibleToast.current = toast)}
       onHide={() => (visibleToast.current = undefined)}
