@@ -25,6 +25,8 @@ export interface SceneContext extends PhoneActions {
 /** Each file in scenes/ exports `scenes: Scene[]`. Every run gets its own copy of the demo data. */
 export interface Scene {
   name: string;
+  /** Opens the owner's web version, signed out, in place of the phone preview. */
+  isWebVersion?: boolean;
   /** Without it, the scene starts signed out. */
   loginEmail?: string;
   /** Changes the demo data before the app starts. The phone's clock then follows the server's. */

@@ -3,6 +3,8 @@ import type { Demo } from '@dinbahi/dev-server/demo/Demo';
 import { seedDemo } from '@dinbahi/dev-server/demo/seedDemo';
 import { startDevServer } from '@dinbahi/dev-server/startDevServer';
 
+import { WEB_VERSION_DIRECTORY } from './previewServer';
+
 /** A Tuesday afternoon. It is fixed so that screenshots are comparable between runs. */
 const DEMO_TIME = '2026-09-22T14:37:00+05:30';
 
@@ -29,7 +31,11 @@ export async function withDemoCopy(
   const database = await createTemporaryDatabase(template.databaseUrl);
   // The demo's API clients hold the address of the server that seeded it.
   const port = Number(new URL(template.demo.server.url).port);
-  const server = await startDevServer({ databaseUrl: database.url, port });
+  const server = await startDevServer({
+    databaseUrl: database.url,
+    port,
+    webDirectory: WEB_VERSION_DIRECTORY,
+  });
   server.clock.setTime(DEMO_TIME);
 
   try {

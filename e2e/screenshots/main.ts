@@ -8,7 +8,7 @@ import { createTemporaryDatabase } from '@dinbahi/dev-server/databases';
 import { launchChromium } from '../launchChromium';
 import { seedDemoTemplate, withDemoCopy, type DemoTemplate } from './demoTemplate';
 import { loadSceneFiles, type SceneFile } from './loadSceneFiles';
-import { bundlePreview, startPreviewServer } from './previewServer';
+import { bundlePreview, bundleWebVersion, startPreviewServer } from './previewServer';
 import { runScene, type Screenshot } from './runScene';
 import { DEFAULT_VARIANT_NAMES, parseVariants } from './variants';
 import { writeContactSheet } from './writeContactSheet';
@@ -28,6 +28,12 @@ const sceneFiles = await loadSceneFiles(positionals);
 const browser = await launchChromium();
 const preview = await startPreviewServer();
 const templateDatabase = await createTemporaryDatabase();
+
+async function bundleApps(): Promise<void> {
+  const scenes = sceneFiles.flatMap((sceneFile) => sceneFile.scenes);
+  if (scenes.some((scene) => !scene.isWebVersion)) await bundlePreview();
+  if (scenes.some((scene) => scene.isWebVersion)) await bundleWebVersion();
+}
 
 /** A failed scene sets the exit code and does not stop the others. */
 async function captureSceneFile(
@@ -64,7 +70,7 @@ async function captureSceneFile(
 try {
   const [template] = await Promise.all([
     seedDemoTemplate(templateDatabase.url),
-    values['skip-bundle'] ? undefined : bundlePreview(),
+    values['skip-bundle'] ? undefined : bundleApps(),
   ]);
   for (const sceneFile of sceneFiles) {
     await captureSceneFile(sceneFile, template);

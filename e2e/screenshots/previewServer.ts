@@ -8,17 +8,26 @@ import { drainHttpServer } from '@dinbahi/server/http/drainHttpServer';
 import express from 'express';
 
 const PREVIEW_DIRECTORY = path.resolve(import.meta.dirname, '../../dev/app');
+const APP_DIRECTORY = path.resolve(import.meta.dirname, '../../app');
+
+export const WEB_VERSION_DIRECTORY = path.join(APP_DIRECTORY, 'dist');
 
 export interface PreviewServer {
   url: string;
   stop(): Promise<void>;
 }
 
-export async function bundlePreview(): Promise<void> {
-  await promisify(exec)('expo export --platform web --no-minify', {
-    cwd: PREVIEW_DIRECTORY,
-    env: { ...process.env, EXPO_OFFLINE: '1' },
-  });
+async function runBundler(command: string, cwd: string): Promise<void> {
+  await promisify(exec)(command, { cwd, env: { ...process.env, EXPO_OFFLINE: '1' } });
+}
+
+export function bundlePreview(): Promise<void> {
+  return runBundler('expo export --platform web --no-minify', PREVIEW_DIRECTORY);
+}
+
+/** Writes the production build to WEB_VERSION_DIRECTORY. */
+export function bundleWebVersion(): Promise<void> {
+  return runBundler('npm run build', APP_DIRECTORY);
 }
 
 /** Serves the output of `bundlePreview`. */

@@ -41,7 +41,9 @@ async function startApp(page: Page, { demo, scene, previewUrl }: SceneRun): Prom
   };
 
   await page.addInitScript(`window.previewSettings = ${JSON.stringify(settings)}`);
-  await page.goto(previewUrl, { timeout: STARTUP_TIMEOUT_MS });
+  await page.goto(scene.isWebVersion ? demo.server.url : previewUrl, {
+    timeout: STARTUP_TIMEOUT_MS,
+  });
   await page.getByRole('button').first().waitFor({ timeout: STARTUP_TIMEOUT_MS });
 }
 
