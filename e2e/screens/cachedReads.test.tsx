@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { createOutlet, createOwner, inviteStaff, setTime, startPhone } from './test';
 import { openStaffList } from './test/openStaffList';
@@ -102,7 +102,7 @@ it('hides and deletes cached data that the server now refuses', async () => {
   const { phone } = await openStaffList();
   await phone.setNetwork({ status: 403, code: 'forbidden' });
 
-  await act(async () => phone.device.appState.setForeground(true));
+  await phone.setForeground(true);
 
   expect(await phone.findByText(/You are not allowed/)).toBeOnTheScreen();
   await phone.waitForRemoval('Ravi Kumar');

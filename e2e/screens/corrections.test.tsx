@@ -1,6 +1,5 @@
 import { createOwner, createStaff, inviteStaff, setTime, startPhone } from './test';
 import { createStaffWithMondayScans, listDays, MONDAY } from './test/corrections';
-import { pickDateOrTime } from './test/staffSteps';
 
 async function openMonday(supervisor) {
   const phone = await startPhone(supervisor);
@@ -51,7 +50,7 @@ describe('correcting a day', () => {
     await phone.press('Correct this day');
 
     await phone.press('In and out times');
-    await pickDateOrTime(phone, /^Left at/, '06:30');
+    await phone.pickDateOrTime(/^Left at/, '06:30');
     await phone.press('Forgot to scan');
     await phone.press('Save');
 
@@ -109,7 +108,7 @@ describe('"I forgot to scan"', () => {
     const { owner, staff } = await createStaffWithMondayScans();
     const staffPhone = await openOwnMonday(staff);
     await staffPhone.press('I forgot to scan');
-    await pickDateOrTime(staffPhone, /^Came at/, '09:10');
+    await staffPhone.pickDateOrTime(/^Came at/, '09:10');
     await staffPhone.press('Send request');
     await staffPhone.findByText('Your request for 09:10–18:00 is waiting');
 
@@ -161,7 +160,7 @@ describe('marking attendance', () => {
     const phone = await openMonday(owner);
     await phone.press('Mark several days');
 
-    await pickDateOrTime(phone, /^From/, '2026-09-18');
+    await phone.pickDateOrTime(/^From/, '2026-09-18');
     await phone.press('Save');
 
     expect(await phone.findToast('4 days marked')).toBeOnTheScreen();

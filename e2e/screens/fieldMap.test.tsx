@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { act } from '@testing-library/react-native';
-
 import { createOwner, createStaff, OUTLET_POSITION, setTime, startPhone } from './test';
 import { syncScan } from './test/syncScan';
 import { createFieldWorkplace, toTestInstant } from './test/tracking';
@@ -63,8 +61,7 @@ it('shows the trail of a picked day', async () => {
   await phone.press(/^Arif Sheikh, /);
   await phone.findByText('No trail on this day');
 
-  await phone.press('Friday, 25 September');
-  await act(async () => phone.device.dateTimePicker.pick('2026-09-22'));
+  await phone.pickDateOrTime('Friday, 25 September', '2026-09-22');
 
   expect(await phone.findByText('3.3 km')).toBeVisible();
 });

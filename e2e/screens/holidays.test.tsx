@@ -1,5 +1,3 @@
-import { act } from '@testing-library/react-native';
-
 import { createOutlet, createOwner, createStaff, startPhone } from './test';
 
 async function openHolidays(user) {
@@ -12,8 +10,7 @@ async function openHolidays(user) {
 async function fillHoliday(phone, name, date) {
   await phone.press('Add holiday');
   await phone.fillField('Holiday name', name);
-  await phone.press('Date');
-  await act(async () => phone.device.dateTimePicker.pick(date));
+  await phone.pickDateOrTime('Date', date);
 }
 
 async function createOwnerWithHoliday() {

@@ -92,7 +92,7 @@ it('sends one sign-in however many frames decode', async () => {
   });
   await phone.findByText('Hello, Ravi');
 
-  expect(phone.requests.filter((request) => request === 'POST /auth/verify')).toHaveLength(1);
+  expect(phone.countRequests(/^POST \/auth\/verify$/)).toBe(1);
 });
 
 it('asks for a new code when the scanned one has expired', async () => {

@@ -1,12 +1,8 @@
 import { api } from '@dinbahi/app/src/services/api';
-import { act, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { inviteStaff } from './test';
 import { openStaffList } from './test/openStaffList';
-
-function countRequests(phone, pattern) {
-  return phone.requests.filter((request) => pattern.test(request)).length;
-}
 
 function waitForRunningReads(phone) {
   return Promise.all(phone.getRuntime().store.dispatch(api.util.getRunningQueriesThunk()));
@@ -29,7 +25,7 @@ it('opens one connection however many screens are visited', async () => {
   await phone.openTab('More');
   await phone.openTab('Today');
 
-  expect(countRequests(phone, /socket\.io/)).toBe(1);
+  expect(phone.countRequests(/socket\.io/)).toBe(1);
 });
 
 it('coalesces a burst of 200 changes into a few refetches', async () => {
@@ -40,7 +36,7 @@ it('coalesces a burst of 200 changes into a few refetches', async () => {
   await renameStaff('Last Name');
   await phone.findByText('Last Name');
 
-  expect(countRequests(phone, STAFF_LIST_REQUEST)).toBeLessThan(20);
+  expect(phone.countRequests(STAFF_LIST_REQUEST)).toBeLessThan(20);
 });
 
 it('refetches on return to the foreground', async () => {
@@ -49,9 +45,9 @@ it('refetches on return to the foreground', async () => {
   await phone.setNetwork('losingResponses');
   phone.requests.length = 0;
 
-  await act(async () => phone.device.appState.setForeground(true));
+  await phone.setForeground(true);
 
-  await waitFor(() => expect(countRequests(phone, STAFF_LIST_REQUEST)).toBeGreaterThan(0));
+  await waitFor(() => expect(phone.countRequests(STAFF_LIST_REQUEST)).toBeGreaterThan(0));
 });
 
 describe('a large read', () => {
@@ -62,21 +58,21 @@ describe('a large read', () => {
     await inviteStaff(owner, { name: 'Pooja Verma' });
     await phone.findByText('Pooja Verma');
 
-    expect(countRequests(phone, TODAY_REQUEST)).toBe(0);
+    expect(phone.countRequests(TODAY_REQUEST)).toBe(0);
   });
 
   it('is not refetched in the background', async () => {
     const { owner, phone } = await openStaffList();
     await phone.openTab('Today');
     await waitForRunningReads(phone);
-    await act(async () => phone.device.appState.setForeground(false));
+    await phone.setForeground(false);
     phone.requests.length = 0;
 
     await inviteStaff(owner, { name: 'Pooja Verma' });
     await waitFor(() => expect(phone.requests).not.toEqual([]));
     await waitForRunningReads(phone);
 
-    expect(countRequests(phone, TODAY_REQUEST)).toBe(0);
+    expect(phone.countRequests(TODAY_REQUEST)).toBe(0);
   });
 
   it('shows the missed changes on return to its screen', async () => {

@@ -113,7 +113,7 @@ describe('delivery', () => {
     it('leaves undelivered what a background app may not show', async () => {
       const phone = await missBroadcast();
       phone.device.notifications.setPermission('blocked');
-      await act(async () => phone.device.appState.setForeground(false));
+      await phone.setForeground(false);
       registerBackgroundTasks(phone.getRuntime());
 
       await act(() => phone.device.periodicTask.run());
@@ -167,10 +167,10 @@ describe('a tap', () => {
 
   it('opens a broadcast from the background', async () => {
     const phone = await receiveBroadcast();
-    await act(async () => phone.device.appState.setForeground(false));
+    await phone.setForeground(false);
 
     await tapNotification(phone, 'broadcast_sent');
-    await act(async () => phone.device.appState.setForeground(true));
+    await phone.setForeground(true);
 
     expect(await phone.findByText(BODY)).toBeOnTheScreen();
   });

@@ -10,6 +10,7 @@ import { completeScanAt, fetchAttendanceDay, scanCode, startStaffPhone } from '.
 
 const PENDING_BANNER = '1 scan saved on this phone, not sent yet';
 const REJECTED_BANNER = '1 scan was not accepted. See why';
+const SYNC_REQUEST = /^POST \/punches\/sync$/;
 
 /** Returns a phone on Home that scanned at 09:00 under the network `condition`. */
 async function startWithScan(condition) {
@@ -37,17 +38,6 @@ async function startWithQueuedScan() {
   return fixture;
 }
 
-async function signOut(phone) {
-  await phone.openTab('Me');
-  await phone.press('Sign out');
-  await phone.findByText('Sign out of Dinbahi?');
-  await phone.press('Sign out');
-}
-
-function countSyncRequests(phone) {
-  return phone.requests.filter((request) => request === 'POST /punches/sync').length;
-}
-
 describe('network faults', () => {
   it.each([
     ['a response lost after the commit', 'losingResponses'],
@@ -60,8 +50,7 @@ describe('network faults', () => {
     await phone.press(PENDING_BANNER);
 
     await phone.setNetwork('online');
-    await act(async () => phone.device.appState.setForeground(false));
-    await act(async () => phone.device.appState.setForeground(true));
+    await phone.leaveAndReturn();
     await phone.findByText('Everything is sent');
 
     expect((await fetchAttendanceDay(staff)).punches).toMatchObject([{ kind: 'in' }]);
@@ -175,14 +164,14 @@ describe('a change of user', () => {
   it('sends a scan only when its own user is signed in again', async () => {
     const { phone, owner, staff } = await startWithQueuedScan();
     const colleague = await createStaff(owner, { name: 'Pooja Verma' });
-    await signOut(phone);
+    await phone.signOut();
     await phone.setNetwork('online');
 
     await phone.signIn(colleague.email);
     await phone.findByText('Not checked in yet');
     expect(phone.queryByText(PENDING_BANNER)).toBeNull();
-    await signOut(phone);
-    expect(countSyncRequests(phone)).toBe(0);
+    await phone.signOut();
+    expect(phone.countRequests(SYNC_REQUEST)).toBe(0);
 
     await phone.signIn(staff.email);
     await phone.findByLabelText('Checked in, Front door, 09:00');
@@ -257,6 +246,6 @@ it('sends 500 punches in 5 requests, however many syncs are started', async () =
   await phone.setNetwork('online');
   await Promise.all([dispatch(syncQueue()), dispatch(syncQueue())]);
 
-  expect(countSyncRequests(phone)).toBe(5);
+  expect(phone.countRequests(SYNC_REQUEST)).toBe(5);
   expect((await fetchAttendanceDay(staff)).punches).toHaveLength(500);
 });

@@ -9,7 +9,6 @@ import {
   startPhone,
 } from './test';
 import { addFirstCheckpoint, addFirstOutlet, signUpOwner } from './test/setupSteps';
-import { pickDateOrTime } from './test/staffSteps';
 
 async function openOutlets(user) {
   const phone = await startPhone(user);
@@ -118,8 +117,8 @@ describe('editing an outlet', () => {
     const phone = await openOutlet(await createOwner());
 
     await phone.press('Edit outlet');
-    await pickDateOrTime(phone, 'Shift starts', '10:00');
-    await pickDateOrTime(phone, 'New shift applies from', '2026-10-01');
+    await phone.pickDateOrTime('Shift starts', '10:00');
+    await phone.pickDateOrTime('New shift applies from', '2026-10-01');
     await phone.press('Save outlet');
 
     expect(await phone.findByText('Shift changes on 1 October')).toBeOnTheScreen();

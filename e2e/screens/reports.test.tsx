@@ -10,7 +10,6 @@ import {
   setTime,
   startPhone,
 } from './test';
-import { pickDateOrTime } from './test/staffSteps';
 import { syncScan } from './test/syncScan';
 
 /** Ravi joins on Monday 21 September and works 09:24–19:24. It is now 08:00 on Tuesday. */
@@ -86,7 +85,7 @@ it('refuses a range of more than 31 days', async () => {
   const phone = await openReports(await createOwner());
   await phone.press(/^Muster roll/);
   await phone.press('Choose dates');
-  await pickDateOrTime(phone, 'First day', '2026-08-01');
+  await phone.pickDateOrTime('First day', '2026-08-01');
 
   await phone.press('Show report');
 

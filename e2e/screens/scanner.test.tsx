@@ -9,11 +9,6 @@ import {
   startStaffPhone,
 } from './test/scanning';
 
-async function returnFromSettings({ device }) {
-  await act(async () => device.appState.setForeground(false));
-  await act(async () => device.appState.setForeground(true));
-}
-
 /** Holds every location fix until the returned function is called. */
 function delayFixes({ device: { location } }) {
   const { getFix } = location;
@@ -88,7 +83,7 @@ describe('permissions', () => {
   it('opens Settings from the Scan button while the camera is denied', async () => {
     const { phone } = await startStaffPhone();
     phone.device.camera.setPermission('blocked');
-    await returnFromSettings(phone);
+    await phone.leaveAndReturn();
 
     await phone.press('Allow the camera to scan');
 
@@ -119,7 +114,7 @@ describe('permissions', () => {
     await phone.findByText('Camera is not allowed');
 
     camera.setPermission('granted');
-    await returnFromSettings(phone);
+    await phone.leaveAndReturn();
 
     expect(await phone.findByTestId('qr-scanner')).toBeOnTheScreen();
   });
@@ -131,7 +126,7 @@ describe('permissions', () => {
     await phone.press('Open Settings');
 
     phone.device.location.setForegroundAccess('granted');
-    await returnFromSettings(phone);
+    await phone.leaveAndReturn();
 
     expect(await phone.findByTestId('qr-scanner')).toBeVisible();
   });

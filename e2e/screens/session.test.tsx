@@ -11,11 +11,8 @@ import {
 import { openStaffList } from './test/openStaffList';
 import { readDisk } from './test/readDisk';
 
-async function signOut(phone) {
-  await phone.openTab('More');
-  await phone.press('Sign out');
-  await phone.findByText('Sign out of Dinbahi?');
-  await phone.press('Sign out');
+async function completeSignOut(phone) {
+  await phone.signOut();
   await phone.findByText('Get code');
 }
 
@@ -53,7 +50,7 @@ describe('sign-out', () => {
   it('revokes the token and deletes it', async () => {
     const { owner, phone } = await openStaffList();
 
-    await signOut(phone);
+    await completeSignOut(phone);
 
     await waitForRevocation(owner);
     await waitFor(async () => expect(await phone.device.tokenStorage.getToken()).toBeNull());
@@ -62,7 +59,7 @@ describe('sign-out', () => {
   it('deletes the account and the cached reads from disk', async () => {
     const { phone } = await openStaffList();
 
-    await signOut(phone);
+    await completeSignOut(phone);
     await phone.closeApp();
 
     expect(await readDisk(phone.device)).not.toMatch(/Sharma|Ravi/);
@@ -71,7 +68,7 @@ describe('sign-out', () => {
   it('stays signed out after a restart with no network', async () => {
     const { phone } = await openStaffList();
     await phone.setNetwork('offline');
-    await signOut(phone);
+    await completeSignOut(phone);
 
     await phone.restartApp();
 
@@ -81,7 +78,7 @@ describe('sign-out', () => {
   it('revokes the token when the network returns', async () => {
     const { owner, phone } = await openStaffList();
     await phone.setNetwork('offline');
-    await signOut(phone);
+    await completeSignOut(phone);
     await phone.restartApp();
 
     await phone.setNetwork('online');
@@ -92,7 +89,7 @@ describe('sign-out', () => {
   it('revokes the token at the next sign-in, and keeps the new session', async () => {
     const { owner, phone } = await openStaffList();
     await phone.setNetwork('hanging');
-    await signOut(phone);
+    await completeSignOut(phone);
     phone.device.connectivity.setOnline = () => {};
     await phone.setNetwork('online');
 

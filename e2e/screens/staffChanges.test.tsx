@@ -1,5 +1,5 @@
 import { createOutlet, createOwner, createStaff } from './test';
-import { openManageStaff, openStaffTab, pickDateOrTime } from './test/staffSteps';
+import { openManageStaff, openStaffTab } from './test/staffSteps';
 
 async function openRecord(fields = {}) {
   const owner = await createOwner();
@@ -69,7 +69,7 @@ describe('changing a staff record', () => {
     await phone.press(/^Shift and weekly off/);
 
     await phone.press('Own shift');
-    await pickDateOrTime(phone, 'Shift starts', '11:00');
+    await phone.pickDateOrTime('Shift starts', '11:00');
     await phone.press('Save');
 
     expect(await phone.findByText('11:00–18:00 · Off: Sun')).toBeOnTheScreen();
@@ -81,7 +81,7 @@ describe('changing a staff record', () => {
 
     await phone.press('New outlet');
     await phone.press('Palasia');
-    await pickDateOrTime(phone, 'Starting from', '2026-10-01');
+    await phone.pickDateOrTime('Starting from', '2026-10-01');
     await phone.press('Transfer');
 
     expect(await phone.findByText(/^Vijay Nagar\sChanges on 1 October$/)).toBeOnTheScreen();
@@ -111,7 +111,7 @@ describe('leaving and rejoining', () => {
     const { phone } = await openRecord();
     await phone.press('Deactivate');
 
-    await pickDateOrTime(phone, 'Last working day', '2026-09-18');
+    await phone.pickDateOrTime('Last working day', '2026-09-18');
     await phone.press('Deactivate');
     await phone.press('Yes, deactivate');
 

@@ -1,5 +1,5 @@
 import { createMemoryFile } from '@dinbahi/dev-app/src/fakes/memoryFile';
-import { act, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { setTime } from './test';
 import { openSelfieRequest, takePhoto } from './test/selfies';
@@ -98,9 +98,9 @@ it('opens the camera once it is allowed in Settings', async () => {
   const { phone } = await openSelfieRequest(({ camera }) => camera.setPermission('blocked'));
   await phone.findByText('Dinbahi needs the camera to take your selfie. Allow it in Settings.');
 
-  await act(async () => phone.device.appState.setForeground(false));
+  await phone.setForeground(false);
   phone.device.camera.setPermission('granted');
-  await act(async () => phone.device.appState.setForeground(true));
+  await phone.setForeground(true);
 
   expect(await phone.findByTestId('selfie-camera')).toBeOnTheScreen();
 });

@@ -104,8 +104,7 @@ describe('with background location denied', () => {
     await phone.press('Open Settings');
 
     phone.device.location.setBackgroundPermission('granted');
-    await act(async () => phone.device.appState.setForeground(false));
-    await act(async () => phone.device.appState.setForeground(true));
+    await phone.leaveAndReturn();
 
     await waitForTracker(phone, 'running');
   });
@@ -166,14 +165,7 @@ describe('stopping', () => {
       'when the field flag is removed',
       ({ owner, staff }) => owner.api.patch(`/staff/${staff.staffId}`, { isField: false }),
     ],
-    [
-      'at sign-out',
-      async ({ phone }) => {
-        await phone.openTab('Me');
-        await phone.press('Sign out');
-        await phone.press('Sign out');
-      },
-    ],
+    ['at sign-out', ({ phone }) => phone.signOut()],
   ])('happens %s', async (_case, endDuty) => {
     const workplace = await startTrackedPhone();
 

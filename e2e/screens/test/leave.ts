@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { act } from '@testing-library/react-native';
-
 import { createOwner, createStaff, startPhone } from '.';
 
 export async function createEmployment(staffFields = {}) {
@@ -44,10 +42,8 @@ export async function openLeaveTab(staff) {
 }
 
 export async function pickLeaveDates(phone, from, to = from) {
-  await phone.press('First day');
-  await act(async () => phone.device.dateTimePicker.pick(from));
-  await phone.press('Last day');
-  await act(async () => phone.device.dateTimePicker.pick(to));
+  await phone.pickDateOrTime('First day', from);
+  await phone.pickDateOrTime('Last day', to);
 }
 
 export async function applyForLeave(phone, from, to = from) {

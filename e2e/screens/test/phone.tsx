@@ -86,16 +86,28 @@ export async function startPhone(
 
   const driver = createScreenDriver(phone.testId);
 
+  async function setForeground(isForeground: boolean) {
+    await act(async () => device.appState.setForeground(isForeground));
+  }
+
   return {
     ...driver,
     device,
     requests: network.requests,
+    countRequests: (pattern: RegExp) =>
+      network.requests.filter((request) => pattern.test(request)).length,
     getRuntime: () => phone.runtime,
     closeApp: () => closeApp(phone),
     /** Launches the app again with only what is on the device's disk. */
     async restartApp() {
       await closeApp(phone);
       await launchApp(phone);
+    },
+    setForeground,
+    /** Leaves the app and opens it again, as a visit to the system's Settings does. */
+    async leaveAndReturn() {
+      await setForeground(false);
+      await setForeground(true);
     },
     async setNetwork(condition: NetworkCondition) {
       network.setCondition(condition);
@@ -107,6 +119,17 @@ export async function startPhone(
       await driver.findByText('Enter the code');
       await driver.fillField('6-digit code', await readSignInCode(email));
       await driver.press('Sign in');
+    },
+    async signOut() {
+      await driver.openTab(/^(Me|More)$/);
+      await driver.press('Sign out');
+      await driver.findByText('Sign out of Dinbahi?');
+      await driver.press('Sign out');
+    },
+    /** Opens the date or time field `label`, and picks `YYYY-MM-DD` or `HH:mm`. */
+    async pickDateOrTime(label: string | RegExp, value: string) {
+      await driver.press(label);
+      await act(async () => device.dateTimePicker.pick(value));
     },
     /** Waits for the camera, and shows it a QR code. */
     async scanQrCode(payload: string) {

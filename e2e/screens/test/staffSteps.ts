@@ -1,5 +1,3 @@
-import { act } from '@testing-library/react-native';
-
 import { startPhone } from '.';
 
 export const INVITE_CODE = /^[2-9A-HJ-NP-Z]{6}$/;
@@ -17,9 +15,4 @@ export async function openStaffTab(user) {
 export async function openManageStaff(phone, name = /^Ravi Kumar/) {
   await phone.press(name);
   await phone.press('Edit and manage');
-}
-
-export async function pickDateOrTime(phone, label, value) {
-  await phone.press(label);
-  await act(() => phone.device.dateTimePicker.pick(value));
 }
