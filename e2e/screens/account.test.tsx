@@ -4,8 +4,10 @@ import {
   createOwner,
   createStaff,
   inviteStaff,
+  signInWithSharedCode,
   startPhone,
 } from './test';
+import { startPhoneOnTab } from './test/navigation';
 
 async function openMoreRow(phone, title) {
   await phone.openTab('More');
@@ -55,10 +57,7 @@ it('keeps the dark theme after a restart', async () => {
 it('offers no account changes to a session from a shared code', async () => {
   const owner = await createOwner();
   const staff = await inviteStaff(owner);
-  const { code } = await owner.api.post(`/staff/${staff.id}/sign-in-code`);
-  const phone = await startPhone(
-    await owner.api.post('/auth/verify', { phone: staff.phone, code }),
-  );
+  const phone = await startPhone(await signInWithSharedCode(owner, staff));
 
   await phone.openTab('Me');
 
@@ -99,8 +98,7 @@ describe('several businesses', () => {
     const owner = await createOwner();
     await inviteStaff(owner);
     await createOutlet(await createBusiness({ name: 'Zenith Dairy' }, owner));
-    const phone = await startPhone(owner);
-    await phone.openTab('Staff');
+    const phone = await startPhoneOnTab(owner, 'Staff');
     await phone.findByText('Ravi Kumar');
     await phone.setNetwork('offline');
 

@@ -1,9 +1,9 @@
 import { createOwner, createStaff, startPhone } from './test';
+import { startPhoneOnTab } from './test/navigation';
 import { recordAdvance } from './test/recordAdvance';
 
 async function openLedger(supervisor) {
-  const phone = await startPhone(supervisor);
-  await phone.openTab('Staff');
+  const phone = await startPhoneOnTab(supervisor, 'Staff');
   await phone.press(/^Ravi Kumar/);
   await phone.press('Advances');
 

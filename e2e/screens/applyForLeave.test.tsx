@@ -1,13 +1,13 @@
-import { startPhone } from './test';
+import { createEmployment } from './test';
 import {
   applyForLeave,
-  createEmployment,
   listStoredLeave,
   openLeaveTab,
   pickLeaveDates,
   recordFiveCasualDays,
   sendCasualLeave,
 } from './test/leave';
+import { openMoreScreen } from './test/navigation';
 
 async function openLeaveForm(staff) {
   const phone = await openLeaveTab(staff);
@@ -107,9 +107,7 @@ it('returns the days of a cancelled request to the balance', async () => {
 
 it('lets a manager apply from More', async () => {
   const { staff: manager } = await createEmployment({ role: 'manager' });
-  const phone = await startPhone(manager);
-  await phone.openTab('More');
-  await phone.press('My leave');
+  const phone = await openMoreScreen(manager, 'My leave');
 
   await applyForLeave(phone, '2026-09-28');
 

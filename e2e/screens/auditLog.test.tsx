@@ -1,4 +1,5 @@
-import { createOwner, inviteStaff, setTime, startPhone } from './test';
+import { createOwner, inviteStaff, setTime } from './test';
+import { openMoreScreen, startPhoneOnTab } from './test/navigation';
 
 function changePay(owner, staff) {
   return owner.api.put(`/staff/${staff.id}/pay-terms`, { payType: 'daily', ratePaise: 60_000 });
@@ -11,9 +12,7 @@ it('shows a change under its day, with who made it and when', async () => {
   await changePay(owner, staff);
   await setTime('2026-09-23T00:10:00+05:30');
 
-  const phone = await startPhone(owner);
-  await phone.openTab('More');
-  await phone.press('Change history');
+  const phone = await openMoreScreen(owner, 'Change history');
 
   expect(await phone.findByText('Yesterday')).toBeOnTheScreen();
   expect(phone.getByText('Ravi Kumar’s pay changed')).toBeOnTheScreen();
@@ -27,8 +26,7 @@ it("opens one person's changes from their record", async () => {
   await changePay(owner, await inviteStaff(owner));
   await changePay(owner, await inviteStaff(owner, { name: 'Meena Joshi' }));
 
-  const phone = await startPhone(owner);
-  await phone.openTab('Staff');
+  const phone = await startPhoneOnTab(owner, 'Staff');
   await phone.press(/^Meena Joshi/);
   await phone.press('Edit and manage');
   await phone.press(/^Change history/);

@@ -1,10 +1,8 @@
-import { createOwner, startPhone } from './test';
+import { createOwner } from './test';
+import { openMoreScreen } from './test/navigation';
 
-async function openSettings(owner) {
-  const phone = await startPhone(owner);
-  await phone.openTab('More');
-  await phone.press('Business settings');
-  return phone;
+function openSettings(owner) {
+  return openMoreScreen(owner, 'Business settings');
 }
 
 async function submitDeletion(phone, confirmationName) {

@@ -1,29 +1,18 @@
-import { createCheckpoint, createOwner, createStaff, setTime, startPhone } from './test';
-import { syncScan } from './test/syncScan';
+import { startPhone } from './test';
+import { createStaffWithScans } from './test/attendance';
+import { startPhoneOnTab } from './test/navigation';
 
-/** Creates a person who joined on 1 September and scanned at `times` on Friday the 18th. */
-async function createStaffWithScans(times) {
-  const owner = await createOwner();
-  const staff = await createStaff(owner, { joinDate: '2026-09-01' });
-  const checkpoint = await createCheckpoint(owner);
-  for (const time of times) {
-    await syncScan(staff, checkpoint, `2026-09-18T${time}:00+05:30`);
-  }
-  await setTime('2026-09-22T09:00:00+05:30');
-
-  return { owner, staff };
-}
+const FRIDAY = '2026-09-18';
 
 async function openOwnCalendar(staff) {
-  const phone = await startPhone(staff);
-  await phone.openTab('Me');
+  const phone = await startPhoneOnTab(staff, 'Me');
   await phone.press('My attendance');
 
   return phone;
 }
 
 it("opens a day's scans from the owner's Today", async () => {
-  const { owner } = await createStaffWithScans(['09:00', '13:45']);
+  const { owner } = await createStaffWithScans(FRIDAY, ['09:00', '13:45']);
   const phone = await startPhone(owner);
 
   await phone.press('Ravi Kumar');
@@ -34,7 +23,7 @@ it("opens a day's scans from the owner's Today", async () => {
 });
 
 it('shows staff their own missing check-out', async () => {
-  const { staff } = await createStaffWithScans(['09:00']);
+  const { staff } = await createStaffWithScans(FRIDAY, ['09:00']);
 
   const phone = await openOwnCalendar(staff);
 
@@ -44,7 +33,7 @@ it('shows staff their own missing check-out', async () => {
 });
 
 it('says that a month before joining has no working days', async () => {
-  const { staff } = await createStaffWithScans([]);
+  const { staff } = await createStaffWithScans(FRIDAY, []);
   const phone = await openOwnCalendar(staff);
 
   await phone.press('Previous month');

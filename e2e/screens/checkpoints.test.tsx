@@ -1,13 +1,12 @@
 import { readFileText } from '@dinbahi/dev-app/src/fakes/memoryFile';
 
-import { createCheckpoint, createOwner, setTime, startPhone } from './test';
+import { createCheckpoint, createOwner, setTime } from './test';
+import { openMoreScreen } from './test/navigation';
 
 async function openCheckpoint() {
   const owner = await createOwner();
   const checkpoint = await createCheckpoint(owner);
-  const phone = await startPhone(owner);
-  await phone.openTab('More');
-  await phone.press('Checkpoints');
+  const phone = await openMoreScreen(owner, 'Checkpoints');
   await phone.press(/^Front door/);
 
   return { owner, checkpoint, phone };

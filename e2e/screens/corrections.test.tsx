@@ -1,5 +1,5 @@
 import { createOwner, createStaff, inviteStaff, setTime, startPhone } from './test';
-import { createStaffWithMondayScans, listDays, MONDAY } from './test/corrections';
+import { createStaffWithMondayScans, listDays, MONDAY } from './test/attendance';
 
 async function openMonday(supervisor) {
   const phone = await startPhone(supervisor);

@@ -1,6 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createOwner, createStaff, createUser, inviteStaff, startPhone } from './test';
+import {
+  createOwner,
+  createStaff,
+  createUser,
+  inviteStaff,
+  signInWithSharedCode,
+  startPhone,
+} from './test';
+import { openMoreScreen } from './test/navigation';
 import { readDisk } from './test/readDisk';
 import { scanCode, startStaffPhone } from './test/scanning';
 
@@ -52,9 +60,7 @@ it('warns about a scan that could not be sent', async () => {
 it("deletes an owner's business only after its name is typed", async () => {
   const owner = await createOwner();
   const staff = await createStaff(owner);
-  const phone = await startPhone(owner);
-  await phone.openTab('More');
-  await phone.press('Delete account');
+  const phone = await openMoreScreen(owner, 'Delete account');
   await phone.press('Delete my account');
   await phone.findByText('Check the marked fields.');
 
@@ -67,8 +73,7 @@ it("deletes an owner's business only after its name is typed", async () => {
 it('lets a deactivated phone-only person delete their account', async () => {
   const owner = await createOwner();
   const staff = await inviteStaff(owner);
-  const { code } = await owner.api.post(`/staff/${staff.id}/sign-in-code`);
-  const session = await owner.api.post('/auth/verify', { phone: staff.phone, code });
+  const session = await signInWithSharedCode(owner, staff);
   await owner.api.post(`/staff/${staff.id}/deactivate`);
   const phone = await startPhone(session);
   await phone.press('Delete account');

@@ -2,15 +2,15 @@ import { createMemoryFile, readFileText } from '@dinbahi/dev-app/src/fakes/memor
 import { samplePhoto } from '@dinbahi/dev-app/src/fakes/samplePhoto';
 import { waitFor } from '@testing-library/react-native';
 
-import { createOwner, createStaff, startPhone } from './test';
-import { openStaffTab } from './test/staffSteps';
+import { createOwner, createStaff } from './test';
+import { startPhoneOnTab } from './test/navigation';
 
 const samplePdf = createMemoryFile('scan.pdf', 'application/pdf', '%PDF-1.7');
 
 async function openAddForm() {
   const owner = await createOwner();
   const staff = await createStaff(owner);
-  const phone = await openStaffTab(owner);
+  const phone = await startPhoneOnTab(owner, 'Staff');
   await phone.press(/^Ravi Kumar/);
   await phone.press('Documents');
   await phone.press('Add a document');
@@ -63,8 +63,7 @@ it('deletes a document after asking', async () => {
 
 it('lets the person view their own document but not delete it', async () => {
   const { staff } = await addAndOpenDocument('Choose a PDF', samplePdf);
-  const phone = await startPhone(staff);
-  await phone.openTab('Me');
+  const phone = await startPhoneOnTab(staff, 'Me');
   await phone.press('My documents');
 
   await phone.press('Aadhaar, PDF · 1 KB · 22 Sep 2026');

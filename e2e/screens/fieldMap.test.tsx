@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { createOwner, createStaff, OUTLET_POSITION, setTime, startPhone } from './test';
+import { createOwner, createStaff, OUTLET_POSITION, setTime } from './test';
+import { openMoreScreen } from './test/navigation';
 import { syncScan } from './test/syncScan';
 import { createFieldWorkplace, toTestInstant } from './test/tracking';
 
@@ -24,12 +25,8 @@ async function createTrail() {
   return workplace;
 }
 
-async function openFieldMap(user, prepareDevice = undefined) {
-  const phone = await startPhone(user, prepareDevice);
-  await phone.openTab('More');
-  await phone.press('Field map');
-
-  return phone;
+function openFieldMap(user, prepareDevice = undefined) {
+  return openMoreScreen(user, 'Field map', prepareDevice);
 }
 
 it('shows the age of the latest point, and updates it live', async () => {

@@ -1,10 +1,8 @@
-import { createOutlet, createOwner, createStaff, startPhone } from './test';
+import { createOutlet, createOwner, createStaff } from './test';
+import { openMoreScreen } from './test/navigation';
 
-async function openHolidays(user) {
-  const phone = await startPhone(user);
-  await phone.openTab('More');
-  await phone.press('Holidays');
-  return phone;
+function openHolidays(user) {
+  return openMoreScreen(user, 'Holidays');
 }
 
 async function fillHoliday(phone, name, date) {

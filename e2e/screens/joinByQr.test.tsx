@@ -3,6 +3,7 @@ import { act } from '@testing-library/react-native';
 import QrCodeSvg from 'react-native-qrcode-svg';
 
 import { createOwner, createStaff, createUser, inviteStaff, setTime, startPhone } from './test';
+import { startPhoneOnTab } from './test/navigation';
 
 async function readJoinPayload(ownerPhone) {
   const image = await ownerPhone.findByLabelText('Joining code for Ravi Kumar');
@@ -11,8 +12,7 @@ async function readJoinPayload(ownerPhone) {
 
 /** `rowTitle` is the row of the person's detail screen that leads to "Join by QR". */
 async function openJoinQr(owner, rowTitle) {
-  const ownerPhone = await startPhone(owner);
-  await ownerPhone.openTab('Staff');
+  const ownerPhone = await startPhoneOnTab(owner, 'Staff');
   await ownerPhone.press('Ravi Kumar');
   await ownerPhone.press(rowTitle);
   await ownerPhone.press('Join by QR');

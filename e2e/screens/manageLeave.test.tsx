@@ -1,5 +1,6 @@
-import { startPhone } from './test';
-import { createEmployment, openLeaveTab, pickLeaveDates, sendCasualLeave } from './test/leave';
+import { createEmployment, startPhone } from './test';
+import { openLeaveTab, pickLeaveDates, sendCasualLeave } from './test/leave';
+import { openMoreScreen } from './test/navigation';
 
 async function openPendingRequest({ owner, staff }) {
   await sendCasualLeave(staff, staff, '2026-09-28');
@@ -19,9 +20,7 @@ async function openStaffLeaveTab(owner) {
 }
 
 async function openCasualQuota(owner) {
-  const phone = await startPhone(owner);
-  await phone.openTab('More');
-  await phone.press('Leave types');
+  const phone = await openMoreScreen(owner, 'Leave types');
   await phone.press('Casual');
 
   return phone;

@@ -1,22 +1,23 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createOutlet, createStaff, inviteStaff, setTime, startPhone } from './test';
-import { BODY, listBroadcasts, sendBroadcast, waitForNotification } from './test/broadcasts';
-import { createEmployment } from './test/leave';
+import {
+  createEmployment,
+  createOutlet,
+  createStaff,
+  inviteStaff,
+  setTime,
+  startPhone,
+} from './test';
+import { BROADCAST_BODY, listBroadcasts, sendBroadcast } from './test/broadcasts';
+import { startPhoneOnTab } from './test/navigation';
+import { waitForNotification } from './test/notifications';
 
-const UNREAD_ROW = `New, Anil Sharma, ${BODY}, 09:00`;
-
-async function openTab(user, tabName) {
-  const phone = await startPhone(user);
-  await phone.openTab(tabName);
-
-  return phone;
-}
+const UNREAD_ROW = `New, Anil Sharma, ${BROADCAST_BODY}, 09:00`;
 
 async function writeMessage(sender) {
-  const phone = await openTab(sender, 'Messages');
+  const phone = await startPhoneOnTab(sender, 'Messages');
   await phone.press('Write a message');
-  await phone.fillField('Your message', BODY);
+  await phone.fillField('Your message', BROADCAST_BODY);
 
   return phone;
 }
@@ -30,7 +31,7 @@ it('acceptance check 10: a broadcast reaches one outlet, and its read count rise
   await createStaff(owner, { name: 'Meena Joshi' });
   const { id: outletId } = await createOutlet(owner, { name: 'Palasia' });
   const otherOutletPhone = await startPhone(await createStaff(owner, { outletId }));
-  const staffPhone = await openTab(staff, 'Inbox');
+  const staffPhone = await startPhoneOnTab(staff, 'Inbox');
   const ownerPhone = await writeMessage(owner);
 
   await ownerPhone.press('Send to');
@@ -51,14 +52,14 @@ describe('Messages', () => {
     const { owner } = await createEmployment();
     const invited = await inviteStaff(owner, { name: 'Deepak Chouhan' });
     await sendBroadcast(owner);
-    const phone = await openTab(owner, 'Messages');
+    const phone = await startPhoneOnTab(owner, 'Messages');
 
     await phone.press(/Read by 0 of 2/);
     await phone.findByLabelText('Deepak Chouhan, Not on the app yet');
     await phone.press('Send it to Deepak Chouhan by SMS');
 
     expect(phone.device.linking.opened).toEqual([
-      { type: 'sms', phone: invited.phone, body: BODY },
+      { type: 'sms', phone: invited.phone, body: BROADCAST_BODY },
     ]);
   });
 
@@ -82,7 +83,9 @@ describe('Messages', () => {
 
     await phone.press('Send');
 
-    const row = await phone.findByLabelText(`Vijay Nagar, ${BODY}, Read by 0 of 1, 09:00`);
+    const row = await phone.findByLabelText(
+      `Vijay Nagar, ${BROADCAST_BODY}, Read by 0 of 1, 09:00`,
+    );
     expect(row).toBeOnTheScreen();
   });
 });
@@ -91,7 +94,7 @@ describe('Inbox', () => {
   async function openInboxWithBroadcast(fields = {}) {
     const { owner, staff } = await createEmployment();
     await sendBroadcast(owner, fields);
-    const phone = await openTab(staff, 'Inbox');
+    const phone = await startPhoneOnTab(staff, 'Inbox');
     await phone.findByLabelText(/^New, Anil Sharma/);
 
     return { owner, phone };
@@ -144,7 +147,7 @@ describe('Inbox', () => {
   async function openInboxWithSelfieRequest() {
     const { owner, staff } = await createEmployment();
     await owner.api.post(`/staff/${staff.staffId}/selfie-requests`);
-    const phone = await openTab(staff, 'Inbox');
+    const phone = await startPhoneOnTab(staff, 'Inbox');
     await phone.findByText('By 09:15');
 
     return phone;
@@ -168,7 +171,7 @@ describe('Inbox', () => {
 
   it('opens from More for a manager, with the unread count', async () => {
     const { owner, staff: manager } = await createEmployment({ role: 'manager' });
-    const phone = await openTab(manager, 'More');
+    const phone = await startPhoneOnTab(manager, 'More');
 
     await sendBroadcast(owner);
 

@@ -8,23 +8,21 @@ import { RefreshControl } from 'react-native';
 import {
   createApiClient,
   createCheckpoint,
+  createEmployment,
   createOwner,
   inviteStaff,
   setTime,
   startPhone,
 } from './test';
-import { BODY, sendBroadcast, waitForNotification } from './test/broadcasts';
-import { createEmployment, sendCasualLeave } from './test/leave';
+import { BROADCAST_BODY, sendBroadcast } from './test/broadcasts';
+import { sendCasualLeave } from './test/leave';
+import { startPhoneOnTab } from './test/navigation';
+import { tapNotification, waitForNotification } from './test/notifications';
 import { takePhoto } from './test/selfies';
 import { syncScan } from './test/syncScan';
 
 async function listUndelivered({ api }) {
   return (await api.get('/notifications/undelivered')).notifications;
-}
-
-async function tapNotification(phone, type) {
-  const notification = await waitForNotification(phone, type);
-  await act(async () => phone.device.notifications.tap(notification));
 }
 
 function findHeading(phone, name) {
@@ -51,7 +49,9 @@ describe('delivery', () => {
     const phone = await startPhone(staff);
 
     await waitFor(async () => expect(await listUndelivered(staff)).toEqual([]));
-    expect(phone.device.notifications.shown).toMatchObject([{ title: 'Anil Sharma', body: BODY }]);
+    expect(phone.device.notifications.shown).toMatchObject([
+      { title: 'Anil Sharma', body: BROADCAST_BODY },
+    ]);
   });
 
   it("judges a selfie request's expiry by the server's clock", async () => {
@@ -70,8 +70,7 @@ describe('delivery', () => {
   describe('with no live connection', () => {
     async function missBroadcast() {
       const { owner, staff } = await createEmployment();
-      const phone = await startPhone(staff);
-      await phone.openTab('Inbox');
+      const phone = await startPhoneOnTab(staff, 'Inbox');
       await phone.findByText('Nothing here yet');
       await phone.setNetwork('blockingWebSockets');
       await sendBroadcast(owner);
@@ -85,7 +84,7 @@ describe('delivery', () => {
 
       await act(() => phone.device.periodicTask.run());
 
-      expect(phone.device.notifications.shown).toMatchObject([{ body: BODY }]);
+      expect(phone.device.notifications.shown).toMatchObject([{ body: BROADCAST_BODY }]);
     });
 
     it('fetches on Inbox refresh', async () => {
@@ -93,7 +92,9 @@ describe('delivery', () => {
 
       await act(async () => phone.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
 
-      expect(await waitForNotification(phone, 'broadcast_sent')).toMatchObject({ body: BODY });
+      expect(await waitForNotification(phone, 'broadcast_sent')).toMatchObject({
+        body: BROADCAST_BODY,
+      });
     });
 
     it('leaves nothing in the tray when the user signs out during a delivery', async () => {
@@ -151,7 +152,7 @@ describe('the permission', () => {
 
     await sendBroadcast(owner);
 
-    expect(await phone.findToast(`Anil Sharma: ${BODY}`)).toBeOnTheScreen();
+    expect(await phone.findToast(`Anil Sharma: ${BROADCAST_BODY}`)).toBeOnTheScreen();
   });
 });
 
@@ -172,7 +173,7 @@ describe('a tap', () => {
     await tapNotification(phone, 'broadcast_sent');
     await phone.setForeground(true);
 
-    expect(await phone.findByText(BODY)).toBeOnTheScreen();
+    expect(await phone.findByText(BROADCAST_BODY)).toBeOnTheScreen();
   });
 
   it('opens a broadcast from a cold start', async () => {
@@ -183,7 +184,7 @@ describe('a tap', () => {
     await tapNotification(phone, 'broadcast_sent');
     await phone.restartApp();
 
-    expect(await phone.findByText(BODY)).toBeOnTheScreen();
+    expect(await phone.findByText(BROADCAST_BODY)).toBeOnTheScreen();
   });
 
   it('switches to the business that the notification is from', async () => {
@@ -198,7 +199,7 @@ describe('a tap', () => {
 
     await tapNotification(phone, 'broadcast_sent');
 
-    expect(await phone.findByText(BODY)).toBeOnTheScreen();
+    expect(await phone.findByText(BROADCAST_BODY)).toBeOnTheScreen();
     expect(phone.getByText('Gupta Traders')).toBeOnTheScreen();
   });
 

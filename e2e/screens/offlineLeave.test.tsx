@@ -1,9 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { startPhone } from './test';
+import { createEmployment, startPhone } from './test';
 import {
   applyForLeave,
-  createEmployment,
   listStoredLeave,
   openLeaveTab,
   pickLeaveDates,

@@ -6,7 +6,9 @@ import { createAppRuntime } from '@dinbahi/app/src/redux/createAppRuntime';
 import { act } from '@testing-library/react-native';
 
 import { createStaff, getServer, OUTLET_POSITION, setTime } from './test';
-import { completeScanAt, fetchAttendanceDay, scanCode, startStaffPhone } from './test/scanning';
+import { fetchAttendanceDay } from './test/attendance';
+import { readDisk } from './test/readDisk';
+import { completeScanAt, scanCode, startStaffPhone } from './test/scanning';
 
 const PENDING_BANNER = '1 scan saved on this phone, not sent yet';
 const REJECTED_BANNER = '1 scan was not accepted. See why';
@@ -211,9 +213,7 @@ describe('answered items', () => {
     await phone.waitForRemoval(PENDING_BANNER);
     await phone.closeApp();
 
-    const entries = await phone.device.storage.multiGet(await phone.device.storage.getAllKeys());
-
-    expect(entries.join()).not.toContain(checkpoint.secret);
+    expect(await readDisk(phone.device)).not.toContain(checkpoint.secret);
   });
 });
 

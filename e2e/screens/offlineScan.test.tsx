@@ -1,8 +1,8 @@
 import { createCheckpoint, setTime } from './test';
+import { fetchAttendanceDay } from './test/attendance';
 import {
   buildQrPayload,
   completeScanAt,
-  fetchAttendanceDay,
   POSITION_2_KM_AWAY,
   scanCode,
   startStaffPhone,

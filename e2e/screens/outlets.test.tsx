@@ -8,13 +8,11 @@ import {
   OUTLET_POSITION,
   startPhone,
 } from './test';
+import { openMoreScreen } from './test/navigation';
 import { addFirstCheckpoint, addFirstOutlet, signUpOwner } from './test/setupSteps';
 
-async function openOutlets(user) {
-  const phone = await startPhone(user);
-  await phone.openTab('More');
-  await phone.press('Outlets');
-  return phone;
+function openOutlets(user) {
+  return openMoreScreen(user, 'Outlets');
 }
 
 async function openOutlet(user) {

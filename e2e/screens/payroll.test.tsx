@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getWeekday, listDates } from '@dinbahi/domain/time';
 
 import { createOwner, createStaff, setTime, startPhone } from './test';
+import { startPhoneOnTab } from './test/navigation';
 import { recordAdvance } from './test/recordAdvance';
 import { syncFullDays } from './test/syncFullDays';
 
@@ -23,11 +24,8 @@ async function createPayroll({
   return { owner, staff };
 }
 
-async function openPayroll(owner) {
-  const phone = await startPhone(owner);
-  await phone.openTab('Payroll');
-
-  return phone;
+function openPayroll(owner) {
+  return startPhoneOnTab(owner, 'Payroll');
 }
 
 async function approveUnpaidLeave(owner, staff, dates) {

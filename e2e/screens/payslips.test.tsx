@@ -1,8 +1,10 @@
 import { readFileText } from '@dinbahi/dev-app/src/fakes/memoryFile';
-import { act, waitFor } from '@testing-library/react-native';
 
 import { createOwner, createStaff, getServer, inviteStaff, setTime, startPhone } from './test';
+import { startPhoneOnTab } from './test/navigation';
+import { tapOnlyNotification } from './test/notifications';
 import { syncFullDays } from './test/syncFullDays';
+import { waitForOnlyItem } from './test/waitForOnlyItem';
 
 const PDF_NAME = 'Payslip 2026-09 Ravi Kumar.pdf';
 
@@ -28,16 +30,14 @@ async function createSentRun(invitedFields) {
 }
 
 async function openSentRun(owner) {
-  const phone = await startPhone(owner);
-  await phone.openTab('Payroll');
+  const phone = await startPhoneOnTab(owner, 'Payroll');
   await phone.press('September 2026: ₹2,000 still unpaid');
 
   return phone;
 }
 
 async function finaliseAndSend(owner) {
-  const phone = await startPhone(owner);
-  await phone.openTab('Payroll');
+  const phone = await startPhoneOnTab(owner, 'Payroll');
   await phone.press('Finalise');
   await phone.press('Finalise ₹2,000');
   await phone.press('Send payslips');
@@ -45,23 +45,16 @@ async function finaliseAndSend(owner) {
   return phone;
 }
 
-async function waitForFirst(items) {
-  await waitFor(() => expect(items).toHaveLength(1));
-
-  return items[0];
-}
-
 describe('acceptance check 11', () => {
   it('puts a payslip in the Inbox that can be saved as a PDF', async () => {
     const { owner, staff } = await createDraft();
-    const staffPhone = await startPhone(staff);
-    await staffPhone.openTab('Inbox');
+    const staffPhone = await startPhoneOnTab(staff, 'Inbox');
 
     const ownerPhone = await finaliseAndSend(owner);
     await staffPhone.press(/September 2026 · ₹2,000/);
     await staffPhone.press('Save PDF');
 
-    const file = await waitForFirst(staffPhone.device.files.saved);
+    const file = await waitForOnlyItem(staffPhone.device.files.saved);
     expect(file.name).toBe(PDF_NAME);
     expect(readFileText(file)).toMatch(/^%PDF-/);
     expect(await ownerPhone.findByText('Sent to everyone · 1 opened')).toBeOnTheScreen();
@@ -84,8 +77,7 @@ describe('acceptance check 11', () => {
 describe('the owner', () => {
   it('closes a clean month in five taps from the Payroll tab', async () => {
     const { owner } = await createDraft();
-    const phone = await startPhone(owner);
-    await phone.openTab('Payroll');
+    const phone = await startPhoneOnTab(owner, 'Payroll');
 
     for (const label of ['Finalise', 'Finalise ₹2,000', 'Send payslips', 'Mark all paid', 'Cash']) {
       await phone.press(label);
@@ -102,7 +94,7 @@ describe('the owner', () => {
     await phone.press('Zoya Khan, No app · No e-mail address, Share it');
     await phone.press('Share');
 
-    const file = await waitForFirst(phone.device.files.shared);
+    const file = await waitForOnlyItem(phone.device.files.shared);
     expect(file.name).toBe('Payslip 2026-09 Zoya Khan.pdf');
   });
 
@@ -124,7 +116,7 @@ describe('the owner', () => {
 
     await phone.press('Print all payslips');
 
-    const file = await waitForFirst(phone.device.pdf.printedFiles);
+    const file = await waitForOnlyItem(phone.device.pdf.printedFiles);
     expect(file.name).toBe('Payslip 2026-09 Vijay Nagar.pdf');
   });
 
@@ -140,7 +132,7 @@ describe('the owner', () => {
     await phone.press('Print all payslips');
     await phone.press(/201.*203/);
 
-    const file = await waitForFirst(phone.device.pdf.printedFiles);
+    const file = await waitForOnlyItem(phone.device.pdf.printedFiles);
     expect(readFileText(file).match(/\/Type \/Page\b/g)).toHaveLength(3);
   });
 
@@ -173,8 +165,7 @@ describe('the owner', () => {
 
 describe('a staff member', () => {
   async function openOwnPayslip(staff) {
-    const phone = await startPhone(staff);
-    await phone.openTab('Me');
+    const phone = await startPhoneOnTab(staff, 'Me');
     await phone.press('My payslips');
     await phone.press('September 2026, Not marked paid yet, New, ₹2,000');
     await phone.findByLabelText('Net pay · 1–30 September, ₹2,000');
@@ -193,9 +184,8 @@ describe('a staff member', () => {
   it('opens a payslip from its notification', async () => {
     const { staff } = await createSentRun();
     const phone = await startPhone(staff);
-    const notification = await waitForFirst(phone.device.notifications.shown);
 
-    await act(async () => phone.device.notifications.tap(notification));
+    await tapOnlyNotification(phone);
 
     expect(await phone.findByLabelText('Salary, 2 days, ₹2,000')).toBeOnTheScreen();
   });

@@ -1,17 +1,10 @@
 import { readFileText } from '@dinbahi/dev-app/src/fakes/memoryFile';
 
-import { createOwner, startPhone } from './test';
-
-async function openBusinessSettings() {
-  const phone = await startPhone(await createOwner());
-  await phone.openTab('More');
-  await phone.press('Business settings');
-
-  return phone;
-}
+import { createOwner } from './test';
+import { openMoreScreen } from './test/navigation';
 
 it('saves the ZIP from the delete-business screen', async () => {
-  const phone = await openBusinessSettings();
+  const phone = await openMoreScreen(await createOwner(), 'Business settings');
   await phone.press('Delete business');
 
   await phone.press(/^Export all records/);
@@ -25,7 +18,7 @@ it('saves the ZIP from the delete-business screen', async () => {
 });
 
 it('retries an export that failed offline', async () => {
-  const phone = await openBusinessSettings();
+  const phone = await openMoreScreen(await createOwner(), 'Business settings');
   await phone.setNetwork('offline');
   await phone.press(/^Export all records/);
   await phone.findByText('Could not load this');

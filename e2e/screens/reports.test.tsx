@@ -1,5 +1,4 @@
 import { readFileBytes } from '@dinbahi/dev-app/src/fakes/memoryFile';
-import { waitFor } from '@testing-library/react-native';
 
 import {
   createCheckpoint,
@@ -8,9 +7,10 @@ import {
   createStaff,
   inviteStaff,
   setTime,
-  startPhone,
 } from './test';
+import { openMoreScreen } from './test/navigation';
 import { syncScan } from './test/syncScan';
+import { waitForOnlyItem } from './test/waitForOnlyItem';
 
 /** Ravi joins on Monday 21 September and works 09:24–19:24. It is now 08:00 on Tuesday. */
 async function createWorkedDay() {
@@ -25,17 +25,12 @@ async function createWorkedDay() {
   return { owner, staff };
 }
 
-async function openReports(user) {
-  const phone = await startPhone(user);
-  await phone.openTab('More');
-  await phone.press('Reports');
-
-  return phone;
+function openReports(user) {
+  return openMoreScreen(user, 'Reports');
 }
 
 async function readSharedFile(phone) {
-  await waitFor(() => expect(phone.device.files.shared).toHaveLength(1));
-  const [file] = phone.device.files.shared;
+  const file = await waitForOnlyItem(phone.device.files.shared);
 
   return { name: file.name, text: Buffer.from(readFileBytes(file)).toString() };
 }

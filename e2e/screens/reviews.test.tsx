@@ -1,5 +1,6 @@
 import { createStaff, startPhone } from './test';
-import { createStaffWithMondayScans, listDays, MONDAY } from './test/corrections';
+import { createStaffWithMondayScans, listDays, MONDAY } from './test/attendance';
+import { startPhoneOnTab } from './test/navigation';
 import { syncScan } from './test/syncScan';
 
 async function openReview(owner, name = 'Ravi Kumar') {
@@ -71,8 +72,7 @@ it('keeps the review open and says why when offline', async () => {
 
 it("opens from Finalise's warning", async () => {
   const { owner } = await createStaffWithMondayScans(['09:05']);
-  const phone = await startPhone(owner);
-  await phone.openTab('Payroll');
+  const phone = await startPhoneOnTab(owner, 'Payroll');
   await phone.press('Finalise');
 
   await phone.press('1 day to review');

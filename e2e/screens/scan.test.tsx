@@ -1,8 +1,9 @@
 import { createCheckpoint, createOwner, createStaff, setTime, startPhone } from './test';
+import { fetchAttendanceDay } from './test/attendance';
+import { openMoreScreen } from './test/navigation';
 import {
   buildQrPayload,
   completeScanAt,
-  fetchAttendanceDay,
   POSITION_2_KM_AWAY,
   scanCode,
   startStaffPhone,
@@ -114,9 +115,7 @@ describe('scanning online', () => {
     phone.device.location.setPosition(POSITION_2_KM_AWAY);
     await scanCode(phone, qrPayload);
     await phone.findByText('Scan not accepted');
-    const ownerPhone = await startPhone(owner);
-    await ownerPhone.openTab('More');
-    await ownerPhone.press('Checkpoints');
+    const ownerPhone = await openMoreScreen(owner, 'Checkpoints');
     await ownerPhone.press(/^Front door/);
     await ownerPhone.press(/^Allow relocation/);
     await ownerPhone.press('Allow for 30 minutes');

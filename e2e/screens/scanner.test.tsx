@@ -1,13 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { setTime } from './test';
-import {
-  fetchAttendanceDay,
-  POSITION_2_KM_AWAY,
-  SCAN_BUTTON,
-  scanCode,
-  startStaffPhone,
-} from './test/scanning';
+import { fetchAttendanceDay } from './test/attendance';
+import { POSITION_2_KM_AWAY, SCAN_BUTTON, scanCode, startStaffPhone } from './test/scanning';
 
 /** Holds every location fix until the returned function is called. */
 function delayFixes({ device: { location } }) {

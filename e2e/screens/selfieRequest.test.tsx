@@ -1,14 +1,13 @@
-import { act, waitFor } from '@testing-library/react-native';
-
 import { createOwner, createStaff, setTime, startPhone } from './test';
+import { startPhoneOnTab } from './test/navigation';
+import { tapOnlyNotification } from './test/notifications';
 import { takePhoto } from './test/selfies';
-import { openStaffTab } from './test/staffSteps';
 
 /** Requests a selfie at 09:00 from Staff detail. The staff member's app is closed. */
 async function requestSelfie() {
   const owner = await createOwner();
   const staff = await createStaff(owner);
-  const ownerPhone = await openStaffTab(owner);
+  const ownerPhone = await startPhoneOnTab(owner, 'Staff');
   await ownerPhone.press(/^Ravi Kumar/);
   await ownerPhone.press('Request selfie');
   await ownerPhone.findByText('Has not reached the phone');
@@ -16,17 +15,12 @@ async function requestSelfie() {
   return { staff, ownerPhone };
 }
 
-async function tapNotification({ device: { notifications } }) {
-  await waitFor(() => expect(notifications.shown).toHaveLength(1));
-  await act(async () => notifications.tap(notifications.shown[0]));
-}
-
 describe('acceptance check 9: selfie request', () => {
   it('shows the owner the photo with a map pin', async () => {
     const { staff, ownerPhone } = await requestSelfie();
     const staffPhone = await startPhone(staff);
 
-    await tapNotification(staffPhone);
+    await tapOnlyNotification(staffPhone);
     await takePhoto(staffPhone);
     await staffPhone.press('Send');
 
@@ -76,7 +70,7 @@ it('labels a selfie that was taken offline and uploaded late with both times', a
   await ownerPhone.findByText('Reached the phone');
   await staffPhone.setNetwork('offline');
   await setTime('2026-09-22T09:05:00+05:30');
-  await tapNotification(staffPhone);
+  await tapOnlyNotification(staffPhone);
   await takePhoto(staffPhone);
   await staffPhone.press('Send');
   await staffPhone.findByText('Saved on this phone');
@@ -107,7 +101,7 @@ it('warns of a mocked location on an earlier selfie', async () => {
   const staffPhone = await startPhone(staff, ({ location }) =>
     location.setPosition({ isMocked: true }),
   );
-  await tapNotification(staffPhone);
+  await tapOnlyNotification(staffPhone);
   await takePhoto(staffPhone);
   await staffPhone.press('Send');
 

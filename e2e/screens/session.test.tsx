@@ -6,8 +6,10 @@ import {
   createStaff,
   generateEmail,
   inviteStaff,
+  signInWithSharedCode,
   startPhone,
 } from './test';
+import { startPhoneOnTab } from './test/navigation';
 import { openStaffList } from './test/openStaffList';
 import { readDisk } from './test/readDisk';
 
@@ -105,8 +107,7 @@ describe('a change of access', () => {
   async function startStaffPhone() {
     const owner = await createOwner();
     const staff = await createStaff(owner);
-    const phone = await startPhone(staff);
-    await phone.openTab('Me');
+    const phone = await startPhoneOnTab(staff, 'Me');
     return { owner, staffId: staff.staffId, phone };
   }
 
@@ -129,10 +130,7 @@ describe('a change of access', () => {
   it('offers no onboarding to a deactivated session from a shared code', async () => {
     const owner = await createOwner();
     const staff = await inviteStaff(owner);
-    const { code } = await owner.api.post(`/staff/${staff.id}/sign-in-code`);
-    const phone = await startPhone(
-      await owner.api.post('/auth/verify', { phone: staff.phone, code }),
-    );
+    const phone = await startPhone(await signInWithSharedCode(owner, staff));
     await phone.openTab('Me');
 
     await owner.api.post(`/staff/${staff.id}/deactivate`);
@@ -145,8 +143,7 @@ describe('a change of access', () => {
     const manager = await createStaff(owner, { role: 'manager' });
     await inviteStaff(owner, { name: 'Pooja Verma' });
     const outlet = await createOutlet(owner, { name: 'Palasia' });
-    const phone = await startPhone(manager);
-    await phone.openTab('Staff');
+    const phone = await startPhoneOnTab(manager, 'Staff');
     await phone.press(/^Pooja Verma/);
 
     await owner.api.post(`/staff/${manager.staffId}/transfer`, { outletId: outlet.id });
@@ -158,8 +155,7 @@ describe('a change of access', () => {
     const owner = await createOwner();
     const manager = await createStaff(owner, { role: 'manager' });
     await inviteStaff(owner, { name: 'Pooja Verma' });
-    const phone = await startPhone(manager);
-    await phone.openTab('Staff');
+    const phone = await startPhoneOnTab(manager, 'Staff');
     await phone.findByText('Pooja Verma');
 
     await owner.api.put(`/staff/${manager.staffId}/role`, { role: 'staff' });

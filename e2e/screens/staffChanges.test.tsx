@@ -1,11 +1,12 @@
 import { createOutlet, createOwner, createStaff } from './test';
-import { openManageStaff, openStaffTab } from './test/staffSteps';
+import { startPhoneOnTab } from './test/navigation';
+import { openManageStaff } from './test/staffSteps';
 
 async function openRecord(fields = {}) {
   const owner = await createOwner();
   await createOutlet(owner, { name: 'Palasia' });
   const { staffId } = await createStaff(owner, { joinDate: '2026-09-01', ...fields });
-  const phone = await openStaffTab(owner);
+  const phone = await startPhoneOnTab(owner, 'Staff');
   await openManageStaff(phone);
 
   async function fetchSavedRecord() {
@@ -30,7 +31,10 @@ describe('changing a staff record', () => {
   it('refers a manager to the owner for the phone number of a person who has joined', async () => {
     const owner = await createOwner();
     await createStaff(owner);
-    const phone = await openStaffTab(await createStaff(owner, { name: 'Meena', role: 'manager' }));
+    const phone = await startPhoneOnTab(
+      await createStaff(owner, { name: 'Meena', role: 'manager' }),
+      'Staff',
+    );
     await openManageStaff(phone);
 
     await phone.press(/^Edit details/);
@@ -97,7 +101,10 @@ describe('changing a staff record', () => {
   });
 
   it('offers a manager no change to their own pay', async () => {
-    const phone = await openStaffTab(await createStaff(await createOwner(), { role: 'manager' }));
+    const phone = await startPhoneOnTab(
+      await createStaff(await createOwner(), { role: 'manager' }),
+      'Staff',
+    );
 
     await openManageStaff(phone);
 
@@ -131,7 +138,7 @@ describe('leaving and rejoining', () => {
     const owner = await createOwner();
     const { staffId } = await createStaff(owner);
     await owner.api.post(`/staff/${staffId}/deactivate`, {});
-    const phone = await openStaffTab(owner);
+    const phone = await startPhoneOnTab(owner, 'Staff');
     await phone.press('Left');
     await openManageStaff(phone);
 

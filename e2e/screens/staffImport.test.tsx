@@ -1,11 +1,11 @@
 import { createMemoryFile, readFileText } from '@dinbahi/dev-app/src/fakes/memoryFile';
-import { waitFor } from '@testing-library/react-native';
 
-import { createOwner, inviteStaff, startPhone } from './test';
+import { createOwner, inviteStaff } from './test';
+import { startPhoneOnTab } from './test/navigation';
+import { waitForOnlyItem } from './test/waitForOnlyItem';
 
 async function openImport(owner, buttonName = 'Import staff') {
-  const phone = await startPhone(owner);
-  await phone.openTab('Staff');
+  const phone = await startPhoneOnTab(owner, 'Staff');
   await phone.press(buttonName);
   return phone;
 }
@@ -75,6 +75,6 @@ it('shares the template', async () => {
 
   await phone.press('Share a blank template');
 
-  await waitFor(() => expect(phone.device.files.shared).toHaveLength(1));
-  expect(readFileText(phone.device.files.shared[0])).toContain('Name,Phone,Salary,');
+  const file = await waitForOnlyItem(phone.device.files.shared);
+  expect(readFileText(file)).toContain('Name,Phone,Salary,');
 });

@@ -1,9 +1,9 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { createOwner, createStaff, generateEmail, inviteStaff, setTime, startPhone } from './test';
+import { startPhoneOnTab } from './test/navigation';
 import { createApiClient } from './test/server';
 import { joinWithInvite } from './test/setupSteps';
-import { INVITE_CODE, openManageStaff, openStaffTab, readInviteCode } from './test/staffSteps';
+import { INVITE_CODE, openManageStaff, readInviteCode } from './test/staffSteps';
+import { waitForOnlyItem } from './test/waitForOnlyItem';
 
 async function fillNewStaff(phone) {
   await phone.press('Add staff');
@@ -12,15 +12,14 @@ async function fillNewStaff(phone) {
 }
 
 async function openInvite(supervisor) {
-  const phone = await openStaffTab(supervisor);
+  const phone = await startPhoneOnTab(supervisor, 'Staff');
   await phone.press(/^Ravi Kumar/);
   await phone.press(/^Not using the app yet/);
   return phone;
 }
 
-async function findOpenedDraft({ device }) {
-  await waitFor(() => expect(device.linking.opened).toHaveLength(1));
-  return device.linking.opened[0];
+function findOpenedDraft({ device }) {
+  return waitForOnlyItem(device.linking.opened);
 }
 
 function signInWithSms({ phone, body }) {
@@ -29,7 +28,7 @@ function signInWithSms({ phone, body }) {
 
 describe('acceptance check 2: invite', () => {
   it('shows a staff member as active under the outlet once they enter the invite code', async () => {
-    const ownerPhone = await openStaffTab(await createOwner());
+    const ownerPhone = await startPhoneOnTab(await createOwner(), 'Staff');
     await fillNewStaff(ownerPhone);
     await ownerPhone.fillField('Phone number', '98260 12345');
     await ownerPhone.press('Save');
@@ -52,7 +51,7 @@ describe('acceptance check 2: invite', () => {
 
 describe('adding staff', () => {
   it('shows an error beside the name and the pay when they are empty', async () => {
-    const phone = await openStaffTab(await createOwner());
+    const phone = await startPhoneOnTab(await createOwner(), 'Staff');
     await phone.press('Add staff');
 
     await phone.press('Save');
@@ -61,7 +60,7 @@ describe('adding staff', () => {
   });
 
   it('labels the overtime rate of hourly pay as an extra', async () => {
-    const phone = await openStaffTab(await createOwner());
+    const phone = await startPhoneOnTab(await createOwner(), 'Staff');
     await phone.press('Add staff');
 
     await phone.press('Hourly');
@@ -72,7 +71,7 @@ describe('adding staff', () => {
   it("shows an error beside a colleague's phone number", async () => {
     const owner = await createOwner();
     const colleague = await inviteStaff(owner);
-    const phone = await openStaffTab(owner);
+    const phone = await startPhoneOnTab(owner, 'Staff');
     await fillNewStaff(phone);
     await phone.fillField('Phone number', colleague.phone);
 
@@ -83,7 +82,7 @@ describe('adding staff', () => {
 
   it('adds one record when the save is retried after a lost response', async () => {
     const owner = await createOwner();
-    const phone = await openStaffTab(owner);
+    const phone = await startPhoneOnTab(owner, 'Staff');
     await fillNewStaff(phone);
     await phone.setNetwork('losingResponses');
     await phone.press('Save');
@@ -140,7 +139,7 @@ describe('sharing an invite', () => {
   it("shows a new invite once an active person's access is removed", async () => {
     const owner = await createOwner();
     await createStaff(owner);
-    const phone = await openStaffTab(owner);
+    const phone = await startPhoneOnTab(owner, 'Staff');
     await openManageStaff(phone);
 
     await phone.press(/^Remove access and invite again/);
@@ -165,7 +164,7 @@ describe('sign-in codes', () => {
   it('sends an active person a code from their record', async () => {
     const owner = await createOwner();
     const { staffId } = await createStaff(owner);
-    const phone = await openStaffTab(owner);
+    const phone = await startPhoneOnTab(owner, 'Staff');
     await openManageStaff(phone);
 
     await phone.press(/^Send a sign-in code/);

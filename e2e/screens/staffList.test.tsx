@@ -1,15 +1,15 @@
 import { createBusiness, createOutlet, createOwner, createStaff, inviteStaff } from './test';
-import { openStaffTab } from './test/staffSteps';
+import { startPhoneOnTab } from './test/navigation';
 
 describe('Staff tab', () => {
   it('asks for an outlet first', async () => {
-    const phone = await openStaffTab(await createBusiness());
+    const phone = await startPhoneOnTab(await createBusiness(), 'Staff');
 
     expect(await phone.findByText('Create your first outlet')).toBeOnTheScreen();
   });
 
   it('asks an owner with no staff to invite staff', async () => {
-    const phone = await openStaffTab(await createOwner());
+    const phone = await startPhoneOnTab(await createOwner(), 'Staff');
 
     expect(await phone.findByText('Invite staff')).toBeOnTheScreen();
   });
@@ -23,7 +23,7 @@ describe('Staff tab', () => {
       ratePaise: 600_00,
     });
 
-    const phone = await openStaffTab(owner);
+    const phone = await startPhoneOnTab(owner, 'Staff');
 
     expect(
       await phone.findByRole('button', {
@@ -36,7 +36,7 @@ describe('Staff tab', () => {
     const owner = await createOwner();
     await inviteStaff(owner);
     await inviteStaff(owner, { name: 'Pooja Verma' });
-    const phone = await openStaffTab(owner);
+    const phone = await startPhoneOnTab(owner, 'Staff');
     await phone.findByText('Ravi Kumar');
 
     await phone.fillField('Search by name or phone', 'pooja');
@@ -50,7 +50,7 @@ describe('Staff tab', () => {
     const owner = await createOwner();
     await createOutlet(owner, { name: 'Palasia' });
     await inviteStaff(owner);
-    const phone = await openStaffTab(owner);
+    const phone = await startPhoneOnTab(owner, 'Staff');
 
     await phone.press('Outlet');
     await phone.press('Palasia');
@@ -63,7 +63,7 @@ describe('a person with no phone or e-mail', () => {
   async function openListWithPerson() {
     const owner = await createOwner();
     await inviteStaff(owner, { phone: undefined });
-    return openStaffTab(owner);
+    return startPhoneOnTab(owner, 'Staff');
   }
 
   it('is labelled "No phone" instead of "Invited"', async () => {

@@ -83,3 +83,18 @@ export async function createStaff(owner, { role = 'staff', ...fields } = {}) {
   }
   return { ...user, businessId: owner.businessId, outletId, staffId, phone };
 }
+
+/** Creates an owner, and a staff member who joined on 1 August. */
+export async function createEmployment(staffFields = {}) {
+  const owner = await createOwner();
+  const staff = await createStaff(owner, { joinDate: '2026-08-01', ...staffFields });
+
+  return { owner, staff };
+}
+
+/** Starts a session for an invited `staff` record with a code that `owner` shares. */
+export async function signInWithSharedCode(owner, staff) {
+  const { code } = await owner.api.post(`/staff/${staff.id}/sign-in-code`);
+
+  return createApiClient().post('/auth/verify', { phone: staff.phone, code });
+}

@@ -1,13 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createOwner, createStaff, startPhone } from '.';
-
-export async function createEmployment(staffFields = {}) {
-  const owner = await createOwner();
-  const staff = await createStaff(owner, { joinDate: '2026-08-01', ...staffFields });
-
-  return { owner, staff };
-}
+import { startPhoneOnTab } from './navigation';
 
 /** Sends paid casual leave for `staff`. It is pending if they send it, else approved. */
 export async function sendCasualLeave(sender, staff, from, to = from) {
@@ -34,8 +27,7 @@ export async function listStoredLeave(staff) {
 }
 
 export async function openLeaveTab(staff) {
-  const phone = await startPhone(staff);
-  await phone.openTab('Leave');
+  const phone = await startPhoneOnTab(staff, 'Leave');
   await phone.findByText(/Days left in 2026|Leave is without pay/);
 
   return phone;

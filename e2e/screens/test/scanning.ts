@@ -33,11 +33,3 @@ export async function completeScanAt(phone, qrPayload: string, time: string) {
   await scanCode(phone, qrPayload);
   await phone.press('Done');
 }
-
-export async function fetchAttendanceDay(staff, date = '2026-09-22') {
-  const { days } = await staff.api.get(
-    `/staff/${staff.staffId}/attendance?from=${date}&to=${date}`,
-  );
-
-  return days[0];
-}

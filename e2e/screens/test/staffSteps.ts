@@ -1,15 +1,7 @@
-import { startPhone } from '.';
-
 export const INVITE_CODE = /^[2-9A-HJ-NP-Z]{6}$/;
 
 export async function readInviteCode(phone) {
   return (await phone.findByText(INVITE_CODE)).props.children;
-}
-
-export async function openStaffTab(user) {
-  const phone = await startPhone(user);
-  await phone.openTab('Staff');
-  return phone;
 }
 
 export async function openManageStaff(phone, name = /^Ravi Kumar/) {
