@@ -203,31 +203,57 @@ describe('a tap', () => {
     expect(phone.getByText('Gupta Traders')).toBeOnTheScreen();
   });
 
-  it('opens the leave requests for the owner, and the decision for the staff member', async () => {
+  async function createDecidedLeave() {
     const { owner, staff } = await createEmployment();
     const { id } = await sendCasualLeave(staff, staff, '2026-09-28');
     await owner.api.post(`/leave-requests/${id}/decision`, { status: 'approved' });
-    const [ownerPhone, staffPhone] = [await startPhone(owner), await startPhone(staff)];
 
-    await tapNotification(ownerPhone, 'leave_requested');
-    await tapNotification(staffPhone, 'leave_decided');
+    return { owner, staff };
+  }
 
-    expect(await findHeading(ownerPhone, 'Leave requests')).toBeOnTheScreen();
-    expect(await staffPhone.findByText('Approved')).toBeOnTheScreen();
+  it('opens the leave requests for the owner', async () => {
+    const { owner } = await createDecidedLeave();
+    const phone = await startPhone(owner);
+
+    await tapNotification(phone, 'leave_requested');
+
+    expect(await findHeading(phone, 'Leave requests')).toBeOnTheScreen();
   });
 
-  it('opens the reviews for the owner, and the corrected day for the staff member', async () => {
+  it('opens the leave decision for the staff member', async () => {
+    const { staff } = await createDecidedLeave();
+    const phone = await startPhone(staff);
+
+    await tapNotification(phone, 'leave_decided');
+
+    expect(await phone.findByText('Approved')).toBeOnTheScreen();
+  });
+
+  async function createDecidedCorrection() {
     const { owner, staff } = await createEmployment();
     const request = { id: randomUUID(), date: '2026-08-31', inTime: '09:00', outTime: '18:00' };
     await staff.api.post('/correction-requests', { ...request, staffId: staff.staffId });
     await owner.api.post(`/correction-requests/${request.id}/decision`, { status: 'approved' });
-    const [ownerPhone, staffPhone] = [await startPhone(owner), await startPhone(staff)];
 
-    await tapNotification(ownerPhone, 'correction_requested');
-    await tapNotification(staffPhone, 'correction_decided');
+    return { owner, staff };
+  }
 
-    expect(await findHeading(ownerPhone, 'To review')).toBeOnTheScreen();
-    expect(await staffPhone.findByText(/Monday, 31 August/)).toBeOnTheScreen();
+  it('opens the reviews for the owner', async () => {
+    const { owner } = await createDecidedCorrection();
+    const phone = await startPhone(owner);
+
+    await tapNotification(phone, 'correction_requested');
+
+    expect(await findHeading(phone, 'To review')).toBeOnTheScreen();
+  });
+
+  it('opens the corrected day for the staff member', async () => {
+    const { staff } = await createDecidedCorrection();
+    const phone = await startPhone(staff);
+
+    await tapNotification(phone, 'correction_decided');
+
+    expect(await phone.findByText(/Monday, 31 August/)).toBeOnTheScreen();
   });
 
   it('opens the camera for the staff member, and the selfie for the owner', async () => {

@@ -136,14 +136,26 @@ describe('the owner', () => {
     expect(readFileText(file).match(/\/Type \/Page\b/g)).toHaveLength(3);
   });
 
-  it('marks one payslip paid, and then unpaid', async () => {
+  async function markPaidByUpi() {
     const { owner } = await createSentRun();
     const phone = await openSentRun(owner);
     await phone.press('Payments, Still unpaid · ₹2,000');
-
     await phone.press('Ravi Kumar, Tap to mark paid, ₹2,000');
     await phone.press('UPI');
+
+    return phone;
+  }
+
+  it('marks one payslip paid', async () => {
+    const phone = await markPaidByUpi();
+
+    expect(await phone.findByLabelText('Still unpaid, ₹0')).toBeOnTheScreen();
+  });
+
+  it('marks a paid payslip unpaid', async () => {
+    const phone = await markPaidByUpi();
     await phone.findByLabelText('Still unpaid, ₹0');
+
     await phone.press('Ravi Kumar, Paid by UPI, ₹2,000');
     await phone.press('Mark unpaid');
 

@@ -49,14 +49,20 @@ it('shows when the request reaches the phone', async () => {
   expect(await ownerPhone.findByLabelText('Reached the phone, 09:04')).toBeOnTheScreen();
 });
 
-it('offers a call and an SMS with the deadline', async () => {
+it('offers a call', async () => {
   const { staff, ownerPhone } = await requestSelfie();
 
   await ownerPhone.press('Call');
+
+  expect(ownerPhone.device.linking.opened).toMatchObject([{ phone: staff.phone }]);
+});
+
+it('offers an SMS with the deadline', async () => {
+  const { staff, ownerPhone } = await requestSelfie();
+
   await ownerPhone.press('SMS');
 
   expect(ownerPhone.device.linking.opened).toMatchObject([
-    { phone: staff.phone },
     {
       phone: staff.phone,
       body: 'Please turn on the internet, open Dinbahi and send a selfie by 09:15.',

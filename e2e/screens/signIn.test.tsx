@@ -95,10 +95,15 @@ it('signs in with a resent code', async () => {
   expect(await phone.findByText('I own a business')).toBeOnTheScreen();
 });
 
-it('says that the employer sends a phone code, and that owners use e-mail', async () => {
+it('says that the employer sends a phone code', async () => {
   const phone = await requestCode('98765 43210');
 
   expect(phone.getByText('Your employer sends you the code by SMS')).toBeOnTheScreen();
+});
+
+it('tells an owner who enters a phone number to use e-mail', async () => {
+  const phone = await requestCode('98765 43210');
+
   expect(phone.getByText('Own a business? Use e-mail')).toBeOnTheScreen();
 });
 

@@ -26,7 +26,7 @@ it('imports from the empty state and goes on to an invite', async () => {
   expect(await phone.findByText('Invite code')).toBeOnTheScreen();
 });
 
-it('shows an error by row and column, then accepts the corrected file', async () => {
+it('shows an error by row and column', async () => {
   const phone = await openImport(await createOwner());
 
   await chooseFile(phone, 'Staff list\n\nName,Mobile,Salary\nAsha,9.87654E+09,15000');
@@ -35,6 +35,12 @@ it('shows an error by row and column, then accepts the corrected file', async ()
   expect(phone.getByText('Column B (Mobile): “9.87654E+09”')).toBeOnTheScreen();
   expect(phone.getByText(/^Excel shortened this number/)).toBeOnTheScreen();
   expect(phone.queryByText('Add 1 person')).toBeNull();
+});
+
+it('accepts the corrected file after an error', async () => {
+  const phone = await openImport(await createOwner());
+  await chooseFile(phone, 'Staff list\n\nName,Mobile,Salary\nAsha,9.87654E+09,15000');
+  await phone.findByText('Row 4 · Asha');
 
   await chooseFile(phone, 'Name,Mobile,Salary\nAsha,9876543210,15000');
 
