@@ -6,6 +6,9 @@ import { buildTabOptions, FloatingTabBar } from '.';
 import { Screen } from '../../components';
 import { renderWithProviders } from '../../components/test/renderWithProviders';
 
+// After a tab change, the navigator sets state from a timer, which would fire outside `act`.
+jest.useFakeTimers();
+
 const Tabs = createBottomTabNavigator();
 
 function TitleScreen({ route }) {
