@@ -8,11 +8,10 @@ import { StepperBar } from './StepperBar';
 interface MonthBarProps {
   month: Month;
   onChange: (month: Month) => void;
-  minMonth?: Month;
-  maxMonth?: Month;
+  maxMonth: Month;
 }
 
-export function MonthBar({ month, onChange, minMonth, maxMonth }: MonthBarProps): ReactElement {
+export function MonthBar({ month, onChange, maxMonth }: MonthBarProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -21,12 +20,11 @@ export function MonthBar({ month, onChange, minMonth, maxMonth }: MonthBarProps)
       previous={{
         label: t('common.previousMonth'),
         onPress: () => onChange(addMonths(month, -1)),
-        isDisabled: minMonth !== undefined && month <= minMonth,
       }}
       next={{
         label: t('common.nextMonth'),
         onPress: () => onChange(addMonths(month, 1)),
-        isDisabled: maxMonth !== undefined && month >= maxMonth,
+        isDisabled: month >= maxMonth,
       }}
     />
   );

@@ -12,7 +12,6 @@ interface RemoteImageProps {
   path: string;
   /** Describes the image to a screen reader. */
   label: string;
-  resizeMode?: 'contain' | 'cover';
   /** Must give the frame a size, such as an `aspectRatio`. */
   style: StyleProp<ViewStyle>;
 }
@@ -24,7 +23,7 @@ interface RemoteImageProps {
 export function RemoteImage({
   path,
   label,
-  resizeMode = 'contain',
+
   style,
 }: RemoteImageProps): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +45,7 @@ export function RemoteImage({
           role="img"
           aria-label={label}
           source={{ uri: file.uri }}
-          resizeMode={resizeMode}
+          resizeMode="contain"
           style={StyleSheet.absoluteFill}
         />
       ) : (

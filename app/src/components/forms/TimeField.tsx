@@ -4,13 +4,9 @@ import type { ReactElement } from 'react';
 import { DateTimeField } from './DateTimeField';
 import type { FieldProps } from './FieldFrame';
 
-interface TimeFieldProps extends FieldProps {
-  /** Where the picker opens while the field is empty. */
-  defaultTime?: TimeOfDay;
-}
+/** Where the picker opens while the field is empty. */
+const DEFAULT_TIME: TimeOfDay = '09:00';
 
-export function TimeField({ defaultTime = '09:00', ...fieldProps }: TimeFieldProps): ReactElement {
-  return (
-    <DateTimeField {...fieldProps} mode="time" defaultValue={defaultTime} formatValue={String} />
-  );
+export function TimeField(props: FieldProps): ReactElement {
+  return <DateTimeField {...props} mode="time" defaultValue={DEFAULT_TIME} formatValue={String} />;
 }
