@@ -1,10 +1,11 @@
+import { getYear } from '@dinbahi/domain/leave';
 import { addDays, type LocalDate } from '@dinbahi/domain/time';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDevice } from '../../device/DeviceProvider';
 import { formatDateWithWeekday, formatDateWithYear } from '../../i18n';
+import { DateTimeDialog } from '../overlays/DateTimeDialog';
 import { StepperBar } from './StepperBar';
 
 interface DayBarProps {
@@ -15,10 +16,9 @@ interface DayBarProps {
 
 /** Steps by a day. Its title opens the date picker. */
 export function DayBar({ date, maxDate, onChange }: DayBarProps): ReactElement {
-  const { t, i18n } = useTranslation();
-  const { dateTimePicker } = useDevice();
+  const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isInLatestYear = date.slice(0, 4) === maxDate.slice(0, 4);
+  const isInLatestYear = getYear(date) === getYear(maxDate);
 
   function confirmDate(pickedDate: LocalDate): void {
     setIsPickerOpen(false);
@@ -38,13 +38,10 @@ export function DayBar({ date, maxDate, onChange }: DayBarProps): ReactElement {
         }}
       />
       {isPickerOpen && (
-        <dateTimePicker.Dialog
+        <DateTimeDialog
           mode="date"
           initialValue={date}
           maxDate={maxDate}
-          languageCode={i18n.language}
-          confirmLabel={t('common.done')}
-          cancelLabel={t('common.cancel')}
           onConfirm={confirmDate}
           onCancel={() => setIsPickerOpen(false)}
         />

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DateTimeDialogProps } from '../../device/dateTimePicker/DateTimePicker';
-import { useDevice } from '../../device/DeviceProvider';
+import { DateTimeDialog } from '../overlays/DateTimeDialog';
 import type { FieldProps } from './FieldFrame';
 import { PickerBox } from './PickerBox';
 import { useFormField } from './useFormField';
@@ -26,8 +25,6 @@ export function DateTimeField({
   onChange,
   ...labelProps
 }: DateTimeFieldProps): ReactElement {
-  const { t, i18n } = useTranslation();
-  const { dateTimePicker } = useDevice();
   const { value, errorCode, setValue } = useFormField<string | null | undefined>(name);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -48,14 +45,11 @@ export function DateTimeField({
         onClear={() => setValue(undefined)}
       />
       {isOpen && (
-        <dateTimePicker.Dialog
+        <DateTimeDialog
           mode={mode}
           initialValue={value || defaultValue}
           minDate={minDate}
           maxDate={maxDate}
-          languageCode={i18n.language}
-          confirmLabel={t('common.done')}
-          cancelLabel={t('common.cancel')}
           onConfirm={confirmValue}
           onCancel={() => setIsOpen(false)}
         />
