@@ -1,11 +1,8 @@
 import { DAY_MS } from '@dinbahi/domain/time';
-import { z } from 'zod';
 
-import { sendRequest } from '../../services/sendRequest';
 import type { LeaveRequestItem } from './queueItem';
 import type { QueueSender } from './QueueSender';
-
-const responseSchema = z.object({ id: z.string() });
+import { sendSingleItem } from './sendSingleItem';
 
 export const leaveRequestSender: QueueSender<LeaveRequestItem> = {
   kind: 'leaveRequest',
@@ -15,22 +12,13 @@ export const leaveRequestSender: QueueSender<LeaveRequestItem> = {
   topic: 'leave',
 
   send(items) {
-    return async (dispatch) => {
-      const item = items[0] as LeaveRequestItem;
-      const { leaveName, paid, dayCount, ...input } = item.payload;
+    const item = items[0] as LeaveRequestItem;
+    const { leaveName, paid, dayCount, ...input } = item.payload;
 
-      const { data, error } = await dispatch(
-        sendRequest({
-          method: 'POST',
-          url: '/leave-requests',
-          data: { ...input, id: item.id, staffId: item.staffId },
-        }),
-      );
-      if (responseSchema.safeParse(data).data?.id !== item.id) {
-        return { error: error ?? { kind: 'foreign_response' } };
-      }
-
-      return { data: [{ ...item, status: 'received' }] };
-    };
+    return sendSingleItem(item, {
+      method: 'POST',
+      url: '/leave-requests',
+      data: { ...input, id: item.id, staffId: item.staffId },
+    });
   },
 };

@@ -1,12 +1,9 @@
 import { DAY_MS } from '@dinbahi/domain/time';
-import { z } from 'zod';
 
 import type { DeviceServices } from '../../device/DeviceServices';
-import { sendRequest } from '../../services/sendRequest';
 import type { SelfieItem } from './queueItem';
 import type { QueueSender } from './QueueSender';
-
-const responseSchema = z.object({ id: z.string() });
+import { sendSingleItem } from './sendSingleItem';
 
 function buildFormData({ clock, files }: DeviceServices, item: SelfieItem): FormData {
   const formData = new FormData();
@@ -36,18 +33,13 @@ export const selfieSender: QueueSender<SelfieItem> = {
     return async (dispatch, _getState, { device }) => {
       const item = items[0] as SelfieItem;
 
-      const { data, error } = await dispatch(
-        sendRequest({
+      return dispatch(
+        sendSingleItem(item, {
           method: 'POST',
           url: `/selfie-requests/${item.id}/photo`,
           data: buildFormData(device, item),
         }),
       );
-      if (responseSchema.safeParse(data).data?.id !== item.id) {
-        return { error: error ?? { kind: 'foreign_response' } };
-      }
-
-      return { data: [{ ...item, status: 'received' }] };
     };
   },
 
