@@ -35,7 +35,7 @@ export function BusinessesScreen({ navigation }: AppScreenProps<'Businesses'>): 
             key={businessId}
             avatarName={businessName}
             title={businessName}
-            detail={t(`account.roles.${role}`)}
+            detail={t(`staff.roles.${role}`)}
             chip={businessId === currentBusinessId ? currentChip : undefined}
             onPress={() => openBusiness(businessId)}
           />

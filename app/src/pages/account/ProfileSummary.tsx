@@ -18,8 +18,8 @@ export function ProfileSummary(): ReactElement {
 
   const figures = [
     { label: t('account.business'), value: businessName },
-    { label: t('account.role'), value: t(`account.roles.${role}`) },
-    { label: t('account.outlet'), value: outletName },
+    { label: t('account.role'), value: t(`staff.roles.${role}`) },
+    { label: t('outlets.outlet'), value: outletName },
   ].filter(({ value }) => value !== null);
 
   return (

@@ -33,7 +33,7 @@ export function OutletPayrollScreen({ outletId }: { outletId: string }): ReactEl
           onSelectMonth={selectMonth}
         />
       )}
-      {isSearchable && <SearchField label={t('payroll.search')} onSearch={setSearchText} />}
+      {isSearchable && <SearchField label={t('common.searchByName')} onSearch={setSearchText} />}
     </>
   );
 
@@ -49,7 +49,11 @@ export function OutletPayrollScreen({ outletId }: { outletId: string }): ReactEl
       getKey={(payslip) => payslip.staffId}
       renderItem={(payslip) => run && <PayrollRow payslip={payslip} month={run.month} />}
       emptyState={
-        isSearching ? <EmptyState icon="search" title={t('payroll.noMatch')} /> : <EmptyRunState />
+        isSearching ? (
+          <EmptyState icon="search" title={t('common.noNameMatch')} />
+        ) : (
+          <EmptyRunState />
+        )
       }
     />
   );

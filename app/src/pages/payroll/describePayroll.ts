@@ -32,7 +32,7 @@ export function describeRunTotal(t: TFunction, run: PayrollRunSummary): string {
 
   return joinParts([
     run.status === 'final' ? t('payroll.totalPay') : draftLabel,
-    t('payroll.staffCount', { count: run.payslips.length }),
+    t('common.staffCount', { count: run.payslips.length }),
   ]);
 }
 

@@ -41,10 +41,12 @@ export function ReportScreen({ route }: AppScreenProps<'Report'>): ReactElement 
             {REPORT_TABLES[kind].dayUnit && <PeriodModePicker {...periodProps} />}
             <PeriodBar {...periodProps} />
             {report && rowCount > 0 && <SummaryCard report={report} />}
-            {isSearchable && <SearchField label={t('payroll.search')} onSearch={setSearchText} />}
+            {isSearchable && (
+              <SearchField label={t('common.searchByName')} onSearch={setSearchText} />
+            )}
           </>
         }
-        listTitle={t('reports.staffCount', { count: rowCount })}
+        listTitle={t('common.staffCount', { count: rowCount })}
         getItems={({ rows }) => rows.filter(({ name }) => matchesName(name))}
         getKey={(row) => row.staffId}
         renderItem={(row) => (
@@ -52,7 +54,7 @@ export function ReportScreen({ route }: AppScreenProps<'Report'>): ReactElement 
         )}
         emptyState={
           rowCount > 0 ? (
-            <EmptyState icon="search" title={t('payroll.noMatch')} />
+            <EmptyState icon="search" title={t('common.noNameMatch')} />
           ) : (
             <EmptyState
               icon={REPORT_APPEARANCE[kind].icon}

@@ -1,12 +1,6 @@
 export const account = {
   business: 'Business',
   role: 'Role',
-  outlet: 'Outlet',
-  roles: {
-    owner: 'Owner',
-    manager: 'Manager',
-    staff: 'Staff',
-  },
   team: 'Your team',
   setup: 'Business set-up',
   myWork: 'My work',

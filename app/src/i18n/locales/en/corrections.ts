@@ -48,7 +48,6 @@ export const corrections = {
       scanned: 'Counted from scans',
       away: 'Day off or on leave',
     },
-    search: 'Search by name',
     notMarked: 'Not marked',
     markRest: 'Mark the rest present ({{count}})',
     save_one: 'Save for {{count}} person',

@@ -12,7 +12,6 @@ export const reports = {
     'wage-register': 'Pay and cuts, from payroll',
   } satisfies Record<ReportKind, string>,
   emptyMessage: 'Use the arrows to see other dates.',
-  staffCount: '{{count}} staff',
   timeCount_one: '{{count}} time',
   timeCount_other: '{{count}} times',
   stopCount_one: '{{count}} stop',
@@ -21,9 +20,7 @@ export const reports = {
   openAttendance: 'Open attendance',
   share: { pdf: 'Share PDF', csv: 'Share CSV' },
   period: {
-    label: 'Period',
     modes: { month: 'By month', week: 'By week', custom: 'Choose dates' },
-    chooseDate: 'Choose date',
     previous: 'Earlier dates',
     next: 'Later dates',
     from: 'First day',

@@ -2,7 +2,6 @@ import type { StaffErrorCode } from '@dinbahi/domain/staff';
 
 export const staff = {
   title: 'Staff',
-  outlet: 'Outlet',
   fieldWorker: 'Field staff',
   effectiveFrom: 'Starting from',
   fromDate: 'From {{date}}',

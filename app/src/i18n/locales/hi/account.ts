@@ -3,12 +3,6 @@ import type * as en from '../en';
 export const account: typeof en.account = {
   business: 'बिज़नेस',
   role: 'पद',
-  outlet: 'आउटलेट',
-  roles: {
-    owner: 'मालिक',
-    manager: 'मैनेजर',
-    staff: 'स्टाफ़',
-  },
   team: 'आपकी टीम',
   setup: 'बिज़नेस सेट-अप',
   myWork: 'मेरा काम',

@@ -44,7 +44,6 @@ export const corrections: typeof en.corrections = {
   register: {
     title: 'हाज़िरी लगाएँ',
     groups: { manual: 'इनकी हाज़िरी आप लगाएँ', scanned: 'स्कैन से लगी हाज़िरी', away: 'ऑफ़ या छुट्टी पर' },
-    search: 'नाम से खोजें',
     notMarked: 'नहीं लगी',
     markRest: 'बाकी सब हाज़िर ({{count}})',
     save_one: '{{count}} की हाज़िरी सेव करें',

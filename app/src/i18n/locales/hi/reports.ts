@@ -14,7 +14,6 @@ export const reports: typeof en.reports = {
     'wage-register': 'सबकी सैलरी और कटौती',
   },
   emptyMessage: 'तीर दबाकर दूसरी तारीखें देखें।',
-  staffCount: '{{count}} स्टाफ़',
   timeCount_one: '{{count}} बार',
   timeCount_other: '{{count}} बार',
   stopCount_one: '{{count}} स्टॉप',
@@ -23,9 +22,7 @@ export const reports: typeof en.reports = {
   openAttendance: 'हाज़िरी खोलें',
   share: { pdf: 'PDF भेजें', csv: 'CSV भेजें' },
   period: {
-    label: 'कब की रिपोर्ट',
     modes: { month: 'महीने की', week: 'हफ़्ते की', custom: 'तारीखें चुनें' },
-    chooseDate: 'तारीख चुनें',
     previous: 'पिछली तारीखें',
     next: 'अगली तारीखें',
     from: 'पहला दिन',

@@ -2,7 +2,6 @@ import type * as en from '../en';
 
 export const staff: typeof en.staff = {
   title: 'स्टाफ़',
-  outlet: 'आउटलेट',
   fieldWorker: 'फ़ील्ड स्टाफ़',
   effectiveFrom: 'कब से लागू',
   fromDate: '{{date}} से',

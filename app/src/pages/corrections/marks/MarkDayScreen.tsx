@@ -26,9 +26,7 @@ export function MarkDayScreen({ route }: AppScreenProps<'MarkDay'>): ReactElemen
   const listHeader = (
     <>
       <DayBar date={date} maxDate={today} onChange={register.changeDate} />
-      {isSearchable && (
-        <SearchField label={t('corrections.register.search')} onSearch={setSearchText} />
-      )}
+      {isSearchable && <SearchField label={t('common.searchByName')} onSearch={setSearchText} />}
       {unmarkedCount > 0 && !isSearching && (
         <Button
           isCompact

@@ -13,7 +13,7 @@ export function MarkAllPaidButton({ runKey, progress }: RunProps): ReactElement 
   const runAction = useApiAction();
   const [isChoosing, setIsChoosing] = useState(false);
   const [createPaymentBatch, { isLoading }] = useCreatePaymentBatchMutation();
-  const staffCount = t('payroll.staffCount', { count: progress.unpaidCount });
+  const staffCount = t('common.staffCount', { count: progress.unpaidCount });
 
   return (
     <>

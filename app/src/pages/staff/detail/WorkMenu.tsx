@@ -53,7 +53,7 @@ export function WorkMenu({ staff, isEditable }: WorkMenuProps): ReactElement {
       />
       <Row
         icon="outlet"
-        title={canTransfer ? t('staff.transfer.title') : t('staff.outlet')}
+        title={canTransfer ? t('staff.transfer.title') : t('outlets.outlet')}
         detail={appendNextChange(staff.outletName, staff.assignments)}
         onPress={canTransfer ? () => navigation.navigate('TransferStaff', params) : undefined}
       />

@@ -81,7 +81,7 @@ function AddStaffForm({ outletId, hasOutletChoice }: AddStaffFormProps): ReactEl
         <PayFields payType={form.values.payType} />
       </Card>
       <Card variant="form">
-        {hasOutletChoice && <OutletField label={t('staff.outlet')} />}
+        {hasOutletChoice && <OutletField label={t('outlets.outlet')} />}
         <JobFields />
       </Card>
     </FormScreen>

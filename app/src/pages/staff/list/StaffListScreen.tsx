@@ -41,7 +41,7 @@ export function StaffListScreen(): ReactElement {
       trailing={
         outlets.length > 1 && (
           <PillPicker
-            label={t('staff.outlet')}
+            label={t('outlets.outlet')}
             options={outletOptions}
             value={outletId ?? null}
             onChange={setOutletChoice}
