@@ -6,6 +6,9 @@ import { matchIds } from '../../db/expressions';
 /**
  * Serialises changes to these people's attendance, leave and pay until `transaction` ends.
  * Rows are locked in id order, so that two callers cannot deadlock.
+ *
+ * `savePunches` compares `lock_version` to detect that what a scan read is out of date. So any
+ * transaction that changes a person's punches, pings, schedules or outlet must call this.
  */
 export async function lockStaff(transaction: Database, staffIds: readonly string[]): Promise<void> {
   await sql`

@@ -5,6 +5,7 @@ import type { Database } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
 import { type ActorMembership, selectOutletIdOnDate } from '../access';
 import { findUnfinalisedPayMonth } from '../payroll/findUnfinalisedPayMonth';
+import { lockOutletAssignments } from './lockOutletAssignments';
 
 /** Soft-deletes an outlet with no staff and no pay to finalise, and deactivates its checkpoints. */
 export async function deleteOutlet(
@@ -16,13 +17,7 @@ export async function deleteOutlet(
   const now = clock.now();
 
   await db.transaction().execute(async (transaction) => {
-    // Adding or transferring staff takes a key-share lock on the outlet, which this lock excludes.
-    await transaction
-      .selectFrom('outlets')
-      .select('id')
-      .where('id', '=', outletId)
-      .forUpdate()
-      .execute();
+    await lockOutletAssignments(transaction, outletId);
     if (await hasStaff(transaction, outletId, toLocalDate(now.getTime(), timeZone))) {
       throw new ApiError(409, 'outlet_has_staff', `outletId=${outletId} has staff records`);
     }

@@ -10,6 +10,7 @@ import type { ActorMembership } from '../access';
 import { rebuildAttendanceDays } from '../attendance/rebuildAttendanceDays';
 import { assertPeriodOpen } from '../payroll/assertPeriodOpen';
 import { lockAssignedStaff } from './lockAssignedStaff';
+import { lockOutletAssignments } from './lockOutletAssignments';
 import { loadOutlet } from './queries';
 import { HISTORY_START_DATE, setOutletSchedule } from './setOutletSchedule';
 
@@ -58,6 +59,10 @@ async function changeSchedule(
   { effectiveFrom, schedule }: DatedSchedule,
   today: LocalDate,
 ): Promise<void> {
+  // A transfer locks the person and then the outlet, so the same order here avoids a deadlock.
+  // The second call adds anyone whose transfer committed while this one waited for the outlet.
+  await lockAssignedStaff(transaction, [outletId]);
+  await lockOutletAssignments(transaction, outletId);
   const staffIds = await lockAssignedStaff(transaction, [outletId]);
   await assertPeriodOpen(transaction, { staffIds, from: effectiveFrom });
 

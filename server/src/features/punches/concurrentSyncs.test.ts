@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 
 import {
   buildPunch,
+  createOutlet,
   createWorkplace,
   DEFAULT_SCHEDULE,
   getAttendanceDay,
@@ -11,6 +12,7 @@ import {
   syncPunches,
   toIsoInstant,
 } from '../../../test';
+import { lockTable } from '../../../test/lockTable';
 import { lockStaff } from '../attendance/lockStaff';
 
 const server = await startTestServer();
@@ -57,4 +59,40 @@ it('assigns a scan by a schedule that commits while the scan waits for the lock'
   await transaction.commit().execute();
 
   expect(await scan).toMatchObject({ status: 'valid', kind: 'out' });
+});
+
+it('pairs scans by the schedule that an outlet gets during a transfer to it', async () => {
+  const workplace = await createWorkplace(server);
+  const { owner, staff } = workplace;
+  const { outletId } = await createOutlet(server, owner);
+  await scanCheckpoint(server, workplace, '2026-09-21 22:00');
+  await scanCheckpoint(server, workplace, '06:00');
+  const effectiveFrom = '2026-09-21';
+  const nightShift = { shiftStart: '22:00', shiftEnd: '06:00', effectiveFrom };
+  const lock = await lockTable(server, 'audit_entries');
+
+  const transfer = Promise.resolve(
+    owner.client.post(`/staff/${staff.staffId}/transfer`, { outletId, effectiveFrom }).expect(200),
+  );
+  await lock.waitForBlockedWrites();
+  const edit = Promise.resolve(owner.client.patch(`/outlets/${outletId}`, nightShift).expect(200));
+  await expect.poll(countBlockedQueries).toBe(2);
+  await lock.release();
+  await Promise.all([transfer, edit]);
+
+  expect(await getAttendanceDay(staff, '2026-09-21')).toMatchObject({ workedMin: 480 });
+});
+
+it('stores a punch once when its retry arrives before it has committed', async () => {
+  const workplace = await createWorkplace(server);
+  const { staff } = workplace;
+  const punch = buildPunch(workplace, '09:00');
+  const lock = await lockTable(server, 'punches');
+
+  const syncs = [syncPunches(server, staff, [punch]), syncPunches(server, staff, [punch])];
+  await lock.waitForBlockedWrites(2);
+  await lock.release();
+
+  const expectedResults = [{ id: punch.id, status: 'valid', kind: 'in' }];
+  expect(await Promise.all(syncs)).toEqual([expectedResults, expectedResults]);
 });
