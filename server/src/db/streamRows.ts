@@ -6,6 +6,7 @@ import { type Pool, Query } from 'pg';
 /**
  * Yields the rows of one query as they arrive, with the column names that the SQL gives them.
  * The connection is not paused, so memory stays bounded only if the consumer awaits no I/O.
+ * Other consumers need `iterateRows`, which costs a transaction and a query for each batch.
  */
 export async function* streamRows<Row>(
   pool: Pool,

@@ -8,6 +8,7 @@ import {
 import { MINUTE_MS } from '@dinbahi/domain/time';
 import { sql } from 'kysely';
 
+import { acquireAdvisoryLock } from '../../db/acquireAdvisoryLock';
 import type { Database } from '../../db/database';
 
 export interface CodeRecipient {
@@ -23,7 +24,7 @@ export function getAuthId({ email, phone }: RequestCodeInput): string {
 
 /** Serialises changes to the codes and the failure count of `authId` until the transaction ends. */
 export async function lockAuthId(transaction: Database, authId: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${authId}, 0))`.execute(transaction);
+  await acquireAdvisoryLock(transaction, authId);
 }
 
 function generateCode(): string {

@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
 import { hasFinalRun } from '../payroll/hasFinalRun';
+import { lockBusiness } from '../payroll/lockBusiness';
 
 export async function loadBusinessSettings(
   db: Database,
@@ -28,13 +29,7 @@ export async function updateBusinessSettings(
   input: UpdateBusinessInput,
 ): Promise<BusinessSettings> {
   const settings = await db.transaction().execute(async (transaction) => {
-    // The lock keeps a concurrent Finalise from using a `payCycleDay` that is about to change.
-    await transaction
-      .selectFrom('businesses')
-      .select('id')
-      .where('id', '=', businessId)
-      .forNoKeyUpdate()
-      .execute();
+    await lockBusiness(transaction, businessId);
 
     const previous = await loadBusinessSettings(transaction, businessId);
     const { name = previous.name, payCycleDay = previous.payCycleDay } = input;

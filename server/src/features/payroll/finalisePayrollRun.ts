@@ -14,12 +14,8 @@ import { findLatestFinalMonth, findRunRow } from './finalRunQueries';
 import { listDraftStaff } from './listDraftStaff';
 import { loadDraftPayslips } from './loadDraftPayslips';
 import { getTotalNetPaise, loadPayrollRun } from './loadPayrollRun';
-import {
-  getMonthAtInstant,
-  type NamedOutlet,
-  type PayrollBusiness,
-  type PayrollScope,
-} from './payrollScope';
+import { lockBusiness } from './lockBusiness';
+import { getMonthAtInstant, type NamedOutlet, type PayrollScope } from './payrollScope';
 import { storeFinalRun } from './storeFinalRun';
 
 export interface FinaliseRequest extends FinalisePayrollInput {
@@ -46,16 +42,6 @@ export async function finalisePayrollRun(
 
     return loadPayrollRun(transaction, scope, outlet);
   });
-}
-
-/** Finalise calls run one at a time in a business, because one can move a person between drafts. */
-function lockBusiness(transaction: Database, businessId: string): Promise<PayrollBusiness> {
-  return transaction
-    .selectFrom('businesses')
-    .select(['id as businessId', 'name as businessName', 'timeZone', 'payCycleDay'])
-    .where('id', '=', businessId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
 }
 
 async function assertMonthInOrder(

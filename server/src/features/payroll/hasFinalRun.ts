@@ -1,6 +1,6 @@
 import type { Database } from '../../db/database';
 
-/** Finalise locks the business's row, so the answer holds while the caller has that row locked. */
+/** The result stays valid while the caller holds `lockBusiness`. */
 export async function hasFinalRun(db: Database, businessId: string): Promise<boolean> {
   const run = await db
     .selectFrom('payrollRuns')

@@ -9,6 +9,7 @@ import {
 import { type Request, Router } from 'express';
 
 import type { ServerContext } from '../../context';
+import { readSnapshot } from '../../db/readSnapshot';
 import { getPathId } from '../../http/getPathId';
 import { parseInput } from '../../http/parseInput';
 import {
@@ -51,10 +52,7 @@ export function createPayrollRouter(context: ServerContext): Router {
     const scope = parseScope(context, request, membership);
 
     // One snapshot, so that a Finalise that commits meanwhile is seen wholly or not at all.
-    const run = await db
-      .transaction()
-      .setIsolationLevel('repeatable read')
-      .execute((transaction) => loadPayrollRun(transaction, scope, outlet));
+    const run = await readSnapshot(db, (snapshot) => loadPayrollRun(snapshot, scope, outlet));
 
     response.json(summarisePayrollRun(run));
   });

@@ -2,7 +2,7 @@ import { SECOND_MS, toLocalDate } from '@dinbahi/domain/time';
 import type { Response } from 'express';
 
 import type { ServerContext } from '../../context';
-import { readSnapshot } from '../../db/readSnapshot';
+import { streamSnapshot } from '../../db/readSnapshot';
 import { sendFile } from '../../http/sendFile';
 import type { ActorMembership } from '../access';
 import { recordAuditEntry } from '../audit/recordAuditEntry';
@@ -38,7 +38,7 @@ export async function sendRecordsExport(
   });
 
   response.setTimeout(IDLE_TIMEOUT_MS);
-  await readSnapshot(db, async (snapshot) => {
+  await streamSnapshot(db, async (snapshot) => {
     const scope = await loadExportScope(snapshot, owner, now);
 
     await sendFile(response, {

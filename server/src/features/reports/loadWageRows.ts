@@ -2,6 +2,7 @@ import { getPayMonth, type PayrollRun, type Payslip } from '@dinbahi/domain/payr
 import type { ReportRow } from '@dinbahi/domain/reports';
 
 import type { Database } from '../../db/database';
+import { readSnapshot } from '../../db/readSnapshot';
 import { findFinalRun } from '../payroll/finalRunQueries';
 import { loadDraftPayslips } from '../payroll/loadDraftPayslips';
 import type { NamedOutlet, PayrollScope } from '../payroll/payrollScope';
@@ -18,20 +19,17 @@ export function loadWageRows(
   const scope: PayrollScope = { business, month, nowMs, includeRemainingDays: false };
 
   // One snapshot, so that a concurrent transfer or Finalise cannot drop a person or list them twice.
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async (transaction) => {
-      const outlets = outlet ? [outlet] : await listOutlets(transaction, business.businessId);
-      const rowsByOutlet: ReportRow[][] = [];
+  return readSnapshot(db, async (snapshot) => {
+    const outlets = outlet ? [outlet] : await listOutlets(snapshot, business.businessId);
+    const rowsByOutlet: ReportRow[][] = [];
 
-      for (const runOutlet of outlets) {
-        const run = await loadOutletRun(transaction, scope, runOutlet);
-        rowsByOutlet.push(run.payslips.map((payslip) => toWageRow(payslip, run)));
-      }
+    for (const runOutlet of outlets) {
+      const run = await loadOutletRun(snapshot, scope, runOutlet);
+      rowsByOutlet.push(run.payslips.map((payslip) => toWageRow(payslip, run)));
+    }
 
-      return rowsByOutlet.flat();
-    });
+    return rowsByOutlet.flat();
+  });
 }
 
 /** Includes deleted outlets, whose final runs remain. */

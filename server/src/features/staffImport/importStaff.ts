@@ -1,7 +1,7 @@
 import type { ImportedStaff, StaffImportResult } from '@dinbahi/domain/staffImport';
-import { sql } from 'kysely';
 
 import type { ServerContext } from '../../context';
+import { acquireAdvisoryLock } from '../../db/acquireAdvisoryLock';
 import type { Database } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
 import { createInvalidInputError } from '../../http/parseInput';
@@ -42,8 +42,7 @@ export async function importStaff(
 
 /** Serialises a business's imports, and keeps its outlets from being deleted during one. */
 async function lockForImport(transaction: Database, businessId: string): Promise<void> {
-  const lockName = `staff_import:${businessId}`;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
+  await acquireAdvisoryLock(transaction, `staff_import:${businessId}`);
 
   await transaction
     .selectFrom('outlets')
