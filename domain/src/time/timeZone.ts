@@ -2,6 +2,7 @@
 // India, but a zone with daylight saving needs a build with later years by then.
 import moment from 'moment-timezone/builds/moment-timezone-with-data-1970-2030.js';
 
+import type { Clock } from './clock';
 import { formatUtcDate, type LocalDate } from './localDate';
 import type { TimeOfDay } from './timeOfDay';
 import { MINUTE_MS } from './units';
@@ -24,6 +25,10 @@ export function toInstantMs(date: LocalDate, minuteOfDay: number, timeZone: stri
 
 export function toLocalDate(instantMs: number, timeZone: string): LocalDate {
   return formatUtcDate(toWallClockMs(instantMs, timeZone));
+}
+
+export function getCurrentDate(clock: Clock, timeZone: string): LocalDate {
+  return toLocalDate(clock.now().getTime(), timeZone);
 }
 
 export function formatTimeOfDay(instantMs: number, timeZone: string): TimeOfDay {

@@ -1,6 +1,6 @@
 import type { Advance, CreateAdvanceInput, CreateRepaymentInput } from '@dinbahi/domain/advances';
 import type { AuditEvent } from '@dinbahi/domain/audit';
-import { type LocalDate, toLocalDate } from '@dinbahi/domain/time';
+import { getCurrentDate, type LocalDate } from '@dinbahi/domain/time';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
@@ -46,7 +46,7 @@ export async function recordRepayment(
   advanceId: string,
   input: CreateRepaymentInput,
 ): Promise<Advance> {
-  const today = toLocalDate(context.clock.now().getTime(), access.membership.timeZone);
+  const today = getCurrentDate(context.clock, access.membership.timeZone);
 
   await changeLedger(context, access, async (transaction) => {
     const advance = await requireAdvance(transaction, advanceId);

@@ -5,15 +5,13 @@ import type { Database } from '../../db/database';
 import { matchIds } from '../../db/expressions';
 import { deleteOffDutyPings } from '../locations/deleteOffDutyPings';
 import { deriveWorkdays } from './deriveWorkdays';
+import { getEnclosingSpan } from './getEnclosingSpan';
 import { loadStaffCalendars, type StaffDaysFilter } from './loadStaffCalendars';
 import { lockStaff } from './lockStaff';
 import { buildSummaryUpsert, deleteSummaryRecords, listValidPunches } from './summaryQueries';
 
 /** Bounds the number of punches in memory. */
 const STAFF_BATCH_SIZE = 500;
-
-/** Covers any time zone's offset plus a workday that runs into the next date. */
-const PUNCH_PADDING_DAYS = 3;
 
 interface RebuildScope {
   businessId: string;
@@ -48,11 +46,8 @@ export async function rebuildAttendanceDays(
 }
 
 async function rebuildBatch(transaction: Database, filter: StaffDaysFilter): Promise<void> {
-  const punchRange = padRange(filter.range, PUNCH_PADDING_DAYS);
-  const punches = await listValidPunches(transaction, filter.staffIds, {
-    startMs: Date.parse(punchRange.from),
-    endMs: Date.parse(punchRange.to),
-  });
+  const span = getEnclosingSpan(filter.range);
+  const punches = await listValidPunches(transaction, filter.staffIds, span);
   const punchesByStaffId = groupBy(punches, (punch) => punch.staffId);
 
   const calendars = await loadStaffCalendars(transaction, filter);

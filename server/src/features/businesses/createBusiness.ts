@@ -9,6 +9,7 @@ import type { Database } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { createInvalidInputError } from '../../http/parseInput';
 import type { Actor } from '../access';
+import { setInitialUserName } from '../auth/setInitialUserName';
 
 const DEFAULT_LEAVE_TYPES = [
   { name: 'privilege', paid: true, yearlyQuota: 12 },
@@ -59,7 +60,6 @@ export async function createBusiness(
   return { ...business, createdAt: business.createdAt.toISOString() };
 }
 
-/** Also sets the user's name if it is empty. */
 async function insertOwnerStaff(
   transaction: Database,
   business: Selectable<Tables['businesses']>,
@@ -78,10 +78,5 @@ async function insertOwnerStaff(
     })
     .execute();
 
-  await transaction
-    .updateTable('users')
-    .set({ name })
-    .where('id', '=', business.ownerId)
-    .where('name', '=', '')
-    .execute();
+  await setInitialUserName(transaction, business.ownerId, name);
 }

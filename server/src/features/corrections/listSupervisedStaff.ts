@@ -1,4 +1,4 @@
-import { toLocalDate } from '@dinbahi/domain/time';
+import { getCurrentDate } from '@dinbahi/domain/time';
 
 import type { AccessContext, OutletAccess } from '../access';
 import { listOutletStaff, type StaffName } from '../attendance/listOutletStaff';
@@ -8,7 +8,7 @@ export async function listSupervisedStaff(
   { db, clock }: AccessContext,
   { membership, outlet }: OutletAccess,
 ): Promise<StaffName[]> {
-  const today = toLocalDate(clock.now().getTime(), membership.timeZone);
+  const today = getCurrentDate(clock, membership.timeZone);
   const staff = await listOutletStaff(db, { ...membership, outletId: outlet.id }, today);
 
   return staff.filter(({ staffId }) => staffId !== membership.staffId);

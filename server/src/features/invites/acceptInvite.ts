@@ -6,6 +6,7 @@ import type { Database } from '../../db/database';
 import { isConstraintViolation } from '../../db/errors';
 import { ApiError } from '../../http/ApiError';
 import { type Actor, requireFullSession } from '../access';
+import { setInitialUserName } from '../auth/setInitialUserName';
 import { publishStaffChange } from '../staff/publishStaffChange';
 import { loadStaff, updateStaffRow } from '../staff/queries';
 import { NO_INVITE } from './inviteCodes';
@@ -50,12 +51,7 @@ async function linkUser(transaction: Database, invite: OpenInvite, userId: strin
     throw error;
   }
 
-  await transaction
-    .updateTable('users')
-    .set({ name: invite.staffName })
-    .where('id', '=', userId)
-    .where('name', '=', '')
-    .execute();
+  await setInitialUserName(transaction, userId, invite.staffName);
 }
 
 /** A shared sign-in code activates a record but leaves its invite open, so it may be active here. */

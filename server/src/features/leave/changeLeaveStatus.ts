@@ -1,5 +1,5 @@
 import { canCancelOwnLeave, type LeaveDecisionInput } from '@dinbahi/domain/leave';
-import { toLocalDate } from '@dinbahi/domain/time';
+import { getCurrentDate } from '@dinbahi/domain/time';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
@@ -38,7 +38,7 @@ export function cancelLeaveRequest(
   leaveRequestId: string,
 ): Promise<void> {
   const { membership, staff } = access;
-  const today = toLocalDate(context.clock.now().getTime(), membership.timeZone);
+  const today = getCurrentDate(context.clock, membership.timeZone);
   const change = { leaveRequestId, status: 'cancelled' } as const;
 
   return changeStatus(context, access, change, async (transaction, row) => {

@@ -6,7 +6,7 @@ import {
   type PendingLeavePage,
   type PendingLeaveQuery,
 } from '@dinbahi/domain/leave';
-import { type LocalDate, toLocalDate } from '@dinbahi/domain/time';
+import { getCurrentDate, type LocalDate } from '@dinbahi/domain/time';
 import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { ServerContext } from '../../context';
@@ -123,7 +123,7 @@ export async function listPendingLeave(
   membership: ActorMembership,
   { outletId, ...page }: PendingLeaveQuery,
 ): Promise<PendingLeavePage> {
-  const today = toLocalDate(clock.now().getTime(), membership.timeZone);
+  const today = getCurrentDate(clock, membership.timeZone);
   const outletIdFilter = membership.outletId ?? outletId;
 
   let query = selectLeaveRequests(db)

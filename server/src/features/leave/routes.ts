@@ -6,7 +6,7 @@ import {
   pendingLeaveQuerySchema,
   updateLeaveTypeSchema,
 } from '@dinbahi/domain/leave';
-import { toLocalDate } from '@dinbahi/domain/time';
+import { getCurrentDate } from '@dinbahi/domain/time';
 import { Router, type Request } from 'express';
 
 import type { ServerContext } from '../../context';
@@ -66,7 +66,7 @@ export function createLeaveRouter(context: ServerContext): Router {
     const { membership } = await requireStaffSelfOrSupervisor(context, request.actor, staffId);
 
     const { businessId, timeZone } = membership;
-    const year = getYear(toLocalDate(context.clock.now().getTime(), timeZone));
+    const year = getYear(getCurrentDate(context.clock, timeZone));
     const years = { fromYear: year - 1, toYear: year + 1 };
 
     response.json(await loadLeaveContext(context.db, { businessId, staffId }, years));

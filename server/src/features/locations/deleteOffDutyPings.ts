@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 import { matchIds } from '../../db/expressions';
+import { getEnclosingSpan } from '../attendance/getEnclosingSpan';
 import type { StaffDaysFilter } from '../attendance/loadStaffCalendars';
-import { getEnclosingSpan, loadWorkingTimes, type WorkingTime } from './loadWorkingTimes';
+import { loadWorkingTimes, type WorkingTime } from './loadWorkingTimes';
 
 /**
  * Deletes the pings that a late punch, a correction or a new schedule has put outside working

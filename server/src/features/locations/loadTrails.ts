@@ -3,8 +3,9 @@ import { buildTrail, type DayTrail, type Ping } from '@dinbahi/domain/locations'
 
 import type { Database } from '../../db/database';
 import { matchIds, toEpochMs } from '../../db/expressions';
+import { getEnclosingSpan } from '../attendance/getEnclosingSpan';
 import type { StaffDaysFilter } from '../attendance/loadStaffCalendars';
-import { getEnclosingSpan, loadWorkingTimes, type WorkingTime } from './loadWorkingTimes';
+import { loadWorkingTimes, type WorkingTime } from './loadWorkingTimes';
 
 /**
  * Loads the trail of each workday that has a ping, keyed by staff id and oldest first, in four

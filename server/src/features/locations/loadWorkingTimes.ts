@@ -2,10 +2,11 @@ import { assignPunchKinds, type TimedPunch } from '@dinbahi/domain/attendance';
 import { groupBy } from '@dinbahi/domain/collections';
 import { listWorkingSpans } from '@dinbahi/domain/locations';
 import { getWorkdayDate, getWorkdaySpan, type TimeSpan } from '@dinbahi/domain/schedule';
-import { type DateRange, isDateInRange, type LocalDate, padRange } from '@dinbahi/domain/time';
+import { type DateRange, isDateInRange, type LocalDate } from '@dinbahi/domain/time';
 
 import type { Database } from '../../db/database';
 import { type CorrectionRecord, listCorrectionRecords } from '../attendance/dayRecordQueries';
+import { getEnclosingSpan } from '../attendance/getEnclosingSpan';
 import {
   loadStaffCalendars,
   type StaffCalendar,
@@ -13,22 +14,12 @@ import {
 } from '../attendance/loadStaffCalendars';
 import { listValidPunches } from '../attendance/summaryQueries';
 
-/** Covers any time zone's offset plus a workday that runs into the next date. */
-const PADDING_DAYS = 3;
-
 export interface WorkingTime {
   staffId: string;
   /** From the start of the range's first workday to the end of its last. */
   bounds: TimeSpan;
   /** The workdays that have a valid punch, oldest first. */
   days: { date: LocalDate; spans: TimeSpan[] }[];
-}
-
-/** Returns a span that contains the workdays of `range` under any schedule and time zone. */
-export function getEnclosingSpan(range: DateRange): TimeSpan {
-  const { from, to } = padRange(range, PADDING_DAYS);
-
-  return { startMs: Date.parse(from), endMs: Date.parse(to) };
 }
 
 /** Loads when each person was checked in on the workdays of `range`, in three queries. */

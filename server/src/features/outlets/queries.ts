@@ -1,6 +1,6 @@
 import type { Outlet } from '@dinbahi/domain/outlets';
 import type { DatedSchedule } from '@dinbahi/domain/schedule';
-import { getEffectiveEntry, toLocalDate } from '@dinbahi/domain/time';
+import { getCurrentDate, getEffectiveEntry } from '@dinbahi/domain/time';
 import { sql } from 'kysely';
 
 import { createNotFoundError } from '../../http/ApiError';
@@ -25,7 +25,7 @@ export async function listOutlets(
   { db, clock }: AccessContext,
   { businessId, timeZone, outletId }: OutletScope,
 ): Promise<Outlet[]> {
-  const today = toLocalDate(clock.now().getTime(), timeZone);
+  const today = getCurrentDate(clock, timeZone);
   const rows = await db
     .selectFrom('outlets')
     .select(['id', 'businessId', 'name', 'address', 'lat', 'lng', 'radiusM'])

@@ -2,6 +2,7 @@ import type { LocalDate } from '@dinbahi/domain/time';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
+import { matchIds } from '../../db/expressions';
 import { ApiError } from '../../http/ApiError';
 
 /**
@@ -19,7 +20,7 @@ export async function assertPeriodOpen(
     select staff.id as staff_id, run.month
     from staff
     join payroll_runs run on run.business_id = staff.business_id
-    where staff.id = any(${staffIds})
+    where ${matchIds('staff.id', staffIds)}
       and run.from_date > ${from}
       and (
         exists (select from payslips where staff_id = staff.id and month = run.month)

@@ -13,6 +13,12 @@ import type { Database } from '../../db/database';
 import { loadPayrollOutlets } from './loadPayrollOutlets';
 import type { PayrollScope } from './payrollScope';
 
+/** The assignments of the enclosing query's `staff` row, oldest first. */
+export const OUTLET_ASSIGNMENTS = sql<OutletAssignment[]>`to_json(array(
+  select json_build_object('effectiveFrom', effective_from, 'outletId', outlet_id)
+  from outlet_assignments where staff_id = staff.id order by effective_from
+))`;
+
 export type DraftFilter = { outletId: string } | { staffId: string };
 
 interface CandidateRow {
@@ -99,10 +105,7 @@ async function listCandidates(
         )
         from pay_terms where staff_id = staff.id order by effective_from
       )) as pay_terms,
-      to_json(array(
-        select json_build_object('effectiveFrom', effective_from, 'outletId', outlet_id)
-        from outlet_assignments where staff_id = staff.id order by effective_from
-      )) as assignments,
+      ${OUTLET_ASSIGNMENTS} as assignments,
       case when previous.id is not null then json_build_object(
         'grossPaise', previous.gross_paise,
         'otPayPaise', previous.ot_pay_paise,

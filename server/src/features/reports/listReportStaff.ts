@@ -4,6 +4,7 @@ import type { OutletAssignment } from '@dinbahi/domain/staff';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
+import { OUTLET_ASSIGNMENTS } from '../payroll/listDraftStaff';
 import { loadPayrollOutlets } from '../payroll/loadPayrollOutlets';
 import type { NamedOutlet } from '../payroll/payrollScope';
 import type { ReportScope } from './reportScope';
@@ -60,10 +61,7 @@ async function listCandidates(
     select
       staff.id as staff_id,
       staff.name,
-      to_json(array(
-        select json_build_object('effectiveFrom', effective_from, 'outletId', outlet_id)
-        from outlet_assignments where staff_id = staff.id order by effective_from
-      )) as assignments,
+      ${OUTLET_ASSIGNMENTS} as assignments,
       case when run.id is not null
         then json_build_object('id', run.outlet_id, 'name', run.outlet_name)
       end as payslip_outlet

@@ -7,8 +7,9 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { matchIds, toEpochMs } from '../../db/expressions';
 import { streamRows } from '../../db/streamRows';
+import { getEnclosingSpan } from '../attendance/getEnclosingSpan';
 import { buildDayTrails } from '../locations/loadTrails';
-import { getEnclosingSpan, loadWorkingTimes } from '../locations/loadWorkingTimes';
+import { loadWorkingTimes } from '../locations/loadWorkingTimes';
 import { listReportStaff } from './listReportStaff';
 import type { ReportScope } from './reportScope';
 

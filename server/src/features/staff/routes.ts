@@ -10,7 +10,7 @@ import {
   transferStaffSchema,
   updateStaffSchema,
 } from '@dinbahi/domain/staff';
-import { toLocalDate } from '@dinbahi/domain/time';
+import { getCurrentDate } from '@dinbahi/domain/time';
 import { type Request, Router } from 'express';
 
 import type { ServerContext } from '../../context';
@@ -73,7 +73,7 @@ export function createStaffRouter(context: ServerContext): Router {
     }
 
     const outletId = membership.outletId ?? query.outletId;
-    const today = toLocalDate(context.clock.now().getTime(), membership.timeZone);
+    const today = getCurrentDate(context.clock, membership.timeZone);
     const page = await listStaff(context.db, { ...query, businessId, outletId }, today);
     const staff = page.staff.map((record) => redactInvite(membership.role, record));
     response.json({ ...page, staff });
@@ -83,7 +83,7 @@ export function createStaffRouter(context: ServerContext): Router {
     const staffId = getPathId(request, 'staffId');
     const { membership } = await requireStaffSelfOrSupervisor(context, request.actor, staffId);
 
-    const today = toLocalDate(context.clock.now().getTime(), membership.timeZone);
+    const today = getCurrentDate(context.clock, membership.timeZone);
     const staff = await loadStaffDetail(context.db, staffId, today);
     response.json(redactInvite(membership.role, staff));
   });
