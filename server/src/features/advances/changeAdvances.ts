@@ -9,7 +9,7 @@ import { ApiError, createNotFoundError } from '../../http/ApiError';
 import { createInvalidInputError } from '../../http/parseInput';
 import type { StaffAccess } from '../access';
 import { lockStaff } from '../attendance/lockStaff';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordStaffAuditEntry } from '../audit/recordAuditEntries';
 import { insertAdvanceEntries, listAdvances, requireAdvance } from './queries';
 
 const ID_CONSTRAINTS = ['advances_pkey', 'advance_entries_pkey'];
@@ -138,10 +138,10 @@ function assertRepaymentValid(
 /** Runs `applyChange` under the lock that Finalise takes, and audits the event that it returns. */
 async function changeLedger(
   { db, clock, realtime }: ServerContext,
-  { membership, staff }: StaffAccess,
+  access: StaffAccess,
   applyChange: (transaction: Database) => Promise<AuditEvent | null>,
 ): Promise<void> {
-  const { id: staffId, businessId, outletId } = staff;
+  const { id: staffId, businessId, outletId } = access.staff;
 
   try {
     await db.transaction().execute(async (transaction) => {
@@ -149,13 +149,7 @@ async function changeLedger(
 
       const event = await applyChange(transaction);
       if (event) {
-        await recordAuditEntry(transaction, {
-          businessId,
-          actorStaffId: membership.staffId,
-          subjectStaffId: staffId,
-          event,
-          createdAt: clock.now(),
-        });
+        await recordStaffAuditEntry(transaction, access, event, clock.now());
       }
     });
   } catch (error) {
@@ -163,5 +157,5 @@ async function changeLedger(
     throw isIdUsed ? createInvalidInputError({ id: 'already_used' }) : error;
   }
 
-  realtime.publish({ topic: 'advances', businessId, outletId: outletId ?? undefined, staffId });
+  realtime.publish({ topic: 'advances', businessId, outletId, staffId });
 }

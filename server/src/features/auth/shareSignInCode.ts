@@ -3,7 +3,7 @@ import type { SharedSignInCode } from '@dinbahi/domain/auth';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
 import { createForbiddenError, type StaffAccess } from '../access';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordStaffAuditEntry } from '../audit/recordAuditEntries';
 import { enforceLockout } from './lockout';
 import { issueSignInCode } from './signInCodes';
 import { deleteSignInRequest } from './signInRequests';
@@ -11,10 +11,10 @@ import { deleteSignInRequest } from './signInRequests';
 /** Issues a code for the owner to send by SMS. Its session opens only this staff record. */
 export async function shareSignInCode(
   { db, clock, realtime }: ServerContext,
-  { membership, staff }: StaffAccess,
+  access: StaffAccess,
 ): Promise<SharedSignInCode> {
-  const { id: staffId, businessId, phone } = staff;
-  if (staff.role === 'owner' || staff.status === 'inactive') {
+  const { id: staffId, businessId, phone, role, status } = access.staff;
+  if (role === 'owner' || status === 'inactive') {
     throw createForbiddenError(`staffId=${staffId} to be an invited or active employee`);
   }
   if (!phone) {
@@ -28,13 +28,7 @@ export async function shareSignInCode(
   const { code, expiresAt } = await db.transaction().execute(async (transaction) => {
     const issuedCode = await issueSignInCode(transaction, { authId: phone, staffId }, now);
     await deleteSignInRequest(transaction, staffId);
-    await recordAuditEntry(transaction, {
-      businessId,
-      actorStaffId: membership.staffId,
-      subjectStaffId: staffId,
-      event: { action: 'sign_in_code_shared' },
-      createdAt: now,
-    });
+    await recordStaffAuditEntry(transaction, access, { action: 'sign_in_code_shared' }, now);
     return issuedCode;
   });
 

@@ -4,7 +4,7 @@ import type { LocalDate } from '@dinbahi/domain/time';
 import type { ServerContext } from '../../context';
 import type { StaffAccess } from '../access';
 import { lockStaff } from '../attendance/lockStaff';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordStaffAuditEntry } from '../audit/recordAuditEntries';
 import { assertPeriodOpen } from '../payroll/assertPeriodOpen';
 import { applyCorrections } from './applyCorrections';
 import { publishAttendanceChange } from './publishAttendanceChange';
@@ -39,9 +39,11 @@ export async function correctDay(
 /** Returns the day to what its scans say. */
 export async function removeCorrection(
   context: ServerContext,
-  { membership, staff }: StaffAccess,
+  access: StaffAccess,
   date: LocalDate,
 ): Promise<void> {
+  const { staff } = access;
+
   await context.db.transaction().execute(async (transaction) => {
     await lockStaff(transaction, [staff.id]);
     await assertPeriodOpen(transaction, { staffIds: [staff.id], from: date });
@@ -53,13 +55,12 @@ export async function removeCorrection(
       .executeTakeFirstOrThrow();
 
     if (numDeletedRows > 0n) {
-      await recordAuditEntry(transaction, {
-        businessId: staff.businessId,
-        actorStaffId: membership.staffId,
-        subjectStaffId: staff.id,
-        event: { action: 'correction_removed', date },
-        createdAt: context.clock.now(),
-      });
+      await recordStaffAuditEntry(
+        transaction,
+        access,
+        { action: 'correction_removed', date },
+        context.clock.now(),
+      );
     }
   });
 

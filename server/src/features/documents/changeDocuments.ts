@@ -13,7 +13,7 @@ import { createInvalidInputError } from '../../http/parseInput';
 import { normaliseImage } from '../../images/normaliseImage';
 import type { StaffAccess } from '../access';
 import { lockStaff } from '../attendance/lockStaff';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordStaffAuditEntry } from '../audit/recordAuditEntries';
 import { type DocumentFile, listDocuments } from './queries';
 
 const PDF_SIGNATURE = '%PDF-';
@@ -92,17 +92,16 @@ async function toDocumentFile(content: Buffer): Promise<DocumentFile> {
 /** Runs `applyChange` in a transaction that locks the staff record, and publishes the change. */
 async function changeDocuments<Result>(
   { db, clock, realtime }: ServerContext,
-  { membership, staff }: StaffAccess,
+  access: StaffAccess,
   applyChange: (transaction: Database, recordAuditEvent: RecordAuditEvent) => Promise<Result>,
 ): Promise<Result> {
-  const { id: staffId, businessId, outletId } = staff;
-  const auditFields = { businessId, actorStaffId: membership.staffId, subjectStaffId: staffId };
+  const { id: staffId, businessId, outletId } = access.staff;
 
   const result = await db.transaction().execute(async (transaction) => {
     await lockStaff(transaction, [staffId]);
 
     return applyChange(transaction, (event) =>
-      recordAuditEntry(transaction, { ...auditFields, event, createdAt: clock.now() }),
+      recordStaffAuditEntry(transaction, access, event, clock.now()),
     );
   });
 

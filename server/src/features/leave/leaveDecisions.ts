@@ -9,7 +9,7 @@ import type { DateRange } from '@dinbahi/domain/time';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import type { AccessContext, StaffAccess } from '../access';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordStaffAuditEntry } from '../audit/recordAuditEntries';
 import { notifyStaff } from '../notifications/notify';
 
 export interface LeaveDecision extends DateRange {
@@ -21,22 +21,21 @@ export interface LeaveDecision extends DateRange {
 /** Sets the request's status and audits it. `db` is the transaction that holds the staff lock. */
 export async function storeDecision(
   { db, clock }: AccessContext,
-  { membership, staff }: StaffAccess,
+  access: StaffAccess,
   { leaveRequestId, status, note, from, to }: LeaveDecision,
 ): Promise<void> {
   await db
     .updateTable('leaveRequests')
-    .set({ status, note: note || null, decidedBy: membership.staffId })
+    .set({ status, note: note || null, decidedBy: access.membership.staffId })
     .where('id', '=', leaveRequestId)
     .execute();
 
-  await recordAuditEntry(db, {
-    businessId: staff.businessId,
-    actorStaffId: membership.staffId,
-    subjectStaffId: staff.id,
-    event: { action: 'leave_decided', leaveRequestId, status, from, to },
-    createdAt: clock.now(),
-  });
+  await recordStaffAuditEntry(
+    db,
+    access,
+    { action: 'leave_decided', leaveRequestId, status, from, to },
+    clock.now(),
+  );
 }
 
 /** A correction takes precedence over leave, so an `absent` one would hide the approved days. */

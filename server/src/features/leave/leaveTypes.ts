@@ -6,7 +6,7 @@ import type { Database } from '../../db/database';
 import { createNotFoundError } from '../../http/ApiError';
 import { createInvalidInputError } from '../../http/parseInput';
 import type { ActorMembership } from '../access';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordAuditEntry } from '../audit/recordAuditEntries';
 
 export function listLeaveTypes(db: Database, businessId: string): Promise<LeaveType[]> {
   return db

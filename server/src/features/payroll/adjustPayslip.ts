@@ -12,7 +12,7 @@ import type { Database } from '../../db/database';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
 import { createInvalidInputError } from '../../http/parseInput';
 import { lockStaff } from '../attendance/lockStaff';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordAuditEntry } from '../audit/recordAuditEntries';
 import { findManualAdjustment, savePayslipOverrides } from './adjustmentQueries';
 import { findFinalPayslip } from './finalRunQueries';
 import type { DraftPayslip } from './loadDraftPayslips';

@@ -9,7 +9,7 @@ import type { Database } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
 import type { AccessContext, ActorMembership } from '../access';
 import { lockStaff } from '../attendance/lockStaff';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordAuditEntry } from '../audit/recordAuditEntries';
 import { findLatestFinalMonth, findRunRow } from './finalRunQueries';
 import { listDraftStaff } from './listDraftStaff';
 import { loadDraftPayslips } from './loadDraftPayslips';

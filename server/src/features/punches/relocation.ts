@@ -4,7 +4,7 @@ import { getDistanceM } from '@dinbahi/domain/geo';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import type { ActorMembership } from '../access';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordAuditEntry } from '../audit/recordAuditEntries';
 import { notifySupervisors } from '../notifications/notify';
 import type { ScannedCheckpoint } from './checkpointStates';
 

@@ -5,7 +5,7 @@ import type { ServerContext } from '../../context';
 import { streamSnapshot } from '../../db/readSnapshot';
 import { sendFile } from '../../http/sendFile';
 import type { ActorMembership } from '../access';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordAuditEntry } from '../audit/recordAuditEntries';
 import { createZipStream, type ZipEntry } from './createZipStream';
 import { type ExportScope, loadExportScope } from './exportScope';
 import { iterateDocumentEntries, iterateSelfieEntries } from './fileEntries';

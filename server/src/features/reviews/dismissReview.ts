@@ -3,17 +3,18 @@ import type { LocalDate } from '@dinbahi/domain/time';
 import type { ServerContext } from '../../context';
 import type { StaffAccess } from '../access';
 import { lockStaff } from '../attendance/lockStaff';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordStaffAuditEntry } from '../audit/recordAuditEntries';
 import { publishAttendanceChange } from '../corrections/publishAttendanceChange';
 import { listOpenReviews } from './listOpenReviews';
 
 /** Removes a day from the review list and leaves its attendance as it is. */
 export async function dismissReview(
   context: ServerContext,
-  { membership, staff }: StaffAccess,
+  access: StaffAccess,
   date: LocalDate,
 ): Promise<void> {
-  const { businessId, timeZone } = membership;
+  const { staff } = access;
+  const { businessId, timeZone } = access.membership;
   const now = context.clock.now();
 
   await context.db.transaction().execute(async (transaction) => {
@@ -34,13 +35,7 @@ export async function dismissReview(
       .insertInto('reviewDismissals')
       .values(causes.map((cause) => ({ staffId: staff.id, date, cause })))
       .execute();
-    await recordAuditEntry(transaction, {
-      businessId,
-      actorStaffId: membership.staffId,
-      subjectStaffId: staff.id,
-      event: { action: 'review_dismissed', date },
-      createdAt: now,
-    });
+    await recordStaffAuditEntry(transaction, access, { action: 'review_dismissed', date }, now);
   });
 
   publishAttendanceChange(context, staff);

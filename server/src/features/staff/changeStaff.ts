@@ -6,7 +6,7 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import type { StaffAccess } from '../access';
 import { lockStaff } from '../attendance/lockStaff';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordStaffAuditEntry } from '../audit/recordAuditEntries';
 import { redactInvite } from './accessControl';
 import { publishStaffChange } from './publishStaffChange';
 import { loadStaffDetail } from './queries';
@@ -29,11 +29,9 @@ export async function changeStaff(
   access: StaffAccess,
   applyChange: (change: StaffChange) => Promise<void>,
 ): Promise<StaffDetail> {
-  const { businessId, staffId: actorStaffId, timeZone } = access.membership;
   const staffId = access.staff.id;
   const now = clock.now();
-  const today = toLocalDate(now.getTime(), timeZone);
-  const auditFields = { businessId, actorStaffId, subjectStaffId: staffId, createdAt: now };
+  const today = toLocalDate(now.getTime(), access.membership.timeZone);
 
   const { previous, next } = await db.transaction().execute(async (transaction) => {
     await lockStaff(transaction, [staffId]);
@@ -44,7 +42,7 @@ export async function changeStaff(
       staff,
       now,
       today,
-      recordAuditEvent: (event) => recordAuditEntry(transaction, { ...auditFields, event }),
+      recordAuditEvent: (event) => recordStaffAuditEntry(transaction, access, event, now),
     });
     return { previous: staff, next: await loadStaffDetail(transaction, staffId, today) };
   });

@@ -2,7 +2,7 @@ import type { Staff } from '@dinbahi/domain/staff';
 
 import type { Database } from '../../db/database';
 import { selectCurrentOutletId } from '../access';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordAuditEntry } from '../audit/recordAuditEntries';
 import { issueInvite } from '../invites/inviteCodes';
 import { updateStaffRow } from './queries';
 import { deleteSharedCodes } from './sharedCodes';

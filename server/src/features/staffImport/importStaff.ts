@@ -5,7 +5,7 @@ import { acquireAdvisoryLock } from '../../db/acquireAdvisoryLock';
 import type { Database } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
 import { createInvalidInputError } from '../../http/parseInput';
-import { recordAuditEntry } from '../audit/recordAuditEntry';
+import { recordAuditEntry } from '../audit/recordAuditEntries';
 import { insertStaff } from '../staff/insertStaff';
 import { publishStaffChange } from '../staff/publishStaffChange';
 import { deriveStaffId } from './deriveStaffId';
