@@ -37,12 +37,7 @@ export async function verifySignInCode(
   if (actor.scopeStaffId) {
     // The record may have changed from invited to active.
     for (const { businessId, outletId, staffId } of actor.memberships) {
-      context.realtime.publish({
-        topic: 'staff',
-        businessId,
-        outletId: outletId ?? undefined,
-        staffId,
-      });
+      context.realtime.publish({ topic: 'staff', businessId, outletId, staffId });
     }
   }
   return { token, ...(await loadAccount(context.db, actor)) };

@@ -6,8 +6,8 @@ import type { StaffAccess } from '../access';
 import { lockStaff } from '../attendance/lockStaff';
 import { recordStaffAuditEntry } from '../audit/recordAuditEntries';
 import { assertPeriodOpen } from '../payroll/assertPeriodOpen';
+import { publishStaffChange } from '../staff/publishStaffChange';
 import { applyCorrections } from './applyCorrections';
-import { publishAttendanceChange } from './publishAttendanceChange';
 
 export async function correctDay(
   context: ServerContext,
@@ -33,7 +33,7 @@ export async function correctDay(
       .execute();
   });
 
-  publishAttendanceChange(context, staff);
+  publishStaffChange(context.realtime, staff, ['attendance']);
 }
 
 /** Returns the day to what its scans say. */
@@ -64,5 +64,5 @@ export async function removeCorrection(
     }
   });
 
-  publishAttendanceChange(context, staff);
+  publishStaffChange(context.realtime, staff, ['attendance']);
 }

@@ -11,9 +11,9 @@ import { createInvalidInputError } from '../../http/parseInput';
 import type { ActorMembership, StaffAccess } from '../access';
 import { lockStaff } from '../attendance/lockStaff';
 import { notifyStaff, notifySupervisors } from '../notifications/notify';
+import { publishStaffChange } from '../staff/publishStaffChange';
 import { applyCorrections } from './applyCorrections';
 import { listCorrectionRequests, loadCorrectionRequest } from './correctionRequestQueries';
-import { publishAttendanceChange } from './publishAttendanceChange';
 import { type ChangeSet, resolveCorrections } from './resolveCorrections';
 
 /** A retry with the same `id` changes nothing. */
@@ -78,7 +78,7 @@ export async function decideCorrectionRequest(
   });
 
   if (hasChanged) {
-    publishAttendanceChange(context, staff);
+    publishStaffChange(context.realtime, staff, ['attendance']);
     await notifyStaff(context, [staff.id], {
       type: 'correction_decided',
       status,

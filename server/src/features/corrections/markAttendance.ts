@@ -1,49 +1,17 @@
 import {
-  type DayRegister,
-  getUnworkedClass,
   isScheduledDay,
   type MarkDayInput,
   type MarkRangeInput,
 } from '@dinbahi/domain/corrections';
-import type { LocalDate } from '@dinbahi/domain/time';
 
 import type { ServerContext } from '../../context';
 import { createInvalidInputError } from '../../http/parseInput';
 import { createForbiddenError, type OutletAccess, type StaffAccess } from '../access';
 import { loadAttendanceDays } from '../attendance/loadAttendanceDays';
 import { lockStaff } from '../attendance/lockStaff';
+import { publishStaffChange } from '../staff/publishStaffChange';
 import { applyCorrections } from './applyCorrections';
 import { listSupervisedStaff } from './listSupervisedStaff';
-import { publishAttendanceChange } from './publishAttendanceChange';
-
-/** Lists the people whom `markDay` accepts for `date`. */
-export async function loadDayRegister(
-  context: ServerContext,
-  access: OutletAccess,
-  date: LocalDate,
-): Promise<DayRegister> {
-  const staff = await listSupervisedStaff(context, access);
-  const getDays = await loadAttendanceDays(context.db, {
-    businessId: access.outlet.businessId,
-    staffIds: staff.map(({ staffId }) => staffId),
-    range: { from: date, to: date },
-    nowMs: context.clock.now().getTime(),
-  });
-
-  const entries = staff.flatMap((person) =>
-    getDays(person.staffId)
-      .filter(({ phase }) => phase !== 'future')
-      .map((day) => ({
-        ...person,
-        class: day.class,
-        isCheckedIn: day.openInMs !== null,
-        isCorrected: day.isCorrected,
-        unworkedClass: getUnworkedClass(day),
-      })),
-  );
-
-  return { entries };
-}
 
 /** Sets the class of many people for one day. */
 export async function markDay(
@@ -105,6 +73,6 @@ export async function markRange(
     return changes.length;
   });
 
-  publishAttendanceChange(context, staff);
+  publishStaffChange(context.realtime, staff, ['attendance']);
   return dayCount;
 }

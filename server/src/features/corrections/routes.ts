@@ -24,7 +24,8 @@ import { loadStaffCalendar } from '../attendance/loadStaffCalendars';
 import { correctDay, removeCorrection } from './correctDay';
 import { listCorrectionRequests, loadCorrectionRequest } from './correctionRequestQueries';
 import { createCorrectionRequest, decideCorrectionRequest } from './correctionRequests';
-import { loadDayRegister, markDay, markRange } from './markAttendance';
+import { loadDayRegister } from './loadDayRegister';
+import { markDay, markRange } from './markAttendance';
 
 export function createCorrectionsRouter(context: ServerContext): Router {
   const router = Router();

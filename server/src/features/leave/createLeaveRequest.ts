@@ -6,12 +6,12 @@ import type { AccessContext, StaffAccess } from '../access';
 import { lockStaff } from '../attendance/lockStaff';
 import { notifySupervisors } from '../notifications/notify';
 import { assertPeriodOpen } from '../payroll/assertPeriodOpen';
+import { publishStaffChange } from '../staff/publishStaffChange';
 import { assertLeaveAllowed, loadContextForRange } from './assertLeaveAllowed';
 import {
   deleteAbsentCorrections,
   type LeaveDecision,
   publishDecision,
-  publishTopics,
   storeDecision,
 } from './leaveDecisions';
 import { findLeaveRequestRow } from './queries';
@@ -30,7 +30,7 @@ export async function requestLeave(
   }
 
   // A payroll draft lists pending leave among its warnings.
-  publishTopics(context, staff, ['leave', 'payroll']);
+  publishStaffChange(context.realtime, staff, ['leave', 'payroll']);
   await notifySupervisors(
     context,
     { businessId: staff.businessId, outletId: staff.outletId, excludedStaffId: staff.id },

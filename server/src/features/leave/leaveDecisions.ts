@@ -3,7 +3,6 @@ import {
   type LeaveCalendar,
   listWorkingDates,
 } from '@dinbahi/domain/leave';
-import type { ChangeTopic } from '@dinbahi/domain/realtime';
 import type { DateRange } from '@dinbahi/domain/time';
 
 import type { ServerContext } from '../../context';
@@ -11,6 +10,7 @@ import type { Database } from '../../db/database';
 import type { AccessContext, StaffAccess } from '../access';
 import { recordStaffAuditEntry } from '../audit/recordAuditEntries';
 import { notifyStaff } from '../notifications/notify';
+import { publishStaffChange } from '../staff/publishStaffChange';
 
 export interface LeaveDecision extends DateRange {
   leaveRequestId: string;
@@ -53,23 +53,13 @@ export async function deleteAbsentCorrections(
     .execute();
 }
 
-export function publishTopics(
-  { realtime }: ServerContext,
-  { id, businessId, outletId }: StaffAccess['staff'],
-  topics: ChangeTopic[],
-): void {
-  for (const topic of topics) {
-    realtime.publish({ topic, businessId, outletId, staffId: id });
-  }
-}
-
 /** Call it after the transaction has committed. */
 export async function publishDecision(
   context: ServerContext,
   { membership, staff }: StaffAccess,
   { status, from, to }: LeaveDecision,
 ): Promise<void> {
-  publishTopics(context, staff, ['leave', 'attendance', 'payroll']);
+  publishStaffChange(context.realtime, staff, ['leave', 'attendance', 'payroll']);
 
   if (membership.staffId !== staff.id) {
     await notifyStaff(context, [staff.id], { type: 'leave_decided', status, from, to });

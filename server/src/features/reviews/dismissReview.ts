@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context';
 import type { StaffAccess } from '../access';
 import { lockStaff } from '../attendance/lockStaff';
 import { recordStaffAuditEntry } from '../audit/recordAuditEntries';
-import { publishAttendanceChange } from '../corrections/publishAttendanceChange';
+import { publishStaffChange } from '../staff/publishStaffChange';
 import { listOpenReviews } from './listOpenReviews';
 
 /** Removes a day from the review list and leaves its attendance as it is. */
@@ -38,5 +38,5 @@ export async function dismissReview(
     await recordStaffAuditEntry(transaction, access, { action: 'review_dismissed', date }, now);
   });
 
-  publishAttendanceChange(context, staff);
+  publishStaffChange(context.realtime, staff, ['attendance']);
 }

@@ -1,5 +1,4 @@
-import type { ChangeTopic } from '@dinbahi/domain/realtime';
-import type { Staff } from '@dinbahi/domain/staff';
+import type { ChangeEvent, ChangeTopic } from '@dinbahi/domain/realtime';
 
 import type { Realtime } from '../../realtime/realtime';
 
@@ -16,7 +15,11 @@ const DEPENDENT_TOPICS: ChangeTopic[] = [
 /** Without `id`, only the outlet's supervisors are told. */
 export function publishStaffChange(
   realtime: Realtime,
-  { id: staffId, businessId, outletId }: Pick<Staff, 'businessId' | 'outletId'> & { id?: string },
+  {
+    id: staffId,
+    businessId,
+    outletId,
+  }: Pick<ChangeEvent, 'businessId' | 'outletId'> & { id?: string },
   topics = DEPENDENT_TOPICS,
 ): void {
   for (const topic of topics) {
