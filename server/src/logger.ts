@@ -9,7 +9,7 @@ const SMTP_REFUSAL_CODES: unknown[] = ['EENVELOPE', 'EMESSAGE'];
  * Keeps an allowlist of fields. Libraries attach request data to their errors, such as pg's
  * `detail` with the whole row and body-parser's `body`.
  */
-function serializeError(error: unknown): object {
+function serialiseError(error: unknown): object {
   if (!(error instanceof Error)) {
     return { type: typeof error };
   }
@@ -27,5 +27,5 @@ function serializeError(error: unknown): object {
 }
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serializeError } }, destination);
+  return pino({ level, serializers: { err: serialiseError } }, destination);
 }

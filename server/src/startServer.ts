@@ -89,7 +89,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
     async stop() {
       logger.info('Server stopping');
       await Promise.all([drainHttpServer(httpServer), io.close(), jobRunner.stop()]);
-      realtime.flush();
+      realtime.flushCommands();
       await pdfRenderer.stop();
       await drainPool(pool);
       await drainPool(adapterPool);

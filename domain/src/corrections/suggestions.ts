@@ -48,7 +48,7 @@ export function suggestCorrectionTimes(
 ): CorrectionTimes {
   const startMs = toInstantMs(shift.date, toMinuteOfDay(shift.shiftStart), timeZone);
   const endMs = startMs + getShiftLengthMin(shift) * MINUTE_MS;
-  const scannedMs = assignPunchKinds(dropRetries(punches))
+  const scannedMs = assignPunchKinds(removeRetries(punches))
     .filter(({ kind }) => kind !== 'ignored')
     .map(({ atMs }) => atMs);
 
@@ -80,7 +80,7 @@ export function suggestReviewFix(
 
   const isPunchMissing =
     flags.includes('missing_check_out') ||
-    dropRetries(punches).some(({ status }) => status === 'rejected');
+    removeRetries(punches).some(({ status }) => status === 'rejected');
   const hasWrongTimes = flags.includes('clock_skew') || flags.includes('scanned_after_correction');
   if (hasWrongTimes || (isPunchMissing && day.class !== 'full')) {
     return suggestedTimes;
@@ -119,18 +119,20 @@ function completePairs(instantsMs: number[], shift: TimeSpan): number[] {
   return [...instantsMs.slice(0, -2), ...departuresMs];
 }
 
-function dropRetries(punches: readonly AttemptedPunch[]): AttemptedPunch[] {
-  const keptPunches = punches.filter(({ status }) => status === 'valid');
+function removeRetries(punches: readonly AttemptedPunch[]): AttemptedPunch[] {
+  const distinctPunches = punches.filter(({ status }) => status === 'valid');
   const rejectedPunches = punches.filter(({ status }) => status === 'rejected');
-  const arrivalMs = Math.min(...keptPunches.map(({ atMs }) => atMs));
+  const arrivalMs = Math.min(...distinctPunches.map(({ atMs }) => atMs));
 
   for (const punch of rejectedPunches.sort((a, b) => a.atMs - b.atMs)) {
     const isArrivalAttempt = punch.atMs < arrivalMs && arrivalMs - punch.atMs < ARRIVAL_WINDOW_MS;
-    const isRetry = keptPunches.some(({ atMs }) => Math.abs(atMs - punch.atMs) <= RETRY_WINDOW_MS);
+    const isRetry = distinctPunches.some(
+      ({ atMs }) => Math.abs(atMs - punch.atMs) <= RETRY_WINDOW_MS,
+    );
     if (!isArrivalAttempt && !isRetry) {
-      keptPunches.push(punch);
+      distinctPunches.push(punch);
     }
   }
 
-  return keptPunches;
+  return distinctPunches;
 }

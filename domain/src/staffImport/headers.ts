@@ -29,7 +29,7 @@ export const TEMPLATE_HEADERS: Record<Language, string[]> = {
   ],
 };
 
-type HeaderMeaning = Pick<ImportColumn, 'field' | 'payType'>;
+type HeaderMapping = Pick<ImportColumn, 'field' | 'payType'>;
 
 const RATE_KEYS = toMatchKeys(`salary, gross salary, pay, pay rate, rate, wage, wages, wage rate,
   pagar, vetan, सैलरी, वेतन, पगार, तनख़्वाह, तनख़ा, मज़दूरी, दर, रेट`);
@@ -44,7 +44,7 @@ function listRateKeys(payType: PayType): string[] {
 }
 
 // `Overtime`, `Date` and `Net pay` are absent on purpose: a wage register means other things by them.
-const HEADER_SYNONYMS: (HeaderMeaning & { keys: string[] })[] = [
+const HEADER_SYNONYMS: (HeaderMapping & { keys: string[] })[] = [
   {
     field: 'name',
     keys: toMatchKeys(`name, names, full name, first name, staff name, employee name, employee,
@@ -98,20 +98,20 @@ const STOP_WORDS = toMatchKeys(`staff, employee, emp, worker, s, of, the, in, no
 // `Salary/month` is a rate, and `Salary month` is not.
 const UNIT_SLASH = /\/(?= ?(month|day|hour)\b)/i;
 
-const MEANINGS_BY_KEY = new Map(
-  HEADER_SYNONYMS.flatMap(({ keys, ...meaning }) => keys.map((key) => [key, meaning])),
+const MAPPINGS_BY_KEY = new Map(
+  HEADER_SYNONYMS.flatMap(({ keys, ...mapping }) => keys.map((key) => [key, mapping])),
 );
 
-export function parseHeader(header: string): HeaderMeaning {
+export function parseHeader(header: string): HeaderMapping {
   const words = header
     .replace(UNIT_SLASH, ' per ')
     .split(/[^\p{L}\p{M}\p{N}]+/u)
     .map(toMatchKey);
   const significantWords = words.filter((word) => !STOP_WORDS.includes(word));
-  const meaning =
-    MEANINGS_BY_KEY.get(words.join('')) ?? MEANINGS_BY_KEY.get(significantWords.join(''));
+  const mapping =
+    MAPPINGS_BY_KEY.get(words.join('')) ?? MAPPINGS_BY_KEY.get(significantWords.join(''));
 
-  return meaning ?? { field: null };
+  return mapping ?? { field: null };
 }
 
 /** Returns true for `Joined (MM/DD/YYYY)`. */

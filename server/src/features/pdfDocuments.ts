@@ -10,7 +10,7 @@ export interface PdfData {
 }
 
 /** These run in the PDF worker, and add their own pages. */
-export const pdfDrawers: {
+export const DRAW_FUNCTIONS: {
   [Kind in keyof PdfData]: (document: PdfDocument, data: PdfData[Kind]) => void;
 } = {
   payslips: drawPayslips,

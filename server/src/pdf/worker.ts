@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 
 import PDFDocument from 'pdfkit';
 
-import { type PdfData, pdfDrawers } from '../features/pdfDocuments';
+import { type PdfData, DRAW_FUNCTIONS } from '../features/pdfDocuments';
 
 export interface PdfTask<Kind extends keyof PdfData = keyof PdfData> {
   kind: Kind;
@@ -21,7 +21,7 @@ export default function renderPdf<Kind extends keyof PdfData>({
     info: { Creator: 'Dinbahi' },
   });
 
-  pdfDrawers[kind](document, data);
+  DRAW_FUNCTIONS[kind](document, data);
   document.end();
 
   return buffer(document);

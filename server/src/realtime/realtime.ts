@@ -14,7 +14,7 @@ export interface Realtime {
   disconnectSession(sessionId: string): void;
   disconnectStaff(staffId: string): void;
   /** Relays the pending commands to the other processes now. */
-  flush(): void;
+  flushCommands(): void;
 }
 
 function listChangeRooms({ businessId, outletId, staffId }: ChangeEvent): string[] {
@@ -46,7 +46,7 @@ function runCommand(io: SocketServer, command: RoomCommand): void {
 export function createRealtime(io: SocketServer): Realtime {
   const pendingCommands: RoomCommand[] = [];
 
-  function flush(): void {
+  function flushCommands(): void {
     if (pendingCommands.length > 0) {
       io.serverSideEmit('commands', pendingCommands.splice(0));
     }
@@ -56,7 +56,7 @@ export function createRealtime(io: SocketServer): Realtime {
     runCommand(io, command);
 
     if (pendingCommands.length === 0) {
-      setTimeout(flush, RELAY_DELAY_MS);
+      setTimeout(flushCommands, RELAY_DELAY_MS);
     }
     pendingCommands.push(command);
   }
@@ -77,6 +77,6 @@ export function createRealtime(io: SocketServer): Realtime {
     disconnectStaff(staffId) {
       dispatchCommand({ type: 'disconnect', rooms: [getRoomName('staff', staffId)] });
     },
-    flush,
+    flushCommands,
   };
 }

@@ -15,7 +15,7 @@ afterEach(() => vi.restoreAllMocks());
 async function skipToLastAttempt() {
   await sql`
     select graphile_worker.reschedule_jobs(array[id], run_at := now(), attempts := 7)
-    from graphile_worker.jobs where task_identifier = 'email_payslip'
+    from graphile_worker.jobs where task_identifier = 'emailPayslip'
   `.execute(server.db);
 }
 

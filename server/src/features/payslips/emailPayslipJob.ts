@@ -19,7 +19,7 @@ interface EmailPayload {
 }
 
 export const emailPayslipJob: Job<EmailPayload> = {
-  name: 'email_payslip',
+  name: 'emailPayslip',
   priority: BULK_PRIORITY,
   async run(context, payload, attemptNumber) {
     const state = await selectPayslips(context.db)

@@ -20,7 +20,7 @@ export function loadWageRows(
 
   // One snapshot, so that a concurrent transfer or Finalise cannot drop a person or list them twice.
   return readSnapshot(db, async (snapshot) => {
-    const outlets = outlet ? [outlet] : await listOutlets(snapshot, business.businessId);
+    const outlets = outlet ? [outlet] : await listAllOutlets(snapshot, business.businessId);
     const rowsByOutlet: ReportRow[][] = [];
 
     for (const runOutlet of outlets) {
@@ -33,7 +33,7 @@ export function loadWageRows(
 }
 
 /** Includes deleted outlets, whose final runs remain. */
-function listOutlets(db: Database, businessId: string): Promise<NamedOutlet[]> {
+function listAllOutlets(db: Database, businessId: string): Promise<NamedOutlet[]> {
   return db
     .selectFrom('outlets')
     .select(['id', 'name'])

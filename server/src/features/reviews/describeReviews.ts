@@ -30,7 +30,7 @@ export async function describeReviews(
   businessId: string,
   reviews: NamedReview[],
 ): Promise<DayReview[]> {
-  const punchesByDay = groupBy(await listValidPunches(db, businessId, reviews), formatDayKey);
+  const punchesByDay = groupBy(await listReviewedPunches(db, businessId, reviews), formatDayKey);
 
   return reviews.map((review) =>
     describeReview(review, punchesByDay.get(formatDayKey(review)) ?? []),
@@ -85,7 +85,7 @@ function listRelatedPunches(
     .sort((a, b) => a.atMs - b.atMs);
 }
 
-async function listValidPunches(
+async function listReviewedPunches(
   db: Database,
   businessId: string,
   reviews: OpenReview[],
