@@ -153,3 +153,17 @@ export async function createStaff(server: TestServer, { businessId, outletId }, 
   const { id: staffId, phone } = staff;
   return { staffId, businessId, outletId, userId, phone, email, token, client };
 }
+
+export function insertFinalAugustRun(server: TestServer, { businessId, outletId }) {
+  return insertRow(server, 'payrollRuns', {
+    businessId,
+    outletId,
+    month: '2026-08',
+    fromDate: '2026-08-01',
+    toDate: '2026-08-31',
+    businessName: 'Agrawal Namkeen',
+    outletName: 'Vijay Nagar',
+    includeRemainingDays: false,
+    finalisedAt: server.clock.now(),
+  });
+}

@@ -3,12 +3,12 @@ import { describe, expect, it } from 'vitest';
 
 import {
   connectSocket,
-  createApiClient,
   createOwner,
   createStaff,
   createUser,
   createWorkplace,
   signInUser,
+  signInWithSharedCode,
   startTestServer,
 } from '../../../test';
 import { createPayrollFixture } from '../payroll/test/createPayrollFixture';
@@ -22,13 +22,6 @@ async function hasRow(table, id) {
 
 async function getStaffRecord({ owner, staff }) {
   return (await owner.client.get(`/staff/${staff.staffId}`).expect(200)).body;
-}
-
-async function signInWithSharedCode({ owner, staff }) {
-  const { phone, code } = (await owner.client.post(`/staff/${staff.staffId}/sign-in-code`)).body;
-  const { token, user } = (await anonymousClient.post('/auth/verify', { phone, code })).body;
-
-  return { userId: user.id, client: createApiClient(server, token) };
 }
 
 it('deletes a user who has no business', async () => {
@@ -131,16 +124,17 @@ describe('an owner', () => {
 
 describe('a session from a shared code', () => {
   it('deletes a phone-only account', async () => {
-    const workplace = await createWorkplace(server, { staff: { status: 'invited' } });
-    const { client, userId } = await signInWithSharedCode(workplace);
+    const { owner, staff } = await createWorkplace(server, { staff: { status: 'invited' } });
+    const { client, account } = await signInWithSharedCode(server, owner, staff.staffId);
 
     await client.delete('/me').expect(204);
 
-    expect(await hasRow('users', userId)).toBe(false);
+    expect(await hasRow('users', account.user.id)).toBe(false);
   });
 
   it('cannot delete an account that signs in by e-mail', async () => {
-    const { client } = await signInWithSharedCode(await createWorkplace(server));
+    const { owner, staff } = await createWorkplace(server);
+    const { client } = await signInWithSharedCode(server, owner, staff.staffId);
 
     expect((await client.delete('/me')).body.error.code).toBe('full_session_required');
   });
@@ -148,12 +142,16 @@ describe('a session from a shared code', () => {
   it('has its user deleted with the e-mail account that took over the record', async () => {
     const invite = { inviteCode: 'ABC234', inviteExpiresAt: new Date('2026-12-01') };
     const workplace = await createWorkplace(server, { staff: { status: 'invited', ...invite } });
-    const phoneUser = await signInWithSharedCode(workplace);
+    const { account } = await signInWithSharedCode(
+      server,
+      workplace.owner,
+      workplace.staff.staffId,
+    );
     await workplace.staff.client.post('/invites/accept', invite).expect(200);
 
     await workplace.staff.client.delete('/me');
 
-    expect(await hasRow('users', phoneUser.userId)).toBe(false);
+    expect(await hasRow('users', account.user.id)).toBe(false);
   });
 });
 

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { createOwner, generatePhone, startTestServer } from '../../../test';
+import { createOwner, generatePhone, signInWithSharedCode, startTestServer } from '../../../test';
 import { enqueueJob } from '../../jobs/enqueueJob';
-import { addStaff, signInWithSharedCode } from '../staff/test/builders';
+import { addStaff } from '../staff/test/builders';
 import { deleteExpiredSignInDataJob } from './deleteExpiredSignInDataJob';
 
 const server = await startTestServer();

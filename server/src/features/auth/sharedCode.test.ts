@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
 import {
-  createApiClient,
   createOwner,
   createStaff,
   generatePhone,
+  shareSignInCode,
+  signInWithSharedCode,
   startTestServer,
 } from '../../../test';
 
@@ -15,9 +16,8 @@ async function createEmployment(staffOptions = {}) {
   return { owner, staff: await createStaff(server, owner, staffOptions) };
 }
 
-async function shareCode({ owner, staff }) {
-  const response = await owner.client.post(`/staff/${staff.staffId}/sign-in-code`).expect(200);
-  return { phone: response.body.phone, code: response.body.code };
+function shareCode({ owner, staff }) {
+  return shareSignInCode(owner, staff.staffId);
 }
 
 function requestCode(phone) {
@@ -28,9 +28,8 @@ function verifyCode(credentials) {
   return server.anonymousClient.post('/auth/verify', credentials);
 }
 
-async function signInWithSharedCode(employment) {
-  const { body } = await verifyCode(await shareCode(employment)).expect(200);
-  return { account: body, client: createApiClient(server, body.token) };
+function signInStaff({ owner, staff }) {
+  return signInWithSharedCode(server, owner, staff.staffId);
 }
 
 async function listRequests({ client, businessId }) {
@@ -141,7 +140,7 @@ describe('a shared code', () => {
   it('activates an invited record', async () => {
     const { owner, staff } = await createEmployment({ status: 'invited' });
 
-    const { account } = await signInWithSharedCode({ owner, staff });
+    const { account } = await signInStaff({ owner, staff });
 
     expect(account.memberships).toMatchObject([{ staffId: staff.staffId }]);
   });
@@ -149,8 +148,8 @@ describe('a shared code', () => {
   it('signs in as the same user each time, who owns the offline queue', async () => {
     const employment = await createEmployment({ status: 'invited' });
 
-    const first = await signInWithSharedCode(employment);
-    const second = await signInWithSharedCode(employment);
+    const first = await signInStaff(employment);
+    const second = await signInStaff(employment);
 
     expect(second.account.user.id).toBe(first.account.user.id);
   });
@@ -178,7 +177,7 @@ describe('a shared-code session', () => {
   it("opens none of the linked user's other businesses", async () => {
     const { owner, staff } = await createEmployment({ user: await createOwner(server) });
 
-    const { account } = await signInWithSharedCode({ owner, staff });
+    const { account } = await signInStaff({ owner, staff });
 
     expect(account.memberships).toMatchObject([{ staffId: staff.staffId }]);
   });
@@ -186,13 +185,13 @@ describe('a shared-code session', () => {
   it("does not show the linked user's name or address", async () => {
     const employment = await createEmployment({ user: await createOwner(server) });
 
-    const { account } = await signInWithSharedCode(employment);
+    const { account } = await signInStaff(employment);
 
     expect(account.user).toMatchObject({ name: 'Ravi Kumar', email: null });
   });
 
   it('cannot rename the account', async () => {
-    const { client } = await signInWithSharedCode(await createEmployment());
+    const { client } = await signInStaff(await createEmployment());
 
     const response = await client.patch('/me', { name: 'Changed' });
 
@@ -201,7 +200,7 @@ describe('a shared-code session', () => {
 
   it('ends when the record is unlinked from its user', async () => {
     const { owner, staff } = await createEmployment();
-    const { client } = await signInWithSharedCode({ owner, staff });
+    const { client } = await signInStaff({ owner, staff });
 
     await updateStaff(staff, { userId: null });
 
@@ -217,7 +216,7 @@ describe('a number that a stranger locks with five wrong codes', () => {
 
   it("keeps the person's existing sign-in", async () => {
     const employment = await createEmployment();
-    const { client } = await signInWithSharedCode(employment);
+    const { client } = await signInStaff(employment);
 
     await lockNumber(employment.staff.phone);
 
@@ -263,22 +262,20 @@ describe('two businesses with the same number', () => {
     const [first, second] = await createEmployments();
     const credentials = await shareCode(first);
 
-    await signInWithSharedCode(second);
+    await signInStaff(second);
 
     expect((await verifyCode(credentials)).body.scopeStaffId).toBe(first.staff.staffId);
   });
 
   it('get separate users', async () => {
-    const [first, second] = await Promise.all(
-      (await createEmployments()).map(signInWithSharedCode),
-    );
+    const [first, second] = await Promise.all((await createEmployments()).map(signInStaff));
 
     expect(second.account.user.id).not.toBe(first.account.user.id);
   });
 
   it("do not share a record's deactivation", async () => {
     const [first, second] = await createEmployments();
-    await signInWithSharedCode(second);
+    await signInStaff(second);
     await updateStaff(second.staff, { status: 'inactive' });
 
     expect((await verifyCode(await shareCode(first))).status).toBe(200);
@@ -289,7 +286,7 @@ describe('two businesses with the same number', () => {
     const wrongCredentials = { phone: first.staff.phone, code: '000000' };
     await Promise.all(Array.from({ length: 4 }, () => verifyCode(wrongCredentials)));
 
-    await signInWithSharedCode(second);
+    await signInStaff(second);
     await verifyCode(wrongCredentials);
 
     expect((await verifyCode(wrongCredentials)).body.error.code).toBe('sign_in_locked');

@@ -5,9 +5,10 @@ import {
   createStaff,
   createUser,
   generatePhone,
+  signInWithSharedCode,
   startTestServer,
 } from '../../../test';
-import { addStaff, signInWithSharedCode } from '../staff/test/builders';
+import { addStaff } from '../staff/test/builders';
 
 const server = await startTestServer();
 

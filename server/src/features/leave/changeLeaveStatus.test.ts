@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { connectSocket, startTestServer } from '../../../test';
+import { connectSocket, insertFinalAugustRun, startTestServer } from '../../../test';
 import { getAttendanceDay } from '../../../test/punches';
 import {
   cancelLeave,
@@ -8,7 +8,6 @@ import {
   createLeaveWorkplace,
   createPendingLeave,
   decideLeave,
-  insertFinalAugustRun,
 } from './test/builders';
 
 const server = await startTestServer();

@@ -1,12 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { createStaff, insertRow, startTestServer } from '../../../test';
+import { createStaff, insertFinalAugustRun, insertRow, startTestServer } from '../../../test';
 import {
   createApprovedLeave,
   createLeaveWorkplace,
   createPendingLeave,
   decideLeave,
-  insertFinalAugustRun,
   sendLeave,
 } from './test/builders';
 

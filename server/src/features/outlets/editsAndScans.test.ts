@@ -1,14 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import { describe, expect, it } from 'vitest';
 
 import {
+  buildPunch,
   createCheckpoint,
   createOutlet,
   createOwner,
   createStaff,
   OUTLET_POSITION,
   startTestServer,
+  syncPunches,
 } from '../../../test';
 
 const server = await startTestServer();
@@ -16,10 +16,10 @@ const server = await startTestServer();
 /** 111 m north of the outlet's centre. */
 const SCAN_POSITION = { lat: OUTLET_POSITION.lat + 0.001, lng: OUTLET_POSITION.lng, accuracyM: 5 };
 
-async function syncPunch({ client, staffId }, checkpoint, at) {
-  const punches = [{ id: randomUUID(), staffId, at, ...checkpoint, ...SCAN_POSITION }];
-  const response = await client.post('/punches/sync', { sentAt: server.clock.now(), punches });
-  return response.body.results[0];
+async function syncPunch(staff, checkpoint, time) {
+  const punch = buildPunch({ staff, checkpoint }, time, SCAN_POSITION);
+  const [result] = await syncPunches(server, staff, [punch]);
+  return result;
 }
 
 describe.each([
@@ -49,7 +49,7 @@ describe.each([
     ({ client, outletId }) => client.delete(`/outlets/${outletId}`),
   ],
 ])('%s at 12:00', (_description, expectedReason, sendEdit) => {
-  async function syncPunchAfterEdit(at) {
+  async function syncPunchAfterEdit(time) {
     const owner = await createOwner(server);
     const outlet = await createOutlet(server, owner);
     const checkpoint = await createCheckpoint(server, outlet);
@@ -58,17 +58,17 @@ describe.each([
     await sendEdit({ ...owner, ...outlet, ...checkpoint });
 
     server.clock.setTime('2026-09-22T14:00:00+05:30');
-    return syncPunch(await createStaff(server, owner), checkpoint, at);
+    return syncPunch(await createStaff(server, owner), checkpoint, time);
   }
 
   it('leaves an offline scan from 09:00 valid', async () => {
-    expect(await syncPunchAfterEdit('2026-09-22T09:00:00+05:30')).toMatchObject({
+    expect(await syncPunchAfterEdit('09:00')).toMatchObject({
       status: 'valid',
     });
   });
 
   it(`rejects a scan from 12:05 as ${expectedReason}`, async () => {
-    expect(await syncPunchAfterEdit('2026-09-22T12:05:00+05:30')).toMatchObject({
+    expect(await syncPunchAfterEdit('12:05')).toMatchObject({
       status: 'rejected',
       reason: expectedReason,
     });
@@ -79,8 +79,8 @@ it('pairs existing scans again after a backdated change to a night shift', async
   const owner = await createOwner(server);
   const staff = await createStaff(server, owner);
   const checkpoint = await createCheckpoint(server, owner);
-  await syncPunch(staff, checkpoint, '2026-09-21T22:00:00+05:30');
-  await syncPunch(staff, checkpoint, '2026-09-22T06:00:00+05:30');
+  await syncPunch(staff, checkpoint, '2026-09-21 22:00');
+  await syncPunch(staff, checkpoint, '06:00');
 
   await owner.client.patch(`/outlets/${owner.outletId}`, {
     shiftStart: '22:00',

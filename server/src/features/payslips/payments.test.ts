@@ -120,12 +120,19 @@ it('does not count a payslip with a net of zero as unpaid', async () => {
   expect(body).toMatchObject({ payslipCount: 1, unpaidCount: 0 });
 });
 
-it('reports a month as unsettled until it is both sent and paid', async () => {
+it('reports a month that is sent but not paid as unsettled', async () => {
+  const { postSend, getMonths } = await createPayslipFixture(server);
+
+  await postSend();
+
+  expect(await getMonths()).toMatchObject({ unsettledMonth: '2026-09' });
+});
+
+it('reports no unsettled month once it is both sent and paid', async () => {
   const { postSend, postPaymentBatch, getMonths } = await createPayslipFixture(server);
 
   await postSend();
-  expect(await getMonths()).toMatchObject({ unsettledMonth: '2026-09' });
-
   await postPaymentBatch('cash');
+
   expect(await getMonths()).toMatchObject({ unsettledMonth: null });
 });

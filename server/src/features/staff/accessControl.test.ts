@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { createOwner, createStaff, startTestServer } from '../../../test';
+import { createOwner, createStaff, listAuditEvents, startTestServer } from '../../../test';
 import { createPayslipFixture } from '../payslips/test/createPayslipFixture';
-import { addStaff, listAuditEvents } from './test/builders';
+import { addStaff } from './test/builders';
 
 const CONTACT_CHANGES = [{ phone: '9876543210' }, { email: 'other@example.com' }];
 
@@ -26,7 +26,7 @@ describe('a manager and a person who has neither joined nor been paid', () => {
 
     await manager.client.patch(`/staff/${id}`, { email: 'pooja@example.com' }).expect(200);
 
-    expect(await listAuditEvents(server, id)).toEqual([
+    expect(await listAuditEvents(server, { subjectStaffId: id })).toEqual([
       { action: 'email_changed', previous: 'puja@example.com', next: 'pooja@example.com' },
     ]);
   });

@@ -1,22 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { createOwner, createStaff, insertRow, startTestServer } from '../../../test';
+import { createOwner, createStaff, insertFinalAugustRun, startTestServer } from '../../../test';
 
 const server = await startTestServer();
 
 async function createOwnerWithFinalAugust() {
   const owner = await createOwner(server);
-  await insertRow(server, 'payrollRuns', {
-    businessId: owner.businessId,
-    outletId: owner.outletId,
-    month: '2026-08',
-    fromDate: '2026-08-01',
-    toDate: '2026-08-31',
-    businessName: 'Agrawal Namkeen',
-    outletName: 'Vijay Nagar',
-    includeRemainingDays: false,
-    finalisedAt: server.clock.now(),
-  });
+  await insertFinalAugustRun(server, owner);
   return owner;
 }
 

@@ -6,10 +6,10 @@ import {
   createOwner,
   createStaff,
   DEFAULT_SCHEDULE,
+  listAuditEvents,
   scanCheckpoint,
   startTestServer,
 } from '../../../test';
-import { listAuditEvents } from './test/builders';
 
 const server = await startTestServer();
 
@@ -80,7 +80,7 @@ describe('PUT /staff/:staffId/pay-terms', () => {
 
     await owner.client.put(`${path}/pay-terms`, RAISE).expect(200);
 
-    expect(await listAuditEvents(server, staff.staffId)).toEqual([
+    expect(await listAuditEvents(server, { subjectStaffId: staff.staffId })).toEqual([
       {
         action: 'pay_changed',
         effectiveFrom: '2026-09-22',
@@ -131,7 +131,7 @@ describe('PUT /staff/:staffId/schedule', () => {
 
     await owner.client.put(`${path}/schedule`, { schedule: NIGHT_SCHEDULE }).expect(200);
 
-    expect(await listAuditEvents(server, staff.staffId)).toEqual([
+    expect(await listAuditEvents(server, { subjectStaffId: staff.staffId })).toEqual([
       { action: 'schedule_changed', effectiveFrom: '2026-09-22', schedule: NIGHT_SCHEDULE },
     ]);
   });
@@ -183,7 +183,7 @@ describe('POST /staff/:staffId/transfer', () => {
 
     await owner.client.post(`${path}/transfer`, { outletId }).expect(200);
 
-    expect(await listAuditEvents(server, staff.staffId)).toEqual([
+    expect(await listAuditEvents(server, { subjectStaffId: staff.staffId })).toEqual([
       { action: 'staff_transferred', effectiveFrom: '2026-09-22', outletName: 'Palasia' },
     ]);
   });

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { createOutlet, createOwner, createStaff, startTestServer } from '../../../test';
-import { listAuditEvents } from './test/builders';
+import {
+  createOutlet,
+  createOwner,
+  createStaff,
+  listAuditEvents,
+  startTestServer,
+} from '../../../test';
 
 const server = await startTestServer();
 
@@ -48,7 +53,7 @@ describe('PUT /staff/:staffId/role', () => {
 
     await owner.client.put(`/staff/${staffId}/role`, { role: 'manager' }).expect(200);
 
-    expect(await listAuditEvents(server, staffId)).toEqual([
+    expect(await listAuditEvents(server, { subjectStaffId: staffId })).toEqual([
       { action: 'role_changed', role: 'manager' },
     ]);
   });

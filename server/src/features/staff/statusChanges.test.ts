@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { connectSocket, createOwner, createStaff, startTestServer } from '../../../test';
-import { listAuditEvents } from './test/builders';
+import {
+  connectSocket,
+  createOwner,
+  createStaff,
+  listAuditEvents,
+  startTestServer,
+} from '../../../test';
 
 const server = await startTestServer();
 
@@ -69,7 +74,7 @@ describe('POST /staff/:staffId/deactivate', () => {
     await deactivateRecord('2026-09-10').expect(200);
     await deactivateRecord('2026-09-10').expect(200);
 
-    expect(await listAuditEvents(server, staff.staffId)).toEqual([
+    expect(await listAuditEvents(server, { subjectStaffId: staff.staffId })).toEqual([
       { action: 'staff_deactivated', endDate: '2026-09-10' },
     ]);
   });
@@ -135,7 +140,7 @@ describe('POST /staff/:staffId/reactivate', () => {
     await reactivateRecord().expect(200);
     await reactivateRecord().expect(200);
 
-    expect(await listAuditEvents(server, staff.staffId)).toEqual([
+    expect(await listAuditEvents(server, { subjectStaffId: staff.staffId })).toEqual([
       { action: 'staff_reactivated', rejoinDate: '2026-09-22' },
     ]);
   });

@@ -6,9 +6,11 @@ import {
   createStaff,
   createUser,
   generatePhone,
+  shareSignInCode,
+  signInWithSharedCode,
   startTestServer,
 } from '../../../test';
-import { addStaff, shareSignInCode, signInWithSharedCode } from './test/builders';
+import { addStaff } from './test/builders';
 
 const server = await startTestServer();
 

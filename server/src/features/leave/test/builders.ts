@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { listLeaveBalances } from '@dinbahi/domain/leave';
 
-import { insertRow } from '../../../../test';
-import { createWorkplace } from '../../../../test/punches';
+import { createWorkplace, insertRow } from '../../../../test';
 
 /** Creates a workplace whose business has casual leave, paid (6 days unless set) and unpaid. */
 export async function createLeaveWorkplace(server, { yearlyQuota = 6, ...options } = {}) {
@@ -56,18 +55,4 @@ export function setQuota({ client }, { id, businessId }, yearlyQuota) {
 export async function getRemainingDays({ staff }, year = 2026) {
   const { body } = await staff.client.get(`/staff/${staff.staffId}/leave-context`).expect(200);
   return listLeaveBalances(body, `${year}-01-01`)[0].remainingDays;
-}
-
-export function insertFinalAugustRun(server, { businessId, outletId }) {
-  return insertRow(server, 'payrollRuns', {
-    businessId,
-    outletId,
-    month: '2026-08',
-    fromDate: '2026-08-01',
-    toDate: '2026-08-31',
-    businessName: 'Agrawal Namkeen',
-    outletName: 'Vijay Nagar',
-    includeRemainingDays: false,
-    finalisedAt: server.clock.now(),
-  });
 }

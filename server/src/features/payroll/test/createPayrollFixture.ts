@@ -6,6 +6,7 @@ import {
   createOwner,
   createStaff,
   insertRow,
+  listAuditEvents,
   OUTLET_POSITION,
   type TestServer,
 } from '../../../../test';
@@ -102,17 +103,6 @@ export async function createPayrollFixture(
     return (await postFinalise(month, body).expect(200)).body;
   }
 
-  async function listAuditEvents() {
-    const entries = await server.db
-      .selectFrom('auditEntries')
-      .select('event')
-      .where('businessId', '=', owner.businessId)
-      .orderBy('id')
-      .execute();
-
-    return entries.map((entry) => entry.event);
-  }
-
   return {
     owner,
     staff,
@@ -120,7 +110,7 @@ export async function createPayrollFixture(
     getRun,
     postFinalise,
     finaliseRun,
-    listAuditEvents,
+    listAuditEvents: () => listAuditEvents(server, { businessId: owner.businessId }),
     getPayslip: (month) => getBody(`${staffPath}/payroll/${month}`),
     getLedger: () => getBody(`${staffPath}/advances`),
     correctDay: (date, dayClass) =>
