@@ -25,7 +25,7 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
-export type Config = z.infer<typeof environmentSchema>;
+type Config = z.infer<typeof environmentSchema>;
 
 /** Throws a one-line error that names each missing or invalid variable, and never its value. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {

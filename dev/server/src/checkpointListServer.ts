@@ -9,7 +9,7 @@ import { drainHttpServer } from '@dinbahi/server/http/drainHttpServer';
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 /** A checkpoint's QR code text, and the position at which a scan of it is valid. */
-export interface ListedCheckpoint {
+interface ListedCheckpoint {
   id: string;
   name: string;
   outletName: string;
@@ -18,7 +18,7 @@ export interface ListedCheckpoint {
   lng: number;
 }
 
-export interface CheckpointListServer {
+interface CheckpointListServer {
   url: string;
   stop(): Promise<void>;
 }

@@ -8,7 +8,7 @@ export const DEVELOPMENT_DATABASE_URL =
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNDEFINED_DATABASE_SQLSTATE = '3D000';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   /** Connections that are already open are not affected. */
   setAllowConnections(isAllowed: boolean): Promise<void>;

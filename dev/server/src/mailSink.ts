@@ -11,14 +11,14 @@ export interface ReceivedEmail {
   attachments: { filename?: string; contentType: string; content: Buffer }[];
 }
 
-export interface MailSink {
+interface MailSink {
   smtpUrl: string;
   /** Oldest first. */
   emails: ReceivedEmail[];
   stop(): Promise<void>;
 }
 
-export interface MailSinkOptions {
+interface MailSinkOptions {
   port?: number;
   onEmail?(email: ReceivedEmail): void;
 }

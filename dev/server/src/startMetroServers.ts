@@ -7,7 +7,7 @@ import { getPhoneApiUrl, LOCAL_API_URL, METRO_PORT, PREVIEW_PORT } from './devAd
 // The app uses no Expo account service, and without a network Expo's CLI only starts offline.
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1' };
 
-export interface MetroServers {
+interface MetroServers {
   /** Resolves when both have exited. The exit of one stops the other. */
   exited: Promise<unknown>;
   stop(): Promise<void>;

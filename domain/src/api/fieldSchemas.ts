@@ -6,7 +6,7 @@ import { countDays, type DateRange } from '../time';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 500;
-export const MAX_RANGE_DAYS = 366;
+const MAX_RANGE_DAYS = 366;
 
 // PostgreSQL stores neither NUL in text nor an unpaired surrogate in JSON.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;

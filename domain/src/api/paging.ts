@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { createTextSchema } from './fieldSchemas';
 
-export const DEFAULT_PAGE_SIZE = 50;
-export const MAX_PAGE_SIZE = 200;
+const DEFAULT_PAGE_SIZE = 50;
+const MAX_PAGE_SIZE = 200;
 
 export const pageQuerySchema = z.object({
   cursor: createTextSchema(1000).optional(),

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { type FieldErrorCode, type FieldErrors, isFieldErrorCode } from './fieldErrorCodes';
 
-export type ValidationResult<Data> =
+type ValidationResult<Data> =
   { isValid: true; data: Data } | { isValid: false; fieldErrors: FieldErrors };
 
 /** Validates a form or a request. A schema's own messages must be `FieldErrorCode` values. */

@@ -11,7 +11,7 @@ export type CorrectedClass = (typeof CORRECTED_CLASSES)[number];
 export type DayFlag = PunchFlag | 'missing_check_out' | 'worked_on_leave';
 export type WorkdayPhase = 'future' | 'running' | 'ended';
 
-export interface CorrectedSpan {
+interface CorrectedSpan {
   inMs: number;
   outMs: number;
   /** Counts like the time between a scanned out and the next in. */

@@ -14,7 +14,7 @@ import type { PunchFlag } from './validatePunch';
 
 const OVERTIME_THRESHOLD_MIN = 15;
 
-export interface AttendanceDayInput {
+interface AttendanceDayInput {
   workday: Workday;
   summary: PunchSummary;
   punchFlags: readonly PunchFlag[];

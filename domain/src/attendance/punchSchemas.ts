@@ -6,7 +6,7 @@ import { checkpointSecretSchema } from './checkpointCode';
 import type { PunchRejectionReason } from './errorCodes';
 import type { PunchKind } from './punchKinds';
 
-export const MAX_PUNCHES_PER_SYNC = 500;
+const MAX_PUNCHES_PER_SYNC = 500;
 
 export const punchSchema = measuredPositionSchema.extend({
   id: idSchema,

@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '../time';
 import type { PunchRejectionReason } from './errorCodes';
 import { type Geofence, isInRelocationWindow, isInsideGeofence } from './geofence';
 
-export const MAX_PUNCH_AGE_MS = 48 * HOUR_MS;
+const MAX_PUNCH_AGE_MS = 48 * HOUR_MS;
 export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 /** Scans for two people from one phone within this time are flagged `shared_device`. */

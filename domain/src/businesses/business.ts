@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema, nameSchema } from '../api';
 import { DEFAULT_TIME_ZONE, isTimeZone } from '../time';
 
-export const MAX_PAY_CYCLE_DAY = 28;
+const MAX_PAY_CYCLE_DAY = 28;
 
 const payCycleDaySchema = z
   .int('pay_cycle_day_out_of_range')

@@ -24,7 +24,7 @@ export type ReviewFlag = DayFlag | 'scanned_after_correction';
 /** The class that says "did not work". Null on leave, whose pay either class would remove. */
 export type UnworkedClass = 'absent' | 'off' | null;
 
-export interface ClockError {
+interface ClockError {
   punchId: string;
   phoneTime: TimeOfDay;
   actualTime: TimeOfDay;

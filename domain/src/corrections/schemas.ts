@@ -11,7 +11,7 @@ import {
 import { CORRECTED_CLASSES, type CorrectedClass } from '../attendance';
 import { MINUTES_PER_DAY } from '../time';
 
-export const MAX_MARKS_PER_REQUEST = 10_000;
+const MAX_MARKS_PER_REQUEST = 10_000;
 
 const correctedClassSchema = z.enum(CORRECTED_CLASSES);
 

@@ -14,14 +14,14 @@ export interface InboxBroadcast extends InboxEntry {
   body: string;
 }
 
-export interface InboxPayslip extends InboxEntry {
+interface InboxPayslip extends InboxEntry {
   kind: 'payslip';
   month: Month;
   netPaise: number;
 }
 
 /** It is listed, and unread, until it is answered or expires. */
-export interface InboxSelfieRequest extends InboxEntry {
+interface InboxSelfieRequest extends InboxEntry {
   kind: 'selfie_request';
   senderName: string;
   expiresAt: string;

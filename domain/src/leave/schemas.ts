@@ -4,7 +4,7 @@ import { checkDateRange, idSchema, localDateSchema, noteSchema, pageQuerySchema 
 import type { LeaveSpan } from './leaveRequest';
 import { LEAVE_NAMES } from './leaveType';
 
-export const MAX_YEARLY_QUOTA = 365;
+const MAX_YEARLY_QUOTA = 365;
 
 const leaveDetailsSchema = z.object({
   from: localDateSchema,

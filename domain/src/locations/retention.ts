@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-export const LOCATION_RETENTION_MONTHS = 13;
+const LOCATION_RETENTION_MONTHS = 13;
 
 /** Pings and selfies from before the returned instant are deleted. */
 export function getRetentionCutoff(now: Date): Date {

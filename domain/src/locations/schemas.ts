@@ -5,7 +5,7 @@ import { measuredPositionSchema } from '../geo';
 import { MINUTE_MS } from '../time';
 
 export const PING_INTERVAL_MS = 10 * MINUTE_MS;
-export const MAX_PINGS_PER_SYNC = 500;
+const MAX_PINGS_PER_SYNC = 500;
 
 export const pingSchema = measuredPositionSchema.extend({
   id: idSchema,

@@ -5,10 +5,10 @@ import type { Geofence } from '../attendance';
 import { positionSchema } from '../geo';
 import { type DatedSchedule, type Schedule, scheduleSchema } from '../schedule';
 
-export const MIN_RADIUS_M = 50;
-export const MAX_RADIUS_M = 1000;
+const MIN_RADIUS_M = 50;
+const MAX_RADIUS_M = 1000;
 export const DEFAULT_RADIUS_M = 150;
-export const MAX_ADDRESS_LENGTH = 300;
+const MAX_ADDRESS_LENGTH = 300;
 
 const outletSchema = scheduleSchema.safeExtend({
   name: nameSchema,

@@ -4,7 +4,7 @@ import { type Fraction, ZERO } from './fraction';
 import type { PayDay } from './payslip';
 
 /** Parts of one day, in half minutes so that half of any shift is an integer. */
-export interface DayUnits {
+interface DayUnits {
   whole: number;
   worked: number;
   dayOff: number;

@@ -6,7 +6,7 @@ import { calculateWages, getEarnedPaise, listPayslipDays, type WageInput } from 
 import type { Adjustment, ChangedDay, PayslipDay, WageLines } from './payslip';
 import { toPayDay } from './toPayDay';
 
-export interface FinalPeriodInput {
+interface FinalPeriodInput {
   period: DateRange;
   payTerms: readonly DatedPayTerms[];
   /** The period's attendance as it is now. */
@@ -15,7 +15,7 @@ export interface FinalPeriodInput {
   paidDays: readonly PayslipDay[];
 }
 
-export interface PeriodDifferenceInput extends FinalPeriodInput {
+interface PeriodDifferenceInput extends FinalPeriodInput {
   /** The owner's adjustments for the period. Those that its payslip included cancel out. */
   adjustments: readonly Adjustment[];
   /** Null for someone who was added after the period became final. */

@@ -1,7 +1,7 @@
 import { addMonths, type Month } from '../time';
 import type { PayrollMonths } from './responses';
 
-export type FinaliseRefusal = 'payroll_period_not_started' | 'payroll_month_out_of_order';
+type FinaliseRefusal = 'payroll_period_not_started' | 'payroll_month_out_of_order';
 
 /** Returns why an outlet's draft for `month` cannot be finalised now, or null if it can. */
 export function getFinaliseRefusal(

@@ -40,7 +40,7 @@ export function isMonthOpen(
   return outlet.latestFinalMonth === null || outlet.latestFinalMonth < month;
 }
 
-export function isMonthFinal(outlet: PayrollOutlet, month: Month): boolean {
+function isMonthFinal(outlet: PayrollOutlet, month: Month): boolean {
   const hasStarted = outlet.firstFinalMonth !== null && outlet.firstFinalMonth <= month;
 
   return hasStarted && !isMonthOpen(outlet, month);

@@ -41,7 +41,7 @@ export const COLUMN_UNITS: Record<ColumnKey, CellUnit> = {
   netPaise: 'paise',
 };
 
-export interface ReportTable {
+interface ReportTable {
   /** The unit of a row's `days`, or null for a report that has no column per date. */
   dayUnit: CellUnit | null;
   /** The columns that have no total. */

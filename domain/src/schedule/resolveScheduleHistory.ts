@@ -14,7 +14,7 @@ export interface OwnSchedule extends EffectiveDated {
   schedule: Schedule | null;
 }
 
-export interface ScheduledAssignment extends OutletAssignment {
+interface ScheduledAssignment extends OutletAssignment {
   outletSchedules: readonly DatedSchedule[];
 }
 

@@ -4,8 +4,8 @@ import { timeOfDaySchema } from '../api';
 import { type EffectiveDated, MINUTES_PER_DAY, type TimeOfDay, toMinuteOfDay } from '../time';
 
 export const DEFAULT_GRACE_MIN = 15;
-export const MAX_GRACE_MIN = 120;
-export const MAX_BREAK_MIN = 480;
+const MAX_GRACE_MIN = 120;
+const MAX_BREAK_MIN = 480;
 
 export interface Schedule {
   shiftStart: TimeOfDay;

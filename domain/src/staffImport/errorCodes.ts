@@ -12,7 +12,7 @@ export type StaffImportErrorCode =
   | 'import_rate_column_missing'
   | 'import_has_invalid_rows';
 
-export const IMPORT_ISSUE_CODES = [
+const IMPORT_ISSUE_CODES = [
   'unbalanced_quotes',
   'extra_cells',
   'split_amount',

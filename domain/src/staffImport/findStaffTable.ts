@@ -17,7 +17,7 @@ export interface StaffTable {
   skippedRows: SkippedImportRow[];
 }
 
-export type StaffTableResult = StaffTable | { errorCode: StaffImportErrorCode };
+type StaffTableResult = StaffTable | { errorCode: StaffImportErrorCode };
 
 /** Finds the header, and separates the rows of people from titles and totals. */
 export function findStaffTable(sheet: Sheet): StaffTableResult {

@@ -8,7 +8,7 @@ export interface StoredStaff extends Person {
   id: string;
 }
 
-export type StaffMatch = 'existing' | 'phone_in_use' | 'namesake' | 'none';
+type StaffMatch = 'existing' | 'phone_in_use' | 'namesake' | 'none';
 
 /** Two rows with one key describe the same person. */
 export function getIdentityKey({ name, phone, email }: Person): string {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { createInvalidInputError } from './parseInput';
 
-export interface PageOrder {
+interface PageOrder {
   /** Non-null columns or expressions that are unique together, such as `['staff.name', 'staff.id']`. */
   columns: (string | Expression<unknown>)[];
   direction: 'asc' | 'desc';

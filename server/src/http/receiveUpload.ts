@@ -11,7 +11,7 @@ const MAX_FIELD_BYTES = 4096;
 /** Covers the text fields, the part headers and the boundaries. */
 const MAX_OVERHEAD_BYTES = 128 * 1024;
 
-export interface UploadOptions {
+interface UploadOptions {
   /** The name of the multipart part that holds the file. */
   fieldName: string;
   maxBytes: number;

@@ -16,7 +16,7 @@ const RECOVERY_INTERVAL_MS = 5_000;
 /** A runner does not reliably resume after these, so it is replaced. */
 const DATABASE_ERROR_EVENTS = ['pool:fatalError', 'worker:getJob:error'] as const;
 
-export interface JobRunner {
+interface JobRunner {
   /** Waits for the running jobs to finish. */
   stop(): Promise<void>;
 }

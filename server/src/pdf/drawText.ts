@@ -11,7 +11,7 @@ const BASELINE_RATIO = 1.08;
 const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
 
 /** `x` and `y` are the top left corner. */
-export interface TextBox extends WrapOptions {
+interface TextBox extends WrapOptions {
   x: number;
   y: number;
   align?: keyof typeof ALIGNMENT_RATIOS;

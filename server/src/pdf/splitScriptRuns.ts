@@ -12,7 +12,7 @@ const INDIC_SCRIPTS = [
 
 export type Script = 'Latin' | 'Arabic' | (typeof INDIC_SCRIPTS)[number];
 
-export interface ScriptRun {
+interface ScriptRun {
   script: Script;
   text: string;
 }

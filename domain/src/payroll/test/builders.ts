@@ -40,7 +40,7 @@ export function buildPayTerms(overrides = {}) {
  * Classifies a period in which each scheduled day that has ended is like `scheduledDay`.
  * `exceptions` maps a day of the month to its `workedMin`, `leave` and `isHoliday`.
  */
-export function buildAttendanceDays({
+function buildAttendanceDays({
   period = SEPTEMBER,
   employedRange = period,
   scheduledDay = { workedMin: 540 },

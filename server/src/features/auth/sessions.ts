@@ -2,7 +2,7 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { generateSessionToken, hashSessionToken } from '../access/sessionToken';
 
-export interface NewSession {
+interface NewSession {
   userId: string;
   scopeStaffId: string | null;
   createdAt: Date;

@@ -12,7 +12,7 @@ import { loadStaffCalendars } from '../attendance/loadStaffCalendars';
 import { lockStaff } from '../attendance/lockStaff';
 import { assertPeriodOpen } from '../payroll/assertPeriodOpen';
 
-export interface StaffDayChange extends DayKey {
+interface StaffDayChange extends DayKey {
   change: DayChange;
 }
 
@@ -24,7 +24,7 @@ export interface ChangeSet {
   now: Date;
 }
 
-export interface ResolvedCorrection extends StaffDayChange {
+interface ResolvedCorrection extends StaffDayChange {
   correction: DayCorrection;
   previousClass: DayClass | null;
 }

@@ -2,7 +2,7 @@ import type { Holiday } from '@dinbahi/domain/outlets';
 
 import type { Database } from '../../db/database';
 
-export type HolidayScope = Pick<Holiday, 'businessId' | 'outletId'>;
+type HolidayScope = Pick<Holiday, 'businessId' | 'outletId'>;
 
 /** Returns the business-wide holidays with those of `outletId`, or of every outlet if it is null. */
 export function listHolidays(

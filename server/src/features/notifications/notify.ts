@@ -6,7 +6,7 @@ import { matchIds } from '../../db/expressions';
 import { selectCurrentOutletId } from '../access';
 import { describeNotification } from './describeNotification';
 
-export interface SupervisorScope {
+interface SupervisorScope {
   businessId: string;
   /** Null selects the owner alone. */
   outletId: string | null;

@@ -18,7 +18,7 @@ import { lockBusiness } from './lockBusiness';
 import { getMonthAtInstant, type NamedOutlet, type PayrollScope } from './payrollScope';
 import { storeFinalRun } from './storeFinalRun';
 
-export interface FinaliseRequest extends FinalisePayrollInput {
+interface FinaliseRequest extends FinalisePayrollInput {
   membership: Pick<ActorMembership, 'businessId' | 'staffId'>;
   outlet: NamedOutlet;
   month: Month;

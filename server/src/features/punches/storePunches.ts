@@ -10,7 +10,7 @@ import type { Relocation } from './relocation';
 import { savePunches } from './savePunches';
 import { validateNewPunches } from './validateNewPunches';
 
-export interface StoredBatch {
+interface StoredBatch {
   results: PunchResult[];
   relocations: Relocation[];
   newPunchCount: number;

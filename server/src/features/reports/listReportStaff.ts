@@ -9,7 +9,7 @@ import { loadPayrollOutlets } from '../payroll/loadPayrollOutlets';
 import type { NamedOutlet } from '../payroll/payrollScope';
 import type { ReportScope } from './reportScope';
 
-export type ReportStaff = Pick<ReportRow, 'staffId' | 'name' | 'outletName'>;
+type ReportStaff = Pick<ReportRow, 'staffId' | 'name' | 'outletName'>;
 
 interface CandidateRow {
   staffId: string;

@@ -8,7 +8,7 @@ import type { Database } from '../../db/database';
 import { generateUnusedInviteCodes, getInviteExpiry } from '../invites/inviteCodes';
 import { rethrowPhoneConflict } from './rethrowPhoneConflict';
 
-export interface NewStaff extends CreateStaffInput {
+interface NewStaff extends CreateStaffInput {
   outletId: string;
   joinDate: LocalDate;
 }

@@ -17,7 +17,7 @@ export async function createLeaveWorkplace(server, { yearlyQuota = 6, ...options
 }
 
 /** Builds a request for paid leave, on Monday 28 September 2026 unless `fields` set the dates. */
-export function buildLeave({ staff, paidType }, { from = '2026-09-28', ...fields } = {}) {
+function buildLeave({ staff, paidType }, { from = '2026-09-28', ...fields } = {}) {
   return {
     id: randomUUID(),
     staffId: staff.staffId,
