@@ -1,5 +1,7 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { startPhone } from './test';
-import { createStaffWithScans } from './test/attendance';
+import { createStaffWithMondayScans, createStaffWithScans, MONDAY } from './test/attendance';
 import { startPhoneOnTab } from './test/navigation';
 
 const FRIDAY = '2026-09-18';
@@ -30,6 +32,28 @@ it('shows staff their own missing check-out', async () => {
   expect(
     await phone.findByLabelText('18 September, Half day, No check-out scan'),
   ).toBeOnTheScreen();
+});
+
+it("opens yesterday's missing check-out from its warning on Home", async () => {
+  const { staff } = await createStaffWithMondayScans(['09:00']);
+  const phone = await startPhone(staff);
+
+  await phone.press('You did not check out on 21 September');
+
+  expect(await phone.findByText('Monday, 21 September · Half day')).toBeOnTheScreen();
+});
+
+it('removes the warning from Home once the day is corrected', async () => {
+  const { owner, staff } = await createStaffWithMondayScans(['09:00']);
+  const phone = await startPhone(staff);
+  await phone.findByText('You did not check out on 21 September');
+
+  await owner.api.put(`/staff/${staff.staffId}/attendance/${MONDAY}/correction`, {
+    class: 'full',
+    reason: 'Forgot to scan',
+  });
+
+  await waitFor(() => expect(phone.queryByText(/^You did not check out/)).toBeNull());
 });
 
 it('says that a month before joining has no working days', async () => {

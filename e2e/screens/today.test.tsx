@@ -7,6 +7,7 @@ import {
   inviteStaff,
   startPhone,
 } from './test';
+import { buildQrPayload, scanCode } from './test/scanning';
 import { syncScan } from './test/syncScan';
 
 it('asks an owner with no outlet to create one', async () => {
@@ -58,4 +59,34 @@ it("shows the picked outlet's staff", async () => {
   await phone.press('Yeshwant Road');
 
   expect(await phone.findByText('Pooja Verma')).toBeOnTheScreen();
+});
+
+it("switches to the owner's other business from the outlet picker", async () => {
+  const owner = await createOwner();
+  await createOutlet(await createBusiness({ name: 'Tandoor House' }, owner), { name: 'Sarafa' });
+  const phone = await startPhone(owner);
+
+  await phone.press(/^Outlet/);
+  await phone.press('Tandoor House');
+
+  expect(await phone.findByText('Sarafa')).toBeOnTheScreen();
+});
+
+it('leads to the checkpoints of an outlet that has no QR code', async () => {
+  const phone = await startPhone(await createOwner());
+
+  await phone.press('This outlet has no QR code yet');
+
+  expect(await phone.findByText('Add your first checkpoint')).toBeOnTheScreen();
+});
+
+it('lets a manager scan without leaving the tab', async () => {
+  const owner = await createOwner();
+  const checkpoint = await createCheckpoint(owner);
+  const phone = await startPhone(await createStaff(owner, { role: 'manager' }));
+
+  await scanCode(phone, buildQrPayload(checkpoint));
+  await phone.press('Done');
+
+  expect(await phone.findByText('Scan to check out')).toBeOnTheScreen();
 });

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components';
 import { getQueryData } from '../../components/query';
 import { useMembership } from '../../hooks/useMembership';
+import { useNow } from '../../hooks/useNow';
+import { useScanDay } from '../../hooks/useScanDay';
 import type { AppScreenProps } from '../../navigation';
 import { useAppDispatch } from '../../redux/hooks';
 import { api } from '../../services/api';
@@ -18,7 +20,8 @@ export function MyAttendanceScreen({ route }: AppScreenProps<'MyAttendance'>): R
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { staffId, outletName } = useMembership();
-  const calendar = useAttendanceCalendar(staffId, route.params?.date);
+  const workdayDate = useScanDay(useNow())?.workday.date;
+  const calendar = useAttendanceCalendar(staffId, route.params?.date ?? workdayDate);
   const { month, selectedDay } = calendar;
 
   const requestsQuery = useListCorrectionRequestsQuery({ staffId, ...getMonthRange(month) });

@@ -14,6 +14,7 @@ import { useGetScanContextQuery } from '../../services/scanApi';
 import { EarningsCard } from '../payroll/EarningsCard';
 import { SelfieRequestBanner } from '../selfies/SelfieRequestBanner';
 import { TrackingBanner } from '../tracking/TrackingBanner';
+import { MissingCheckOutBanner } from './MissingCheckOutBanner';
 import { QueueBanners } from './QueueBanners';
 import { ScanCard } from './ScanCard';
 import { TodaysScans } from './TodaysScans';
@@ -46,6 +47,7 @@ export function HomeScreen(): ReactElement {
       <QueueBanners nowMs={nowMs} />
       {day ? (
         <>
+          <MissingCheckOutBanner workday={day.workday} />
           <Columns>
             <WorkedTimeCard day={day} />
             <EarningsCard />

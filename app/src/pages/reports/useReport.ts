@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import type { QueryResult } from '../../components/query';
 import { useMembership } from '../../hooks/useMembership';
-import { useToday } from '../../hooks/useToday';
 import { useVisibleQuery } from '../../hooks/useVisibleQuery';
+import { useWorkdayDate } from '../../hooks/useWorkdayDate';
 import { type ReportRequest, useGetReportQuery } from '../../services/reportsApi';
 import { getPeriodAtDate, type ReportPeriod, toPeriodParams } from './period/reportPeriod';
 
@@ -18,9 +18,9 @@ interface ReportState {
 /** With a null `outletId`, the report covers every outlet that the user supervises. */
 export function useReport(kind: ReportKind, outletId: string | null): ReportState {
   const { businessId, payCycleDay } = useMembership();
-  const today = useToday();
+  const workdayDate = useWorkdayDate(outletId);
   const [period, selectPeriod] = useState(() =>
-    getPeriodAtDate(kind === 'daily-attendance' ? 'day' : 'month', today, payCycleDay),
+    getPeriodAtDate(kind === 'daily-attendance' ? 'day' : 'month', workdayDate, payCycleDay),
   );
 
   const params = { ...toPeriodParams(period, payCycleDay), ...(outletId ? { outletId } : {}) };

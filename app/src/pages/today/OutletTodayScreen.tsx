@@ -1,31 +1,36 @@
 import type { TodayGroup } from '@dinbahi/domain/attendance';
+import type { Outlet } from '@dinbahi/domain/outlets';
 import { MINUTE_MS } from '@dinbahi/domain/time';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components';
+import { Banner, EmptyState } from '../../components';
 import { getQueryData, QuerySectionListScreen } from '../../components/query';
-import { useToday } from '../../hooks/useToday';
+import { useMembership } from '../../hooks/useMembership';
 import { useVisibleQuery } from '../../hooks/useVisibleQuery';
+import { useWorkdayDate } from '../../hooks/useWorkdayDate';
 import { formatDateWithWeekday } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useGetTodayQuery } from '../../services/attendanceApi';
-import { OutletPicker } from '../outlets/OutletPicker';
 import { SelfieRequestBanner } from '../selfies/SelfieRequestBanner';
 import { NoStaffState } from '../staff/NoStaffState';
 import { TrackingBanner } from '../tracking/TrackingBanner';
 import { buildTodaySections } from './buildTodaySections';
 import { DecisionList } from './DecisionList';
+import { ManagerScanBanners } from './ManagerScanBanners';
 import { TodayEntryRow } from './TodayEntryRow';
 import { TodaySummary } from './TodaySummary';
+import { WorkplacePicker } from './WorkplacePicker';
 
 /** Scans arrive as live updates. Polling covers the changes that time alone causes, such as absence. */
 const POLLING_OPTIONS = { pollingInterval: MINUTE_MS };
 
-export function OutletTodayScreen({ outletId }: { outletId: string }): ReactElement {
+export function OutletTodayScreen({ outlet }: { outlet: Outlet }): ReactElement {
+  const { id: outletId, checkpointCount } = outlet;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const date = useToday();
+  const { role } = useMembership();
+  const date = useWorkdayDate(outletId);
   const query = useVisibleQuery(useGetTodayQuery, { outletId, date }, POLLING_OPTIONS);
   const [selectedGroup, setSelectedGroup] = useState<TodayGroup | null>(null);
 
@@ -36,13 +41,22 @@ export function OutletTodayScreen({ outletId }: { outletId: string }): ReactElem
     <QuerySectionListScreen
       title={t('today.title')}
       subtitle={formatDateWithWeekday(t, date)}
-      trailing={<OutletPicker />}
+      trailing={<WorkplacePicker />}
       query={query}
       listHeader={
         <>
-          {/* A manager starts on this screen, and can be tracked or asked for a selfie. */}
+          {/* A manager starts on this screen, scans, and can be tracked or asked for a selfie. */}
           <SelfieRequestBanner />
+          {role === 'manager' && <ManagerScanBanners />}
           <TrackingBanner />
+          {checkpointCount === 0 && (
+            <Banner
+              icon="qrCode"
+              message={t('today.noCheckpoint')}
+              detail={t('today.noCheckpointHint')}
+              onPress={() => navigation.navigate('Checkpoints')}
+            />
+          )}
           {hasStaff && (
             <TodaySummary
               today={today}

@@ -10,7 +10,7 @@ export function TodayScreen(): ReactElement {
   const { outlet, query } = useSelectedOutlet();
 
   return outlet ? (
-    <OutletTodayScreen key={outlet.id} outletId={outlet.id} />
+    <OutletTodayScreen key={outlet.id} outlet={outlet} />
   ) : (
     <NoOutletScreen title={t('today.title')} query={query} />
   );

@@ -17,6 +17,8 @@ export const home = {
   ofDuration: 'of {{duration}}',
   todaysScans: "Today's scans",
   notSent: 'Not sent',
+  missingCheckOut: 'You did not check out on {{date}}',
+  missingCheckOutHint: 'This can lower your pay. Tap to send the right time.',
   noScans: 'Scan the code at your workplace',
   noScansHint: 'Once when you arrive, and again when you leave.',
 };

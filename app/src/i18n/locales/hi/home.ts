@@ -19,6 +19,8 @@ export const home: typeof en.home = {
   ofDuration: '{{duration}} में से',
   todaysScans: 'आज के स्कैन',
   notSent: 'भेजना बाकी',
+  missingCheckOut: 'आपने {{date}} को जाते समय स्कैन नहीं किया',
+  missingCheckOutHint: 'इससे पैसे कट सकते हैं। सही समय भेजने के लिए दबाएँ।',
   noScans: 'काम की जगह पर लगा कोड स्कैन करें',
   noScansHint: 'एक बार आते समय, और एक बार जाते समय।',
 };

@@ -7,6 +7,9 @@ export const today: typeof en.today = {
   leftAt: '{{time}} बजे गए',
   emptyGroup: 'आज इस लिस्ट में कोई नहीं',
   showEveryone: 'सबको दिखाएँ',
+  switchBusiness: 'यह बिज़नेस खोलें',
+  noCheckpoint: 'इस आउटलेट का QR कोड अभी नहीं बना',
+  noCheckpointHint: 'हाज़िरी का पोस्टर बनाने के लिए दबाएँ।',
   groups: {
     present: 'जो आए',
     absent: 'गैरहाज़िर',

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, ChoiceField, DateField, FormScreen, showToast } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useToday } from '../../../hooks/useToday';
+import { useWorkdayDate } from '../../../hooks/useWorkdayDate';
 import { type AppScreenProps, useAppNavigation } from '../../../navigation';
 import { useMarkRangeMutation } from '../../../services/correctionsApi';
 import { StaffLoader } from '../../staff/StaffLoader';
@@ -25,13 +26,14 @@ function MarkRangeForm({ staff }: { staff: Staff }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
+  const workdayDate = useWorkdayDate(staff.outletId);
   const [markRange] = useMarkRangeMutation();
-  const lastDate = staff.endDate ?? today;
-  const dateLimits = { minDate: staff.joinDate, maxDate: lastDate };
+  const initialDate = staff.endDate ?? workdayDate;
+  const dateLimits = { minDate: staff.joinDate, maxDate: staff.endDate ?? today };
 
   const form = useApiForm({
     schema: markRangeSchema,
-    initialValues: { from: lastDate, to: lastDate, class: 'full', reason: '' },
+    initialValues: { from: initialDate, to: initialDate, class: 'full', reason: '' },
     async onSubmit(input) {
       const { dayCount } = await markRange({ ...input, staffId: staff.id }).unwrap();
       showToast(t('corrections.range.saved', { count: dayCount }));

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast, useConfirmDiscard, useDiscardGuard } from '../../../components';
 import { getQueryData, type QueryResult } from '../../../components/query';
-import { useToday } from '../../../hooks/useToday';
 import { useVisibleQuery } from '../../../hooks/useVisibleQuery';
+import { useWorkdayDate } from '../../../hooks/useWorkdayDate';
 import { useAppDispatch } from '../../../redux/hooks';
 import { api } from '../../../services/api';
 import { useGetDayRegisterQuery, useMarkDayMutation } from '../../../services/correctionsApi';
@@ -33,7 +33,7 @@ export function useDayRegister(outletId: string): DayRegisterState {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirmDiscard = useConfirmDiscard();
-  const [date, setDate] = useState(useToday());
+  const [date, setDate] = useState(useWorkdayDate(outletId));
   const [marks, setMarks] = useState<Marks>(new Map());
   const [markDay, { error, reset: resetError }] = useMarkDayMutation();
 
