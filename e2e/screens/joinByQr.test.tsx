@@ -49,6 +49,31 @@ it("signs in a new person who scans the owner's screen, and tells the owner", as
   expect(await ownerPhone.findByText('Ravi Kumar has joined')).toBeOnTheScreen();
 });
 
+it("returns the owner to the person's record with one Done", async () => {
+  const { ownerPhone, payload } = await showInviteQr();
+  await (await openScanner()).scanQrCode(payload);
+  await ownerPhone.findByText('Ravi Kumar has joined');
+
+  await ownerPhone.press('Done');
+
+  expect(await ownerPhone.findByLabelText('Edit and manage')).toBeOnTheScreen();
+});
+
+it('offers the QR code once a person with no phone number is given one', async () => {
+  const owner = await createOwner();
+  await inviteStaff(owner, { phone: undefined });
+  const ownerPhone = await startPhoneOnTab(owner, 'Staff');
+  await ownerPhone.press('Ravi Kumar');
+  await ownerPhone.press('Edit and manage');
+  await ownerPhone.press('Send invite');
+
+  await ownerPhone.press(/Needed to join by QR/);
+  await ownerPhone.fillField('Phone number', '9826012345');
+  await ownerPhone.press('Save');
+
+  expect(await ownerPhone.findByText('Join by QR')).toBeOnTheScreen();
+});
+
 it('signs in an active person on a new phone', async () => {
   const owner = await createOwner();
   await createStaff(owner);

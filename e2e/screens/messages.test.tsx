@@ -77,6 +77,12 @@ describe('Messages', () => {
     expect(await listBroadcasts(owner)).toHaveLength(1);
   });
 
+  it('names the business that a message to everyone goes to', async () => {
+    const phone = await writeMessage((await createEmployment()).owner);
+
+    expect(phone.getByText('To: Everyone at Sharma Sweets')).toBeOnTheScreen();
+  });
+
   it("sends a manager's message to their own outlet", async () => {
     const { owner } = await createEmployment();
     const phone = await writeMessage(await createStaff(owner, { role: 'manager' }));

@@ -101,6 +101,12 @@ it('says that the employer sends a phone code', async () => {
   expect(phone.getByText('Your employer sends you the code by SMS')).toBeOnTheScreen();
 });
 
+it('tells an owner to use e-mail before anything is entered', async () => {
+  const phone = await startPhone();
+
+  expect(await phone.findByText('Own a business? Use e-mail')).toBeOnTheScreen();
+});
+
 it('tells an owner who enters a phone number to use e-mail', async () => {
   const phone = await requestCode('98765 43210');
 

@@ -32,6 +32,18 @@ describe('Staff tab', () => {
     ).toBeOnTheScreen();
   });
 
+  it("repeats the role, field flag, outlet and pay on a person's record", async () => {
+    const owner = await createOwner();
+    await createStaff(owner, { role: 'manager', isField: true });
+    const phone = await startPhoneOnTab(owner, 'Staff');
+
+    await phone.press('Ravi Kumar');
+
+    expect(
+      await phone.findByText('Manager · Field staff · Vijay Nagar · ₹30,000 a month'),
+    ).toBeOnTheScreen();
+  });
+
   it('keeps only the people who match a search', async () => {
     const owner = await createOwner();
     await inviteStaff(owner);

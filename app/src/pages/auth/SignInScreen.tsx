@@ -48,6 +48,7 @@ export function SignInScreen({ onCodeRequested, onJoinByQr }: SignInScreenProps)
           <TextField
             name="recipient"
             label={t('auth.phoneOrEmail')}
+            hint={t('auth.ownerUsesEmail')}
             icon="user"
             kind="email"
             autoComplete="username"

@@ -17,7 +17,8 @@ export function MessagesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { outlets, query: outletsQuery } = useSelectedOutlet();
-  const query = useListBroadcastsInfiniteQuery(useMembership().businessId);
+  const { businessId, businessName } = useMembership();
+  const query = useListBroadcastsInfiniteQuery(businessId);
   const groupByDay = useGroupByDay();
 
   if (outlets.length === 0) {
@@ -27,6 +28,7 @@ export function MessagesScreen(): ReactElement {
   return (
     <QuerySectionListScreen
       title={t('tabs.Messages')}
+      subtitle={businessName}
       listHeader={
         <>
           <NotificationPermissionBanner />

@@ -10,12 +10,12 @@ import { useBroadcastForm } from './useBroadcastForm';
 
 export function NewBroadcastScreen(): ReactElement {
   const { t } = useTranslation();
-  const { outletName, role } = useMembership();
+  const { businessName, outletName, role } = useMembership();
   const { outlets } = useSelectedOutlet();
   const form = useBroadcastForm();
 
   const canChooseOutlet = role === 'owner' && outlets.length > 1;
-  const audience = outletName ?? t('messages.everyone');
+  const audience = outletName ?? t('messages.everyoneAt', { businessName });
   const outletOptions = [
     { value: null, label: t('messages.everyone') },
     ...buildOutletOptions(outlets),
@@ -25,7 +25,7 @@ export function NewBroadcastScreen(): ReactElement {
     <FormScreen
       form={form}
       title={t('messages.form.title')}
-      subtitle={canChooseOutlet ? undefined : t('messages.audience', { audience })}
+      subtitle={canChooseOutlet ? businessName : t('messages.audience', { audience })}
       submitLabel={t('common.send')}
       submitIcon="send"
     >

@@ -4,6 +4,7 @@ export const messages = {
   message: 'Message',
   write: 'Write a message',
   everyone: 'Everyone',
+  everyoneAt: 'Everyone at {{businessName}}',
   audience: 'To: {{audience}}',
   readCount: 'Read by {{readCount}} of {{recipientCount}}',
   empty: {

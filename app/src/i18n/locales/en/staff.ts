@@ -131,7 +131,7 @@ export const staff = {
     joinByQr: 'Join by QR',
     joinByQrDetail: 'They scan your screen and type nothing',
     addPhone: 'Add a phone number',
-    addPhoneDetail: 'Without one, they need an e-mail to sign in',
+    addPhoneDetail: 'Needed to join by QR or sign in without an e-mail',
     ownerOnlyTitle: 'Ask the owner to send this invite',
     ownerOnlyMessage: 'It opens {{name}}’s payslips, so only the owner can see it.',
     joinedTitle: '{{name}} has joined',

@@ -4,6 +4,7 @@ export const messages: typeof en.messages = {
   message: 'मैसेज',
   write: 'मैसेज लिखें',
   everyone: 'सभी स्टाफ़',
+  everyoneAt: '{{businessName}} के सभी स्टाफ़',
   audience: '{{audience}} के लिए',
   readCount: '{{recipientCount}} में से {{readCount}} ने पढ़ा',
   empty: {

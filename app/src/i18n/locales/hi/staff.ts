@@ -124,7 +124,7 @@ export const staff: typeof en.staff = {
     joinByQr: 'QR से जोड़ें',
     joinByQrDetail: 'वे आपकी स्क्रीन स्कैन करेंगे, कुछ लिखना नहीं होगा',
     addPhone: 'मोबाइल नंबर डालें',
-    addPhoneDetail: 'नंबर के बिना साइन इन के लिए ई-मेल लगेगा',
+    addPhoneDetail: 'QR से जोड़ने या बिना ई-मेल साइन इन के लिए ज़रूरी',
     ownerOnlyTitle: 'यह इनवाइट मालिक से भिजवाएँ',
     ownerOnlyMessage: 'इससे {{name}} की सैलरी स्लिप खुलती है, इसलिए इसे सिर्फ़ मालिक देख सकते हैं।',
     joinedTitle: '{{name}} जुड़ गए',

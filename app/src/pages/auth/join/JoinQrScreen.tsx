@@ -8,6 +8,9 @@ import type { AppScreenProps } from '../../../navigation';
 import { useGetStaffQuery } from '../../../services/staffApi';
 import { JoinCodePanel } from './JoinCodePanel';
 
+/** This screen and the invite screen below it, which would repeat that the person has joined. */
+const INVITE_SCREEN_COUNT = 2;
+
 function JoinProgress({ staff, onDone }: { staff: Staff; onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   const [initialStatus] = useState(staff.status);
@@ -32,7 +35,7 @@ export function JoinQrScreen({ navigation, route }: AppScreenProps<'JoinQr'>): R
 
   return (
     <QueryScreen title={t('auth.joinByQr')} subtitle={getQueryData(query)?.name} query={query}>
-      {(staff) => <JoinProgress staff={staff} onDone={() => navigation.goBack()} />}
+      {(staff) => <JoinProgress staff={staff} onDone={() => navigation.pop(INVITE_SCREEN_COUNT)} />}
     </QueryScreen>
   );
 }

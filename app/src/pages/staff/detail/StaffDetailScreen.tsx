@@ -9,6 +9,7 @@ import { useAppDispatch } from '../../../redux/hooks';
 import { api } from '../../../services/api';
 import { StaffSelfieActions } from '../../selfies/StaffSelfieActions';
 import { useAttendanceCalendar } from '../../attendance/useAttendanceCalendar';
+import { describeJob } from '../describeJob';
 import { formatPayRate } from '../formatPayRate';
 import { StaffLoader } from '../StaffLoader';
 import { STAFF_TABS } from './staffTabs';
@@ -38,7 +39,7 @@ export function StaffDetailScreen({
       {(staff) => (
         <Screen
           title={staff.name}
-          subtitle={`${staff.outletName} · ${formatPayRate(t, staff)}`}
+          subtitle={`${describeJob(t, staff)} · ${formatPayRate(t, staff)}`}
           trailing={
             <IconButton
               icon="edit"

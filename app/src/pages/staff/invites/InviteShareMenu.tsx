@@ -40,6 +40,15 @@ export function InviteShareMenu({ staff, inviteCode }: InviteShareMenuProps): Re
 
   return (
     <GroupedList>
+      {phone === null && (
+        <Row
+          icon="phone"
+          tone="info"
+          title={t('staff.invite.addPhone')}
+          detail={t('staff.invite.addPhoneDetail')}
+          onPress={() => navigation.navigate('EditStaff', { staffId })}
+        />
+      )}
       <Row
         icon="sms"
         title={t('staff.invite.sendSms')}
@@ -53,15 +62,6 @@ export function InviteShareMenu({ staff, inviteCode }: InviteShareMenuProps): Re
         onPress={() => openEmail({ email: email ?? '', subject, body })}
       />
       {canShareSignInCode && <JoinByQrRow staffId={staffId} />}
-      {phone === null && (
-        <Row
-          icon="phone"
-          tone="info"
-          title={t('staff.invite.addPhone')}
-          detail={t('staff.invite.addPhoneDetail')}
-          onPress={() => navigation.navigate('EditStaff', { staffId })}
-        />
-      )}
     </GroupedList>
   );
 }

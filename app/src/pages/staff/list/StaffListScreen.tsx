@@ -16,7 +16,7 @@ import { StaffRow } from './StaffRow';
 export function StaffListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { businessId } = useMembership();
+  const { businessId, businessName } = useMembership();
   const { outlets, query: outletsQuery } = useSelectedOutlet();
   const [outletChoice, setOutletChoice] = useState<string | null>(null);
   const [employment, setEmployment] = useState<'current' | 'former'>('current');
@@ -38,6 +38,7 @@ export function StaffListScreen(): ReactElement {
   return (
     <QueryListScreen
       title={t('staff.title')}
+      subtitle={businessName}
       trailing={
         outlets.length > 1 && (
           <PillPicker

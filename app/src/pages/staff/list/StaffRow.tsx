@@ -3,9 +3,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, type StatusChipProps } from '../../../components';
-import { joinParts } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
 import type { Tone } from '../../../theme';
+import { describeJob } from '../describeJob';
 import { formatPayRate } from '../formatPayRate';
 import { isWithoutPhone } from '../isWithoutPhone';
 
@@ -18,11 +18,6 @@ const STATUS_TONES: Record<StaffStatus, Tone> = {
 export const StaffRow = memo(function StaffRow({ staff }: { staff: Staff }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const labels = [
-    staff.role === 'manager' && t('staff.roles.manager'),
-    staff.isField && t('staff.fieldWorker'),
-    staff.outletName,
-  ];
   const chip: StatusChipProps = isWithoutPhone(staff)
     ? { label: t('staff.noPhone'), tone: 'info' }
     : { label: t(`staff.statuses.${staff.status}`), tone: STATUS_TONES[staff.status] };
@@ -31,7 +26,7 @@ export const StaffRow = memo(function StaffRow({ staff }: { staff: Staff }): Rea
     <Row
       avatarName={staff.name}
       title={staff.name}
-      detail={`${joinParts(labels)}\n${formatPayRate(t, staff)}`}
+      detail={`${describeJob(t, staff)}\n${formatPayRate(t, staff)}`}
       chip={chip}
       onPress={() => navigation.navigate('StaffDetail', { staffId: staff.id })}
     />
