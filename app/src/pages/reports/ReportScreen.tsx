@@ -1,4 +1,4 @@
-import { type Report, REPORT_TABLES, type ReportRow } from '@dinbahi/domain/reports';
+import { REPORT_TABLES, type ReportRow } from '@dinbahi/domain/reports';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
