@@ -1,4 +1,4 @@
-import type { Workday } from '../schedule';
+import { getHalfShiftMin, type Workday } from '../schedule';
 import { countMinutesBetween } from '../time';
 import type {
   AttendanceDay,
@@ -161,8 +161,4 @@ function getLateMin(workday: Workday, arrivalMs: number): number {
   const delayMin = countMinutesBetween(workday.shiftStartMs, arrivalMs);
 
   return delayMin > workday.schedule.graceMin ? delayMin : 0;
-}
-
-function getHalfShiftMin(shiftMin: number): number {
-  return Math.ceil(shiftMin / 2);
 }

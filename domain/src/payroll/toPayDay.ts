@@ -1,4 +1,5 @@
 import type { AttendanceDay } from '../attendance';
+import { getHalfShiftMin } from '../schedule';
 import type { PayDay } from './payslip';
 
 /** With `includeRemainingDays`, a workday that has not ended counts as if it went as scheduled. */
@@ -34,6 +35,6 @@ function getScheduledWork(day: PayDay): Pick<PayDay, 'class' | 'workedMin'> {
   }
 
   return day.leave.halfDay
-    ? { class: 'half', workedMin: Math.ceil(day.shiftMin / 2) }
+    ? { class: 'half', workedMin: getHalfShiftMin(day.shiftMin) }
     : { class: 'leave', workedMin: 0 };
 }

@@ -21,6 +21,7 @@ export const reportOptionsSchema = z.object({
 
 export const reportDateSchema = z.object({ date: localDateSchema });
 
+// An invalid date gives a count of NaN, which the negation keeps from adding a second error.
 export const reportRangeSchema = dateRangeSchema.refine(
   (range) => !(countDays(range) > MAX_REPORT_DAYS),
   { path: ['to'], error: 'date_range_too_long' },

@@ -37,6 +37,10 @@ export function getShiftLengthMin(schedule: Pick<Schedule, 'shiftStart' | 'shift
   return differenceMin < 0 ? differenceMin + MINUTES_PER_DAY : differenceMin;
 }
 
+export function getHalfShiftMin(shiftMin: number): number {
+  return Math.ceil(shiftMin / 2);
+}
+
 function checkShiftLength(schedule: Schedule, context: z.RefinementCtx): void {
   const shiftMin = getShiftLengthMin(schedule);
 

@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '../time';
 
-const SELFIE_TIMEOUT_MIN = 15;
-export const SELFIE_TIMEOUT_MS = SELFIE_TIMEOUT_MIN * MINUTE_MS;
+export const SELFIE_TIMEOUT_MS = 15 * MINUTE_MS;
 
 export type SelfieStatus = 'pending' | 'done' | 'expired';
 

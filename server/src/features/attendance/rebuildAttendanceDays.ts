@@ -1,4 +1,4 @@
-import { groupBy } from '@dinbahi/domain/collections';
+import { groupBy, splitIntoBatches } from '@dinbahi/domain/collections';
 import { addDays, isDateInRange, type LocalDate, padRange } from '@dinbahi/domain/time';
 
 import type { Database } from '../../db/database';
@@ -39,8 +39,7 @@ export async function rebuildAttendanceDays(
   // New workday bounds can move a punch to the date before or after its previous one.
   const range = padRange({ from, to: lastDate }, 1);
 
-  for (let offset = 0; offset < staffIds.length; offset += STAFF_BATCH_SIZE) {
-    const batchIds = staffIds.slice(offset, offset + STAFF_BATCH_SIZE);
+  for (const batchIds of splitIntoBatches(staffIds, STAFF_BATCH_SIZE)) {
     await rebuildBatch(transaction, { businessId, staffIds: batchIds, range });
   }
 }

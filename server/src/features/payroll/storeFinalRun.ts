@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { splitIntoBatches } from '@dinbahi/domain/collections';
 import { listPayslipDays, type Payslip } from '@dinbahi/domain/payroll';
 import { type Month, toLocalDate } from '@dinbahi/domain/time';
 import { sql } from 'kysely';
@@ -36,8 +37,7 @@ export async function storeFinalRun(
   );
 
   const runId = await insertRun(transaction, scope, outlet);
-  for (let offset = 0; offset < payslips.length; offset += PAYSLIPS_PER_INSERT) {
-    const batch = payslips.slice(offset, offset + PAYSLIPS_PER_INSERT);
+  for (const batch of splitIntoBatches(payslips, PAYSLIPS_PER_INSERT)) {
     await insertPayslips(transaction, runId, scope.month, batch);
   }
   await insertAdvanceEntries(transaction, recoveries);

@@ -1,3 +1,4 @@
+import { isInSpan } from '@dinbahi/domain/locations';
 import { getWorkdayDate, getWorkdaySpan } from '@dinbahi/domain/schedule';
 import { toLocalDate } from '@dinbahi/domain/time';
 
@@ -24,13 +25,13 @@ export function deriveBatchWorkdays(
     from: toLocalDate(firstMs, source.timeZone),
     to: toLocalDate(lastMs, source.timeZone),
   });
-  const { startMs, endMs } = getWorkdaySpan(calendar, {
+  const span = getWorkdaySpan(calendar, {
     from: getWorkdayDate(calendar, firstMs),
     to: getWorkdayDate(calendar, lastMs),
   });
 
   return deriveWorkdays(
     calendar,
-    punches.filter(({ atMs }) => startMs <= atMs && atMs < endMs),
+    punches.filter(({ atMs }) => isInSpan(atMs, span)),
   );
 }

@@ -1,3 +1,5 @@
+import { splitIntoBatches } from '@dinbahi/domain/collections';
+
 import type { Database } from '../../db/database';
 import type { ActorMembership } from '../access';
 
@@ -27,10 +29,8 @@ export async function loadExportScope(
     .orderBy('id')
     .execute();
 
-  const staffIdBatches: string[][] = [];
-  for (let index = 0; index < staff.length; index += STAFF_BATCH_SIZE) {
-    staffIdBatches.push(staff.slice(index, index + STAFF_BATCH_SIZE).map(({ id }) => id));
-  }
+  const staffIds = staff.map(({ id }) => id);
+  const staffIdBatches = splitIntoBatches(staffIds, STAFF_BATCH_SIZE);
 
   return { db, businessId, timeZone, now, staffIdBatches };
 }

@@ -4,6 +4,7 @@ import { type DocumentMimeType, getDocumentExtension } from '@dinbahi/domain/doc
 import { toSafeFileName } from '@dinbahi/domain/text';
 
 import { loadDocumentFile } from '../documents/queries';
+import { loadSelfiePhoto } from '../selfies/queries';
 import type { ZipEntry } from './createZipStream';
 import { iterateStaffRows, type SelectStaffRows, type StaffRow } from './defineSheet';
 import type { ExportScope } from './exportScope';
@@ -32,9 +33,9 @@ export function getSelfiePath({ id, staffName }: StaffRow & { id: string }): str
 }
 
 /** JPEG and PDF files are compressed already. */
-function createFileEntry(path: string, loadFile: () => Promise<{ content: Buffer }>): ZipEntry {
+function createFileEntry(path: string, loadContent: () => Promise<Buffer>): ZipEntry {
   async function* readContent(): AsyncGenerator<Buffer> {
-    yield (await loadFile()).content;
+    yield await loadContent();
   }
 
   return { path, shouldCompress: false, openContent: () => Readable.from(readContent()) };
@@ -42,9 +43,10 @@ function createFileEntry(path: string, loadFile: () => Promise<{ content: Buffer
 
 export async function* iterateDocumentEntries(scope: ExportScope): AsyncGenerator<ZipEntry> {
   for await (const row of iterateStaffRows(scope, selectDocuments)) {
-    yield createFileEntry(getDocumentPath(row), () =>
-      loadDocumentFile(scope.db, row.staffId, row.id),
-    );
+    yield createFileEntry(getDocumentPath(row), async () => {
+      const { content } = await loadDocumentFile(scope.db, row.staffId, row.id);
+      return content;
+    });
   }
 }
 
@@ -57,12 +59,6 @@ export async function* iterateSelfieEntries(scope: ExportScope): AsyncGenerator<
   );
 
   for await (const row of rows) {
-    yield createFileEntry(getSelfiePath(row), () =>
-      scope.db
-        .selectFrom('selfiePhotos')
-        .select('content')
-        .where('selfieRequestId', '=', row.id)
-        .executeTakeFirstOrThrow(),
-    );
+    yield createFileEntry(getSelfiePath(row), () => loadSelfiePhoto(scope.db, row.id));
   }
 }
