@@ -5,6 +5,7 @@ import type { Page } from 'playwright-core';
 export interface PhoneActions {
   /** Presses the last visible element that has this text or accessibility label. */
   press(textOrLabel: string | RegExp): Promise<void>;
+  openTab(label: string): Promise<void>;
   fillField(label: string, value: string): Promise<void>;
   waitForText(textOrLabel: string | RegExp): Promise<void>;
   /** Confirms the open date or time dialog with `YYYY-MM-DD` or `HH:mm`. */

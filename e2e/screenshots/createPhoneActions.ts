@@ -18,6 +18,8 @@ export function createPhoneActions(page: Page): PhoneActions {
 
   return {
     press: (textOrLabel) => findElement(textOrLabel).click(),
+    openTab: (label) =>
+      selectActiveElement(page.getByRole('tab', { name: label, exact: true })).click(),
     fillField: (label, value) =>
       selectActiveElement(page.getByLabel(label, { exact: true })).fill(value),
     waitForText: (textOrLabel) => findElement(textOrLabel).waitFor(),

@@ -72,7 +72,8 @@ export async function runScene(run: SceneRun): Promise<void> {
   const waitUntilIdle = monitorPageActivity(page);
   const pageError = new Promise((_resolve, reject) => page.on('pageerror', reject));
 
-  const capture: SceneContext['capture'] = async (name, options) => {
+  const capture: SceneContext['capture'] = async (captureName, options) => {
+    const name = `${scene.name}-${captureName}`;
     await waitUntilIdle();
     if (options?.isFullHeight) {
       const height = viewport.height + (await measureOverflowHeight(page));
@@ -91,7 +92,7 @@ export async function runScene(run: SceneRun): Promise<void> {
     const context = { ...createPhoneActions(page), demo, page, capture, t: createI18n(language).t };
     await Promise.race([startApp(page, run).then(() => scene.run(context)), pageError]);
   } catch (error) {
-    await capture(`${scene.name}-failed`);
+    await capture('failed');
     throw error;
   } finally {
     await page.close();

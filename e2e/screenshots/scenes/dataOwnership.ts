@@ -1,7 +1,7 @@
 import { DEMO_OWNER, DEMO_PEOPLE } from '@dinbahi/dev-server/demo/people';
-import { findSignInCode } from '@dinbahi/dev-server/findSignInCode';
 
 import type { Scene } from '../Scene';
+import { submitSignIn } from '../submitSignIn';
 
 export const scenes: Scene[] = [
   {
@@ -41,13 +41,9 @@ export const scenes: Scene[] = [
     name: 'deactivated',
     prepare: ({ ownerClient, staff }) =>
       ownerClient.post(`/staff/${staff.ravi.staffId}/deactivate`, {}),
-    async run({ capture, demo, fillField, press, t, waitForText }) {
-      const { email } = DEMO_PEOPLE.ravi;
-      await fillField(t('auth.phoneOrEmail'), email);
-      await press(t('auth.getCode'));
-      await waitForText(t('auth.enterCode'));
-      await fillField(t('auth.code'), findSignInCode(demo.server.emails, email));
-      await press(t('auth.signIn'));
+    async run(context) {
+      const { capture, press, t } = context;
+      await submitSignIn(context, DEMO_PEOPLE.ravi.email);
       await capture('refused', { isFullHeight: true });
       await press(t('accountDeletion.title'));
       await capture('delete');

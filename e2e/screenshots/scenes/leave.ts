@@ -59,10 +59,10 @@ export const scenes: Scene[] = [
   {
     name: 'staff-detail',
     loginEmail: DEMO_OWNER.email,
-    async run({ capture, press, t }) {
+    async run({ capture, openTab, press, t }) {
       await press(t('tabs.Staff'));
       await press(meena.name);
-      await press(t('leave.title'));
+      await openTab(t('leave.title'));
       await capture('tab');
     },
   },

@@ -8,7 +8,7 @@ export const scenes: Scene[] = [
   {
     name: 'records',
     loginEmail: kavita.email,
-    async run({ capture, press, t }) {
+    async run({ capture, openTab, press, t }) {
       await capture('today');
 
       await press(t('tabs.More'));
@@ -22,7 +22,7 @@ export const scenes: Scene[] = [
       await press(t('common.back'));
       await press(t('tabs.Staff'));
       await press(meena.name);
-      await press(t('leave.title'));
+      await openTab(t('leave.title'));
       await press(t('leave.record'));
       await capture('record-leave', { isFullHeight: true });
     },

@@ -9,12 +9,15 @@ export const scenes: Scene[] = [
     async run({ capture, fillField, page, press, t, waitForText }) {
       await waitForText(t('today.decisions'));
       await page.evaluate(() => window.previewDevice.connectivity.setOnline(false));
+      await waitForText(new RegExp(t('common.notUpdatedSince', { time: '.*' })));
       await capture('cached');
 
       await press(t('tabs.Payroll'));
+      await waitForText(t('common.loadFailed'));
       await capture('uncached');
 
       await press(t('tabs.Messages'));
+      await waitForText(t('common.loadFailed'));
       await capture('uncached-list');
 
       await press(t('messages.write'));

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { DEMO_OWNER } from '@dinbahi/dev-server/demo/people';
 
 import type { Scene } from '../Scene';
@@ -12,10 +14,13 @@ export const scenes: Scene[] = [
       await press(t('tabs.More'));
       await press(t('checkpoints.title'));
       await press(/^Front door,/);
-      await press(t('checkpoints.print'));
-      const html = await page.waitForFunction(() => window.previewDevice.printer.printedHtml[0]);
+      // The preview's printer downloads the document.
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        press(t('checkpoints.print')),
+      ]);
 
-      await page.setContent(String(await html.jsonValue()));
+      await page.setContent(await readFile(await download.path(), 'utf8'));
       await page.emulateMedia({ media: 'print' });
       await page.setViewportSize(A4_VIEWPORT);
       await capture('poster');
