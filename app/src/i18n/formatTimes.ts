@@ -32,8 +32,8 @@ export function formatDuration(t: TFunction, durationMin: number): string {
   const minutes = Math.floor(durationMin % MINUTES_PER_HOUR);
 
   if (hours === 0) return t('formats.minutes', { minutes });
-  if (minutes === 0) return t('formats.hours', { hours });
-  return `${t('formats.hours', { hours })} ${t('formats.minutes', { minutes })}`;
+  if (minutes === 0) return t('formats.hours', { count: hours });
+  return `${t('formats.hours', { count: hours })} ${t('formats.minutes', { minutes })}`;
 }
 
 /** Formats a duration under one hour as `14:05`. */

@@ -61,3 +61,10 @@ it.each([
 ])('formats %d metres as %s', (distanceM, expected) => {
   expect(formatDistance(t, distanceM)).toBe(expected);
 });
+
+it.each([
+  [60, '1 घंटा'],
+  [285, '4 घंटे 45 मिनट'],
+])('formats %i minutes in Hindi as %s', (durationMin, expected) => {
+  expect(formatDuration(createI18n('hi').t, durationMin)).toBe(expected);
+});

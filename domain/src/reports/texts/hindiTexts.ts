@@ -57,7 +57,7 @@ export const hindiTexts: typeof englishTexts = {
     full: 'पूरा दिन',
     half: 'आधा दिन',
     part: 'कुछ घंटे',
-    absent: 'गैरहाज़िर',
+    absent: 'नागा',
     leave: 'छुट्टी पर',
     off: 'ऑफ़',
     checked_in: 'काम पर हैं',

@@ -20,7 +20,7 @@ export const attendance: typeof en.attendance = {
     full: 'पूरा दिन',
     half: 'आधा दिन',
     part: 'कुछ घंटे',
-    absent: 'गैरहाज़िर',
+    absent: 'नागा',
     leave: 'छुट्टी पर',
     off: 'ऑफ़',
   },

@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const holidays: typeof en.holidays = {
   title: 'त्योहार की छुट्टियाँ',
-  subtitle: 'इन दिनों किसी की गैरहाज़िरी नहीं लगती',
+  subtitle: 'इन दिनों किसी का नागा नहीं लगता',
   add: 'छुट्टी जोड़ें',
   save: 'छुट्टी सेव करें',
   name: 'छुट्टी का नाम',

@@ -1,7 +1,7 @@
 import type * as en from '../en';
 
 export const onboarding: typeof en.onboarding = {
-  welcome: 'दिनबही में आपका स्वागत है',
+  welcome: 'दिनबही में स्वागत है',
   accessClosed: 'आपका खाता बंद है',
   accessEnded: '{{businessName}} ने आपका खाता बंद कर दिया है। गलती से हुआ हो तो मालिक से बात करें।',
   ownBusiness: 'मेरा अपना बिज़नेस है',

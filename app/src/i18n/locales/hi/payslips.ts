@@ -33,7 +33,7 @@ export const payslips: typeof en.payslips = {
   delivery: {
     unsent: 'अभी नहीं भेजी',
     emailing: 'ई-मेल जा रहे हैं, {{count}} बाकी',
-    problems: 'कुछ नहीं पहुँचीं। देखें किसकी',
+    problems: 'कुछ लोगों को नहीं मिली। नाम देखें',
     complete: 'सबको भेजी · {{count}} ने खोली',
     readProgress: 'ऐप में खोली',
     emailProgress: 'ई-मेल गए',
@@ -61,7 +61,7 @@ export const payslips: typeof en.payslips = {
     nothingToPay: 'कुछ नहीं देना',
     stillUnpaid: 'अभी देना बाकी',
     allPaid: 'सबको दे दिया',
-    markPaid: 'पेमेंट लिखें',
+    markPaid: 'दे दिया हो तो दबाएँ',
     markUnpaid: 'अभी नहीं दिया',
     markAllPaid: 'सबका पेमेंट लिखें',
     undoBatch: '“सबका पेमेंट” वापस लें',

@@ -108,7 +108,7 @@ export const staff: typeof en.staff = {
   reactivate: {
     title: 'वापस काम पर लें',
     rejoinDate: 'कब से वापस',
-    rejoinDateHint: 'इन्होंने {{date}} को काम छोड़ा था। बीच के दिनों की न सैलरी बनेगी, न गैरहाज़िरी।',
+    rejoinDateHint: 'इन्होंने {{date}} को काम छोड़ा था। बीच के दिनों की न सैलरी बनेगी, न नागा लगेगा।',
   },
   invite: {
     title: 'इनवाइट भेजें',

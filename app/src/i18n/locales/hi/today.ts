@@ -12,7 +12,7 @@ export const today: typeof en.today = {
   noCheckpointHint: 'हाज़िरी का पोस्टर बनाने के लिए दबाएँ।',
   groups: {
     present: 'जो आए',
-    absent: 'गैरहाज़िर',
+    absent: 'नागा',
     late: 'लेट',
     onLeave: 'छुट्टी पर',
     notInYet: 'अभी नहीं आए',

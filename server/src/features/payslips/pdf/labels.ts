@@ -13,7 +13,7 @@ export const LABELS = {
   full: ['Full days', 'पूरे दिन'],
   half: ['Half days', 'आधे दिन'],
   part: ['Part days', 'कुछ घंटे'],
-  absent: ['Absent', 'गैरहाज़िर'],
+  absent: ['Absent', 'नागा'],
   leave: ['On leave', 'छुट्टी पर'],
   off: ['Days off', 'ऑफ़'],
   workedTime: ['Worked', 'काम'],
