@@ -58,7 +58,7 @@ it('shows the trail of a picked day', async () => {
   await phone.press(/^Arif Sheikh, /);
   await phone.findByText('No trail on this day');
 
-  await phone.pickDateOrTime('Friday, 25 September', '2026-09-22');
+  await phone.pickDateOrTime('Fri, 25 September', '2026-09-22');
 
   expect(await phone.findByText('3.3 km')).toBeVisible();
 });

@@ -43,9 +43,13 @@ export function formatDateWithYear(t: TFunction, date: LocalDate): string {
   return `${getDayOfMonth(date)} ${getMonthName(t, date, 'formats.shortMonths')} ${getYear(date)}`;
 }
 
-/** Formats as `Tuesday, 22 September`. */
-export function formatDateWithWeekday(t: TFunction, date: LocalDate): string {
-  return `${formatWeekday(t, getWeekday(date))}, ${formatDate(t, date)}`;
+/** Formats as `Tuesday, 22 September`, or `Tue, 22 September` when `width` is `short`. */
+export function formatDateWithWeekday(
+  t: TFunction,
+  date: LocalDate,
+  width?: 'long' | 'short',
+): string {
+  return `${formatWeekday(t, getWeekday(date), width)}, ${formatDate(t, date)}`;
 }
 
 /** Formats as `Today`, `Yesterday` or the date, with its year when that differs from `today`'s. */

@@ -20,6 +20,10 @@ export const lightPalette = {
   tabBar: '#4A403B',
   onTabBar: '#D6CFC9',
   onTabBarSelected: '#FFFFFF',
+  darkButton: '#4A403B',
+  /** The edges of tinted buttons, whose fill is close to the gradient's colour. */
+  primaryOutline: '#EFCBA8',
+  errorOutline: '#F7C3CB',
   badge: '#E11D48',
   onBadge: '#FFFFFF',
   /** Lightens part of a filled control: a button's icon tile, the selected tab. */
@@ -50,6 +54,9 @@ export const darkPalette: Palette = {
   info: '#9DC0D6',
   infoContainer: '#1F2C34',
   tabBar: '#322E2B',
+  darkButton: '#57504A',
+  primaryOutline: '#6B4318',
+  errorOutline: '#6B2F38',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   gradient: '#A85800',
 };

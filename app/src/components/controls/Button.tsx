@@ -41,7 +41,7 @@ export function Button({
   const { callHandler, isPending } = useExclusiveHandler(onPress);
   const handlePress = useDoubleTapGuard(callHandler);
 
-  const { backgroundColor, color } = getVariantColors(colors)[variant];
+  const { color, ...containerColors } = getVariantColors(colors)[variant];
   const isBusy = isLoading || isPending;
   const hasIconTile = icon !== undefined && !isCompact;
   const indicator = isBusy ? (
@@ -61,7 +61,7 @@ export function Button({
         hasIconTile && styles.withIconTile,
         isCompact && styles.compact,
         isDisabled && styles.disabled,
-        { backgroundColor },
+        containerColors,
         style,
       ]}
     >
@@ -82,13 +82,21 @@ export function Button({
 
 function getVariantColors(
   colors: AppTheme['colors'],
-): Record<ButtonVariant, { backgroundColor: string; color: string }> {
+): Record<ButtonVariant, { backgroundColor: string; borderColor?: string; color: string }> {
   return {
     primary: { backgroundColor: colors.primary, color: colors.onPrimary },
-    dark: { backgroundColor: colors.tabBar, color: colors.onTabBarSelected },
-    tonal: { backgroundColor: colors.primaryContainer, color: colors.primary },
+    dark: { backgroundColor: colors.darkButton, color: colors.onTabBarSelected },
+    tonal: {
+      backgroundColor: colors.primaryContainer,
+      borderColor: colors.primaryOutline,
+      color: colors.primary,
+    },
     neutral: { backgroundColor: colors.surfaceVariant, color: colors.onSurface },
-    destructive: { backgroundColor: colors.errorContainer, color: colors.error },
+    destructive: {
+      backgroundColor: colors.errorContainer,
+      borderColor: colors.errorOutline,
+      color: colors.error,
+    },
     text: { backgroundColor: 'transparent', color: colors.primary },
   };
 }
@@ -102,10 +110,12 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingHorizontal: 18,
     paddingVertical: 8,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: radii.button,
   },
   withIconTile: { paddingRight: 12 },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: 12, borderRadius: radii.tile },
+  compact: { minHeight: sizes.touchTarget, gap: 6, paddingHorizontal: 6, borderRadius: radii.tile },
   disabled: { opacity: 0.45 },
   leftLabel: { flex: 1 },
   centeredLabel: { flexShrink: 1, textAlign: 'center' },

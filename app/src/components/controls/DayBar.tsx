@@ -28,7 +28,9 @@ export function DayBar({ date, maxDate, onChange }: DayBarProps): ReactElement {
   return (
     <View>
       <StepperBar
-        title={isInLatestYear ? formatDateWithWeekday(t, date) : formatDateWithYear(t, date)}
+        title={
+          isInLatestYear ? formatDateWithWeekday(t, date, 'short') : formatDateWithYear(t, date)
+        }
         onTitlePress={() => setIsPickerOpen(true)}
         previous={{ label: t('common.previousDay'), onPress: () => onChange(addDays(date, -1)) }}
         next={{

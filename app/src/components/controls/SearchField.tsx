@@ -11,7 +11,7 @@ import { IconButton } from './IconButton';
 const DEBOUNCE_MS = 250;
 
 interface SearchFieldProps {
-  /** The placeholder and accessibility label. */
+  /** The accessibility label. The placeholder is one word, because it cannot wrap. */
   label: string;
   /** Receives the trimmed text once typing pauses. Pass a stable function, such as a state setter. */
   onSearch: (query: string) => void;
@@ -41,7 +41,7 @@ export function SearchField({ label, onSearch }: SearchFieldProps): ReactElement
       <AppTextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={t('common.search')}
         value={text}
         onChangeText={changeText}
         autoCorrect={false}

@@ -31,7 +31,7 @@ export function Banner({
     <>
       <Icon name={icon} tone={tone} />
       <View style={styles.texts}>
-        <AppText variant="label" tone={tone}>
+        <AppText variant="label" tone={tone} style={detail ? styles.headline : undefined}>
           {message}
         </AppText>
         {detail ? (
@@ -66,4 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   texts: { flex: 1 },
+  // Not every Devanagari font has a medium weight.
+  headline: { fontWeight: '700' },
 });

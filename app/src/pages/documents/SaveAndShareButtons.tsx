@@ -17,7 +17,7 @@ export function SaveAndShareButtons({ getFile }: SaveAndShareButtonsProps): Reac
     <Columns>
       <Button
         isCompact
-        variant="tonal"
+        variant="dark"
         icon="download"
         label={t('common.save')}
         onPress={saveFile}

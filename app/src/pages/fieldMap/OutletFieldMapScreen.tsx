@@ -45,9 +45,13 @@ export function OutletFieldMapScreen({ outletId }: { outletId: string }): ReactE
   return (
     <QueryListScreen
       title={t('locations.map.title')}
-      trailing={<OutletPicker />}
       query={query}
-      listHeader={markers.length > 0 && <LocationMap markers={markers} onMarkerPress={openTrail} />}
+      listHeader={
+        <>
+          <OutletPicker />
+          {markers.length > 0 && <LocationMap markers={markers} onMarkerPress={openTrail} />}
+        </>
+      }
       listTitle={t('locations.map.listTitle')}
       getItems={(fieldStaff) => fieldStaff.entries}
       getKey={(entry) => entry.staffId}

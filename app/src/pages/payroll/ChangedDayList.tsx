@@ -12,14 +12,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupedList, Row } from '../../components';
-import { joinParts } from '../../i18n';
+import { formatDateWithWeekday, joinParts } from '../../i18n';
 import { DayTotalCard } from './DayTotalCard';
-import {
-  describeAdjustment,
-  describePayDay,
-  formatDayTitle,
-  formatSignedRupees,
-} from './describePayroll';
+import { describeAdjustment, describePayDay, formatSignedRupees } from './describePayroll';
 
 /** Explains the change in the previous month's pay. Renders nothing if there is none. */
 export function ChangedDayList({ payslip }: { payslip: PayslipDetail }): ReactElement | null {
@@ -34,7 +29,7 @@ export function ChangedDayList({ payslip }: { payslip: PayslipDetail }): ReactEl
       {payslip.changedDays.map((day) => (
         <Row
           key={day.date}
-          title={formatDayTitle(t, day.date)}
+          title={formatDateWithWeekday(t, day.date, 'short')}
           detail={describeChange(t, day)}
           value={formatSignedRupees(day.differencePaise)}
         />

@@ -5,10 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Card, GroupedList, Row } from '../../components';
+import { formatDateWithWeekday } from '../../i18n';
 import { DAY_CLASS_APPEARANCE } from '../attendance/describeDay';
 import { MonthTotals } from '../attendance/MonthTotals';
 import { DayTotalCard } from './DayTotalCard';
-import { describePayDay, formatDayTitle } from './describePayroll';
+import { describePayDay } from './describePayroll';
 
 interface DayAmountListProps {
   days: readonly PayslipDay[];
@@ -33,7 +34,7 @@ export function DayAmountList({ days, lines }: DayAmountListProps): ReactElement
               <Row
                 key={day.date}
                 {...DAY_CLASS_APPEARANCE[day.class]}
-                title={formatDayTitle(t, day.date)}
+                title={formatDateWithWeekday(t, day.date, 'short')}
                 detail={describePayDay(t, day)}
                 value={formatRupees(getEarnedPaise(day))}
               />

@@ -7,17 +7,9 @@ import type {
   PayslipSummary,
 } from '@dinbahi/domain/payroll';
 import type { PayType } from '@dinbahi/domain/staff';
-import { getWeekday, type LocalDate } from '@dinbahi/domain/time';
 import type { TFunction } from 'i18next';
 
-import {
-  formatDate,
-  formatDateRange,
-  formatDuration,
-  formatMonth,
-  formatWeekday,
-  joinParts,
-} from '../../i18n';
+import { formatDateRange, formatDuration, formatMonth, joinParts } from '../../i18n';
 import { formatPayRate } from '../staff/formatPayRate';
 
 /** Formats as `1–30 September · Draft`. */
@@ -63,11 +55,6 @@ export function describeAdjustment(t: TFunction, adjustment: Adjustment): string
   return 'label' in adjustment
     ? adjustment.label
     : t(`payroll.lines.${adjustment.kind}`, { month: formatMonth(t, adjustment.sourceMonth) });
-}
-
-/** Formats as `Tue, 29 September`. */
-export function formatDayTitle(t: TFunction, date: LocalDate): string {
-  return `${formatWeekday(t, getWeekday(date), 'short')}, ${formatDate(t, date)}`;
 }
 
 /** Names everything that the day's amount depends on. */

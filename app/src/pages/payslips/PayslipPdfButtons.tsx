@@ -21,12 +21,12 @@ export function PayslipPdfButtons({ payslip }: { payslip: PayslipState }): React
 
   return (
     <Columns>
+      <Button label={t('common.share')} icon="share" variant="dark" isCompact onPress={shareFile} />
       {role === 'owner' ? (
         <Button label={t('common.print')} icon="print" isCompact onPress={printFile} />
       ) : (
         <Button label={t('payslips.pdf.save')} icon="download" isCompact onPress={saveFile} />
       )}
-      <Button label={t('common.share')} icon="share" variant="dark" isCompact onPress={shareFile} />
     </Columns>
   );
 }

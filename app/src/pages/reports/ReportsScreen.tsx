@@ -29,20 +29,15 @@ export function ReportsScreen(): ReactElement {
   const kinds = REPORT_KINDS.filter((kind) => role === 'owner' || kind !== 'wage-register');
 
   return (
-    <Screen
-      title={t('reports.title')}
-      subtitle={outletName ?? businessName}
-      trailing={
-        outlets.length > 1 && (
-          <PillPicker
-            label={t('outlets.outlet')}
-            options={outletOptions}
-            value={outletId}
-            onChange={selectOutlet}
-          />
-        )
-      }
-    >
+    <Screen title={t('reports.title')} subtitle={outletName ?? businessName}>
+      {outlets.length > 1 && (
+        <PillPicker
+          label={t('outlets.outlet')}
+          options={outletOptions}
+          value={outletId}
+          onChange={selectOutlet}
+        />
+      )}
       <GroupedList>
         {kinds.map((kind) => (
           <Row

@@ -28,6 +28,7 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   saved: 'Saved',
+  search: 'Search',
   searchByName: 'Search by name',
   send: 'Send',
   share: 'Share',

@@ -28,6 +28,7 @@ export const common: typeof en.common = {
   retry: 'फिर कोशिश करें',
   save: 'सेव करें',
   saved: 'सेव हो गया',
+  search: 'खोजें',
   searchByName: 'नाम से खोजें',
   send: 'भेजें',
   share: 'शेयर करें',

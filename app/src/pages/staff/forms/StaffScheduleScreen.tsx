@@ -84,7 +84,11 @@ function StaffScheduleForm({ staff, outletSchedule }: StaffScheduleFormProps): R
         <ChoiceField
           name="source"
           label={t('staff.schedule.source')}
-          hint={`${staff.outletName} · ${describeOwnSchedule(t, outletSchedule)}`}
+          hint={
+            form.values.source === 'outlet'
+              ? `${staff.outletName} · ${describeOwnSchedule(t, outletSchedule)}`
+              : undefined
+          }
           options={[
             { value: 'outlet', label: t('staff.schedule.outlet') },
             { value: 'own', label: t('staff.schedule.own') },
