@@ -94,3 +94,11 @@ it('leads an owner with no field staff to the staff list', async () => {
 
   expect(await phone.findByRole('tab', { name: 'Staff', selected: true })).toBeVisible();
 });
+
+it("sums a trail's distance in the movement report", async () => {
+  const phone = await openMoreScreen((await createTrail()).owner, 'Reports');
+
+  await phone.press(/^Movement/);
+
+  expect(await phone.findByLabelText(/^Arif Sheikh, 1 day.*3\.3 km$/)).toBeVisible();
+});

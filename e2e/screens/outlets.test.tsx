@@ -56,6 +56,24 @@ describe('new outlet', () => {
     expect(outlets).toMatchObject([{ ...OUTLET_POSITION, radiusM: 150, breakMin: 60 }]);
   });
 
+  it('stores the entered address, radius and shift times', async () => {
+    const owner = await createBusiness();
+    const phone = await openNewOutletForm(owner);
+
+    await phone.press('Use my current location');
+    await phone.fillField('Address', '12 MG Road');
+    await phone.fillField('Scan distance', '80');
+    await phone.pickDateOrTime('Shift starts', '16:00');
+    await phone.pickDateOrTime('Shift ends', '01:00');
+    await phone.press('Save outlet');
+
+    await phone.findByText('Add your first checkpoint');
+    const { outlets } = await owner.api.get(`/businesses/${owner.businessId}/outlets`);
+    expect(outlets).toMatchObject([
+      { address: '12 MG Road', radiusM: 80, shiftStart: '16:00', shiftEnd: '01:00' },
+    ]);
+  });
+
   it('is not saved without a location', async () => {
     const phone = await openNewOutletForm(await createBusiness());
 

@@ -7,6 +7,7 @@ import {
   inviteStaff,
   startPhone,
 } from './test';
+import { sendCasualLeave } from './test/leave';
 import { buildQrPayload, scanCode } from './test/scanning';
 import { syncScan } from './test/syncScan';
 
@@ -31,6 +32,25 @@ it('shows a check-in as it happens', async () => {
   await syncScan(staff, await createCheckpoint(owner), '2026-09-22T09:24:00+05:30');
 
   expect(await phone.findByLabelText('Ravi Kumar, Front door, Late, 09:24')).toBeOnTheScreen();
+});
+
+it('counts the present, absent, late and on-leave staff', async () => {
+  const owner = await createOwner();
+  await inviteStaff(owner);
+  await inviteStaff(owner);
+  await sendCasualLeave(owner, await createStaff(owner), '2026-09-22');
+  await syncScan(
+    await createStaff(owner),
+    await createCheckpoint(owner),
+    '2026-09-22T09:24:00+05:30',
+  );
+
+  const phone = await startPhone(owner);
+
+  expect(await phone.findByLabelText(/^1,? present/)).toBeOnTheScreen();
+  expect(phone.getByLabelText('Absent, 2')).toBeOnTheScreen();
+  expect(phone.getByLabelText('Late, 1')).toBeOnTheScreen();
+  expect(phone.getByLabelText('On leave, 1')).toBeOnTheScreen();
 });
 
 it('lists only the absent staff after their count is pressed', async () => {
