@@ -20,9 +20,7 @@ export function MissingCheckOutBanner({ workday }: { workday: Workday }): ReactE
 
   // The cached punches avoid a request on most days. Only the server knows of a correction.
   const query = useGetAttendanceQuery(
-    cachedDay?.flags.includes('missing_check_out')
-      ? { staffId, from: cachedDay.date, to: cachedDay.date }
-      : skipToken,
+    cachedDay?.openInMs ? { staffId, from: cachedDay.date, to: cachedDay.date } : skipToken,
   );
   const day = getQueryData(query)?.days[0];
 
