@@ -17,6 +17,13 @@ const INTEGRATION_TIMEOUTS = {
   expect: { poll: { timeout: 20_000 } },
 };
 
+const SERVER_OPTIONS = {
+  ...INTEGRATION_TIMEOUTS,
+  globalSetup: 'server/test/globalSetup.ts',
+  // Each file has its own server and database, and loading the server's modules takes seconds.
+  isolate: false,
+};
+
 export default defineConfig({
   test: {
     projects: [
@@ -29,8 +36,7 @@ export default defineConfig({
           name: 'server',
           include: ['server/src/**/*.test.ts', 'dev/server/src/**/*.test.ts'],
           env: { TZ: FOREIGN_TIME_ZONE },
-          globalSetup: 'server/test/globalSetup.ts',
-          ...INTEGRATION_TIMEOUTS,
+          ...SERVER_OPTIONS,
         },
       },
       { test: { name: 'builds', include: ['e2e/builds/**/*.test.ts'] } },
@@ -39,8 +45,7 @@ export default defineConfig({
           name: 'server-utc',
           include: WORKDAY_TESTS,
           env: { TZ: 'UTC' },
-          globalSetup: 'server/test/globalSetup.ts',
-          ...INTEGRATION_TIMEOUTS,
+          ...SERVER_OPTIONS,
         },
       },
       {
