@@ -107,4 +107,15 @@ export const scenes: Scene[] = [
       await capture('request');
     },
   },
+  {
+    name: 'missing-check-out',
+    loginEmail: suresh.email,
+    async run({ capture, press, t, waitForText }) {
+      await waitForText(t('home.missingCheckOutHint'));
+      await capture('home');
+
+      await press(t('home.missingCheckOutHint'));
+      await capture('day', { isFullHeight: true });
+    },
+  },
 ];

@@ -46,7 +46,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     minHeight: sizes.touchTarget,
     paddingHorizontal: 10,
     borderWidth: 1.5,
-    borderColor: colors.surfaceVariant,
+    borderColor: colors.outlineVariant,
     borderRadius: radii.field,
     backgroundColor: colors.surfaceVariant,
   },

@@ -29,7 +29,7 @@ export function PillPicker<Value extends OptionValue>({
         onPress={() => setIsOpen(true)}
         style={styles.pill}
       >
-        <AppText variant="rowTitle" numberOfLines={1} style={styles.label}>
+        <AppText variant="rowTitle" numberOfLines={2} style={styles.label}>
           {selectedLabel ?? label}
         </AppText>
         <Icon name="expand" size={14} />

@@ -32,5 +32,5 @@ export function StatCard({ label, value, onPress, children }: StatCardProps): Re
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, alignItems: 'center', gap: 5, paddingHorizontal: 8 },
+  card: { flexGrow: 1, alignItems: 'center', gap: 5, paddingHorizontal: 4 },
 });

@@ -38,7 +38,12 @@ export function ProfileSummary(): ReactElement {
           <Fragment key={label}>
             {index > 0 && <View style={styles.divider} />}
             <View accessible aria-label={`${label}: ${value}`} style={styles.figure}>
-              <AppText variant="value" align="center" numberOfLines={2}>
+              <AppText
+                variant="value"
+                align="center"
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.15}
+              >
                 {value}
               </AppText>
               <AppText variant="caption" tone="neutral" align="center">
@@ -54,7 +59,7 @@ export function ProfileSummary(): ReactElement {
 
 const useStyles = createStyleHook(({ colors }) => ({
   summary: { alignItems: 'center', gap: 12, paddingBottom: 10 },
-  figures: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', paddingTop: 6 },
-  figure: { flex: 1, gap: 2, paddingHorizontal: 6 },
+  figures: { flexDirection: 'row', alignItems: 'flex-end', alignSelf: 'stretch', paddingTop: 6 },
+  figure: { flex: 1, gap: 2, paddingHorizontal: 4 },
   divider: { width: 1, height: 30, backgroundColor: colors.outline },
 }));
