@@ -42,6 +42,13 @@ export default defineConfig({
       { test: { name: 'builds', include: ['e2e/builds/**/*.test.ts'] } },
       {
         test: {
+          name: 'screenshots',
+          include: ['e2e/screenshots/*.test.ts'],
+          ...INTEGRATION_TIMEOUTS,
+        },
+      },
+      {
+        test: {
           name: 'server-utc',
           include: WORKDAY_TESTS,
           env: { TZ: 'UTC' },

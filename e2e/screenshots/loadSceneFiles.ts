@@ -29,9 +29,16 @@ async function loadSceneFile(filter: string, fileNames: string[]): Promise<Scene
   return { name, scenes };
 }
 
-/** With no filters, loads every file in scenes/. */
+/** Returns one entry for each file that `filters` name. With no filters, loads every file. */
 export async function loadSceneFiles(filters: string[]): Promise<SceneFile[]> {
   const fileNames = await listSceneFileNames();
   const effectiveFilters = filters.length > 0 ? filters : fileNames;
-  return Promise.all(effectiveFilters.map((filter) => loadSceneFile(filter, fileNames)));
+
+  const scenesByFile = new Map<string, Scene[]>();
+  for (const filter of effectiveFilters) {
+    const { name, scenes } = await loadSceneFile(filter, fileNames);
+    scenesByFile.set(name, [...(scenesByFile.get(name) ?? []), ...scenes]);
+  }
+
+  return [...scenesByFile].map(([name, scenes]) => ({ name, scenes: [...new Set(scenes)] }));
 }
