@@ -135,8 +135,8 @@ describe('iOS', () => {
     expect(Object.values(config.locales.hi.ios).join()).not.toMatch(/[a-z]/i);
   });
 
-  it('enables the background modes for tracking and the periodic task', () => {
-    expect(infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(['location', 'processing']));
+  it('enables only the background modes that the store declaration lists', () => {
+    expect([...infoPlist.UIBackgroundModes].sort()).toEqual(['fetch', 'location', 'processing']);
   });
 
   it('opens dinbahi:// links', () => {
