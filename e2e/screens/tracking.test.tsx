@@ -33,6 +33,17 @@ describe('starting', () => {
     });
   });
 
+  it('links to the privacy policy from the disclosure', async () => {
+    const { phone, qrPayload } = await startFieldPhone();
+    await completeScanAt(phone, qrPayload, toTestInstant('09:00'));
+
+    await phone.press('Privacy policy');
+
+    expect(phone.device.linking.opened).toEqual([
+      { type: 'webPage', url: expect.stringContaining('/privacy?lang=en') },
+    ]);
+  });
+
   it('does not track after "Not now", although the system grants the permission', async () => {
     const { phone, qrPayload } = await startFieldPhone();
     await completeScanAt(phone, qrPayload, toTestInstant('09:00'));

@@ -6,6 +6,7 @@ const ENVIRONMENT = {
   DATABASE_URL: 'postgres://localhost/dinbahi',
   SMTP_URL: 'smtp://localhost:2525',
   MAIL_FROM: 'Dinbahi <no-reply@example.com>',
+  PRIVACY_CONTACT_EMAIL: 'privacy@example.com',
 };
 
 it('trusts no proxy by default', () => {
@@ -37,3 +38,9 @@ it.each(['dinbahi@localhost', '"Agrawal, Anil" <anil@example.com>', 'दिन�
     expect(parseConfig({ ...ENVIRONMENT, MAIL_FROM: value }).MAIL_FROM).toBe(value);
   },
 );
+
+it.each([undefined, '"><b>@example.com'])('rejects PRIVACY_CONTACT_EMAIL=%s', (value) => {
+  expect(() => parseConfig({ ...ENVIRONMENT, PRIVACY_CONTACT_EMAIL: value })).toThrow(
+    /^PRIVACY_CONTACT_EMAIL is /,
+  );
+});

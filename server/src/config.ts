@@ -15,6 +15,7 @@ const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().refine(isSingleMailbox, 'expected one e-mail address'),
+  PRIVACY_CONTACT_EMAIL: z.email('expected an e-mail address'),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   SESSION_REQUESTS_PER_MINUTE: z.coerce

@@ -21,6 +21,7 @@ try {
     port: config.PORT,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
     sessionRequestsPerMinute: config.SESSION_REQUESTS_PER_MINUTE,
+    privacyContactEmail: config.PRIVACY_CONTACT_EMAIL,
     webDirectory: fileURLToPath(new URL('../../app/dist', import.meta.url)),
     clock: { now: () => new Date() },
     logger,

@@ -26,6 +26,7 @@ import type { TokenStorage } from './tokenStorage/TokenStorage';
 /** The services that both the phone and the owner's web version provide. */
 export interface CoreDeviceServices {
   clock: Clock;
+  linking: Pick<Linking, 'openWebPage'>;
   locale: Locale;
   printer: Printer;
   storage: KeyValueStorage;

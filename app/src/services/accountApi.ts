@@ -20,6 +20,9 @@ export const accountApi = api.injectEndpoints({
     deleteAccountWithCode: build.mutation<void, DeleteAccountWithCodeInput>({
       query: (data) => ({ method: 'POST', url: '/auth/delete-account', data }),
     }),
+    revokeOtherSessions: build.mutation<void, void>({
+      query: () => ({ method: 'POST', url: '/auth/sign-out-others' }),
+    }),
     getAccount: build.query<Account, void>({
       query: () => ({ url: '/me' }),
       providesTags: ['account'],
@@ -35,6 +38,7 @@ export const {
   useDeleteAccountWithCodeMutation,
   useGetAccountQuery,
   useRequestSignInCodeMutation,
+  useRevokeOtherSessionsMutation,
   useUpdateProfileMutation,
   useVerifySignInCodeMutation,
 } = accountApi;

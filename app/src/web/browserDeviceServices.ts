@@ -20,6 +20,12 @@ const storage: KeyValueStorage = {
 
 export const browserDeviceServices: CoreDeviceServices = {
   clock: { now: () => new Date() },
+  linking: {
+    async openWebPage(url) {
+      window.open(url, '_blank', 'noopener');
+      return true;
+    },
+  },
   locale: nativeLocale,
   printer: browserPrinter,
   storage,

@@ -37,6 +37,7 @@ export async function startDevServer({
     host: '127.0.0.1',
     trustedProxyCount: 0,
     sessionRequestsPerMinute: DEFAULT_SESSION_REQUESTS_PER_MINUTE,
+    privacyContactEmail: 'privacy@dinbahi.example',
     clock,
     logger: createLogger('error'),
     mailer: createSmtpMailer(mailSink.smtpUrl, 'Dinbahi <no-reply@dinbahi.example>'),

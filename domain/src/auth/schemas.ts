@@ -42,7 +42,16 @@ export const deleteAccountSchema = z.object({
   confirmationNames: confirmationNamesSchema.default({}),
 });
 
-export const deleteAccountWithCodeSchema = z.object({ email: emailSchema, code: signInCodeSchema });
+export const deleteAccountWithCodeSchema = z.object({
+  email: emailSchema,
+  code: signInCodeSchema,
+  /** The typed name of each business that the user owns, in any order. */
+  businessNames: z
+    .array(z.unknown())
+    .max(MAX_CONFIRMATION_NAMES)
+    .pipe(z.array(createTextSchema(MAX_NAME_LENGTH)))
+    .optional(),
+});
 
 export type DeleteAccountInput = z.infer<typeof deleteAccountSchema>;
 export type DeleteAccountWithCodeInput = z.infer<typeof deleteAccountWithCodeSchema>;

@@ -19,6 +19,8 @@ export const scenes: Scene[] = [
     async run({ capture, press, t }) {
       await press(t('tabs.More'));
       await capture('manager-more', { isFullHeight: true });
+      await press(t('account.signOutOthers.title'));
+      await capture('sign-out-others');
     },
   },
   {

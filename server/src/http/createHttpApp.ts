@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 
 import type { ServerContext } from '../context';
 import { authenticateRequests } from '../features/access/authenticateRequests';
+import { createPrivacyRouter } from '../features/privacy/routes';
 import { createAuthenticatedRouters, createPublicRouters } from '../features/routers';
 import { ApiError } from './ApiError';
 import { createErrorHandler } from './createErrorHandler';
@@ -25,6 +26,7 @@ export interface HttpSettings {
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;
   sessionRequestsPerMinute: number;
+  privacyContactEmail: string;
   /** The exported web version. In development Metro serves it instead. */
   webDirectory?: string;
 }
@@ -50,6 +52,8 @@ export function createHttpApp(context: ServerContext, settings: HttpSettings): E
     await sql`select 1`.execute(context.db);
     response.json({ status: 'ok' });
   });
+
+  app.use(createPrivacyRouter(settings.privacyContactEmail));
 
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   app.use(createPublicRouters(context));

@@ -5,6 +5,7 @@ const CREDENTIALS = { email: ':signInEmail', code: ':signInCode' };
 
 export const accountRoutes: RouteCase[] = [
   { route: 'GET /health', allowed: EVERYONE },
+  { route: 'GET /privacy', allowed: EVERYONE },
 
   {
     route: 'POST /auth/request',
@@ -21,6 +22,7 @@ export const accountRoutes: RouteCase[] = [
   { route: 'POST /auth/verify', allowed: EVERYONE, body: CREDENTIALS },
   { route: 'POST /auth/delete-account', allowed: EVERYONE, body: CREDENTIALS },
   { route: 'POST /auth/sign-out', allowed: SIGNED_IN },
+  { route: 'POST /auth/sign-out-others', allowed: SIGNED_IN },
   { route: 'GET /businesses/:businessId/sign-in-requests', allowed: OWNER },
   { route: 'POST /staff/:staffId/sign-in-code', allowed: OWNER },
 

@@ -13,13 +13,14 @@ export interface EmailDraft {
   body: string;
 }
 
-/** `openSms`, `openEmail` and `openDialer` resolve to false when no app handles the link. */
+/** A method that returns a boolean resolves to false when no app handles the link. */
 export interface Linking {
   /** Opens this app's page in the system Settings. */
   openSettings(): Promise<void>;
   openSms(draft: SmsDraft): Promise<boolean>;
   openEmail(draft: EmailDraft): Promise<boolean>;
   openDialer(phone: string): Promise<boolean>;
+  openWebPage(url: string): Promise<boolean>;
   /** Returns the `dinbahi://` URL that launched the app. */
   getInitialUrl(): Promise<string | null>;
   /** Calls `listener` with each `dinbahi://` URL opened while the app runs. */

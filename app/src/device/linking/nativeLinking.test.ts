@@ -21,6 +21,12 @@ it('encodes the subject and body of an e-mail', async () => {
   );
 });
 
+it('opens a web page', async () => {
+  await nativeLinking.openWebPage('https://example.com/privacy?lang=hi');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('https://example.com/privacy?lang=hi');
+});
+
 it('resolves to false when no app handles the link', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));
 

@@ -24,6 +24,7 @@ export const nativeLinking: Linking = {
     return openUrl(`mailto:${email}?${query}`);
   },
   openDialer: (phone) => openUrl(`tel:${phone}`),
+  openWebPage: openUrl,
   getInitialUrl: () => ExpoLinking.getInitialURL(),
   subscribeToUrls(listener) {
     const subscription = ExpoLinking.addEventListener('url', ({ url }) => listener(url));

@@ -8,6 +8,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { useAppNavigation } from '../../navigation';
 import { AccountMenu } from './AccountMenu';
 import { MENU_SECTIONS } from './menuSections';
+import { PrivacyMenu } from './PrivacyMenu';
 import { ProfileSummary } from './ProfileSummary';
 import { SettingsMenu } from './SettingsMenu';
 import { SignOutMenu } from './SignOutMenu';
@@ -43,6 +44,7 @@ export function MenuScreen(): ReactElement {
       ))}
       <SettingsMenu />
       <AccountMenu />
+      <PrivacyMenu />
       <SignOutMenu />
     </Screen>
   );

@@ -11,6 +11,7 @@ import { LANGUAGE_OPTIONS } from '../../i18n';
 import { selectIsSessionExpired } from '../../redux/authSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { useRequestSignInCodeMutation } from '../../services/accountApi';
+import { PrivacyPolicyButton } from '../account/PrivacyPolicyButton';
 import { BrandRow } from './BrandRow';
 import { Greeting } from './Greeting';
 import { SignInActions } from './SignInActions';
@@ -70,6 +71,7 @@ export function SignInScreen({ onCodeRequested, onJoinByQr }: SignInScreenProps)
         <View style={styles.languageSwitch}>
           <SegmentedTabs options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} />
         </View>
+        <PrivacyPolicyButton />
       </Screen>
     </FormikProvider>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Card, GroupedList, IconTile, Row, Screen } from '../../components';
 import { spacing } from '../../theme';
+import { PrivacyPolicyButton } from '../account/PrivacyPolicyButton';
 import { SharingActions } from './SharingActions';
 
 const FACTS = [
@@ -35,6 +36,7 @@ export function LocationSharingScreen(): ReactElement {
           />
         ))}
       </GroupedList>
+      <PrivacyPolicyButton />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { createObservable } from './createObservable';
 type OpenedLink =
   | { type: 'settings' }
   | { type: 'dialer'; phone: string }
+  | { type: 'webPage'; url: string }
   | ({ type: 'sms' } & SmsDraft)
   | ({ type: 'email' } & EmailDraft);
 
@@ -28,6 +29,7 @@ export function createFakeLinking(): FakeLinking {
     openSms: (draft) => recordLink({ type: 'sms', ...draft }),
     openEmail: (draft) => recordLink({ type: 'email', ...draft }),
     openDialer: (phone) => recordLink({ type: 'dialer', phone }),
+    openWebPage: (url) => recordLink({ type: 'webPage', url }),
     getInitialUrl: async () => incomingUrl.get() || null,
     subscribeToUrls: incomingUrl.subscribe,
     opened,

@@ -1,6 +1,6 @@
 import type { FieldErrors } from '@dinbahi/domain/api';
 import type { DeleteAccountInput, DeleteAccountWithCodeInput } from '@dinbahi/domain/auth';
-import { listUnconfirmedBusinessIds } from '@dinbahi/domain/businesses';
+import { listUnconfirmedBusinessIds, matchesBusinessName } from '@dinbahi/domain/businesses';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
@@ -42,15 +42,19 @@ export async function deleteAccount(
   publishDeletion(realtime, deletion);
 }
 
-/** For a user who cannot sign in because all their records are deactivated. It deletes no business. */
+/** For a user without the app, or who cannot sign in because all their records are deactivated. */
 export async function deleteAccountWithCode(
   context: ServerContext,
   input: DeleteAccountWithCodeInput,
 ): Promise<void> {
   const deletion = await redeemSignInCode(context, input, async (transaction, { authId }) => {
     const user = await lockUser(transaction, 'authId', authId);
+    if (!user) {
+      return undefined;
+    }
 
-    return user && deleteUser(transaction, user.id, { confirmationNames: {} }, context.clock.now());
+    const confirmationNames = await matchOwnedBusinesses(transaction, user.id, input.businessNames);
+    return deleteUser(transaction, user.id, { confirmationNames }, context.clock.now());
   });
 
   if (deletion) {
@@ -95,17 +99,40 @@ async function deleteUser(
   return { sessionIds: sessions.map(({ id }) => id), unlinkedStaff, deletedStaffIds };
 }
 
+function listOwnedBusinesses(
+  transaction: Database,
+  userId: string,
+): Promise<{ businessId: string; businessName: string }[]> {
+  return transaction
+    .selectFrom('businesses')
+    .select(['id as businessId', 'name as businessName'])
+    .where('ownerId', '=', userId)
+    .execute();
+}
+
+/** Keys `typedNames` by business id, which a caller without a session cannot know. */
+async function matchOwnedBusinesses(
+  transaction: Database,
+  userId: string,
+  typedNames: string[] = [],
+): Promise<DeleteAccountInput['confirmationNames']> {
+  const businesses = await listOwnedBusinesses(transaction, userId);
+
+  return Object.fromEntries(
+    businesses.map(({ businessId, businessName }) => [
+      businessId,
+      typedNames.find((name) => matchesBusinessName(name, businessName)) ?? '',
+    ]),
+  );
+}
+
 /** Throws unless the name of each business is confirmed. Returns the ids of their active staff. */
 async function deleteOwnedBusinesses(
   transaction: Database,
   userId: string,
   { confirmationNames }: DeleteAccountInput,
 ): Promise<string[]> {
-  const businesses = await transaction
-    .selectFrom('businesses')
-    .select(['id as businessId', 'name as businessName'])
-    .where('ownerId', '=', userId)
-    .execute();
+  const businesses = await listOwnedBusinesses(transaction, userId);
 
   const unconfirmedIds = listUnconfirmedBusinessIds(businesses, confirmationNames);
   if (unconfirmedIds.length > 0) {

@@ -16,7 +16,7 @@ import { requireBusinessOwner, requireFullSession, requireStaffOwner } from '../
 import { loadAccount, renameUser } from './account';
 import { deleteAccount, deleteAccountWithCode } from './deleteAccount';
 import { requestSignInCode } from './requestSignInCode';
-import { revokeSession } from './sessions';
+import { revokeOtherSessions, revokeSession } from './sessions';
 import { shareSignInCode } from './shareSignInCode';
 import { listSignInRequests } from './signInRequests';
 import { verifySignInCode } from './verifySignInCode';
@@ -62,6 +62,11 @@ export function createAccountRouter(context: ServerContext): Router {
 
   router.post('/auth/sign-out', async (request, response) => {
     await revokeSession(context, request.actor.sessionId);
+    response.status(204).end();
+  });
+
+  router.post('/auth/sign-out-others', async (request, response) => {
+    await revokeOtherSessions(context, request.actor);
     response.status(204).end();
   });
 

@@ -5,6 +5,7 @@ import {
   createStaff,
   createUser,
   generatePhone,
+  signInUser,
   signInWithSharedCode,
   startTestServer,
 } from '../../../test';
@@ -19,7 +20,30 @@ describe('POST /staff/:staffId/reset-access', () => {
 
     await owner.client.post(`/staff/${staff.staffId}/reset-access`).expect(200);
 
-    await staff.client.get(`/staff/${staff.staffId}`).expect(404);
+    const { client } = await signInUser(server, staff.userId);
+    await client.get(`/staff/${staff.staffId}`).expect(404);
+  });
+
+  it("keeps a lost phone's session closed after the same e-mail account joins again", async () => {
+    const owner = await createOwner(server);
+    const { staffId, userId, client: lostClient } = await createStaff(server, owner);
+
+    const { inviteCode } = (await owner.client.post(`/staff/${staffId}/reset-access`)).body;
+    const newSession = await signInUser(server, userId);
+    await newSession.client.post('/invites/accept', { inviteCode }).expect(200);
+
+    await lostClient.get(`/staff/${staffId}`).expect(401);
+  });
+
+  it("keeps the person's shared-code session in another business", async () => {
+    const owner = await createOwner(server);
+    const staff = await createStaff(server, owner);
+    const otherRecord = await createStaff(server, await createOwner(server), { user: staff });
+    const otherSession = await signInUser(server, staff.userId, otherRecord.staffId);
+
+    await owner.client.post(`/staff/${staff.staffId}/reset-access`).expect(200);
+
+    await otherSession.client.get('/me').expect(200);
   });
 
   it("keeps a lost phone's session closed after the next shared code", async () => {

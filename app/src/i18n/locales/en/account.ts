@@ -23,6 +23,20 @@ export const account = {
     dark: 'Dark',
   },
   speakScanResult: 'Speak the scan result',
+  privacy: 'Privacy and safety',
+  privacyPolicy: 'Privacy policy',
+  noBrowser: 'This phone has no browser. Install one and try again.',
+  signOutOthers: {
+    title: 'Sign out other phones',
+    detail: 'If you lost or changed a phone',
+    confirmTitle: 'Sign out your other phones?',
+    emailMessage:
+      'Only this phone stays signed in. Scans that another phone has not sent wait there until you sign in on it again.',
+    sharedCodeMessage:
+      'This signs out your other phones that used a code from this employer. Their unsent scans wait until you sign in there again. A phone signed in by e-mail stays signed in.',
+    confirm: 'Sign them out',
+    done: 'Other phones signed out',
+  },
   signOut: 'Sign out',
   signOutTitle: 'Sign out of Dinbahi?',
   signOutEmail: 'To sign in again, you will need a new code from your e-mail.',

@@ -96,7 +96,8 @@ export const staff = {
     title: 'Remove access and invite again',
     detail: 'For a lost phone, or if the wrong person joined',
     confirmTitle: 'Remove app access for {{name}}?',
-    confirmMessage: 'Their records stay. They join again as staff with a new invite.',
+    confirmMessage:
+      'Their phones are signed out and their records stay. They join again as staff with a new invite.',
     confirm: 'Remove access',
   },
   deactivate: {
