@@ -171,7 +171,7 @@ describe('with a code from e-mail', () => {
     expect(await hasRow('users', staff.userId)).toBe(false);
   });
 
-  it('refuses an owner', async () => {
+  it('refuses an owner who names no business', async () => {
     const credentials = await requestCode(await createOwner(server));
 
     const response = await anonymousClient.post('/auth/delete-account', credentials);

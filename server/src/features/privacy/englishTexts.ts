@@ -46,10 +46,10 @@ export const englishTexts = {
       'Your account is deleted at once and every phone is signed out. Your employer keeps your staff record, documents, attendance and pay history. Save your payslips first.',
     ownerTitle: 'If you own a business',
     owner:
-      'Your businesses are deleted too, with every staff member’s records. The form asks you to type their names. To keep a copy, first use Export all records in the app.',
+      'Your businesses are deleted too, with every staff member’s records. The form asks you to type their names. To keep a copy, first use “Export all records” in the app.',
     phoneTitle: 'If you sign in only by phone number',
     phone:
-      'In the app, open Me or More and tap Delete account. Without the app, ask your employer to tap Remove access and invite again, then Deactivate. Your account is then deleted within an hour.',
+      'In the app, open Me or More and tap “Delete account”. Without the app, ask your employer to tap “Remove access and invite again”, then “Deactivate”. Your account is then deleted within an hour.',
     emailTitle: 'If you sign in by e-mail',
   },
   form: {
