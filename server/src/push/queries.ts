@@ -19,9 +19,9 @@ export interface Push {
   data: NotificationData;
 }
 
-type NotificationRow = Omit<AppNotification, 'createdAt' | 'serverTime'> & { createdAt: Date };
+type StoredNotification = Omit<AppNotification, 'createdAt' | 'serverTime'> & { createdAt: Date };
 
-function toNotification(row: NotificationRow, now: Date): AppNotification {
+function toNotification(row: StoredNotification, now: Date): AppNotification {
   return { ...row, createdAt: row.createdAt.toISOString(), serverTime: now.toISOString() };
 }
 
@@ -30,7 +30,7 @@ export async function insertNotifications(
   pushes: Push[],
   now: Date,
 ): Promise<AppNotification[]> {
-  const { rows } = await sql<NotificationRow>`
+  const { rows } = await sql<StoredNotification>`
     insert into notifications (user_id, staff_id, title, body, data, created_at)
     select "userId", (data ->> 'staffId')::uuid, title, body, data, ${now}::timestamptz
     from jsonb_to_recordset(${JSON.stringify(pushes)}::jsonb)

@@ -5,14 +5,14 @@ import Svg, { Path } from 'react-native-svg';
 import { useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 
-const TICK_COUNT = 48;
+const TICKS_PER_RING = 48;
 
 // Radii in a view box of 100 by 100 that is centred on the origin.
 const INNER_RADIUS = 39;
 const OUTER_RADIUS = 48;
 
-const TICK_PATHS = Array.from({ length: TICK_COUNT }, (_, index) => {
-  const angle = (2 * Math.PI * index) / TICK_COUNT;
+const TICK_PATHS = Array.from({ length: TICKS_PER_RING }, (_, index) => {
+  const angle = (2 * Math.PI * index) / TICKS_PER_RING;
   return `M${formatPoint(angle, INNER_RADIUS)}L${formatPoint(angle, OUTER_RADIUS)}`;
 });
 
@@ -36,7 +36,7 @@ export function TickRing({
   size = 104,
 }: TickRingProps): ReactElement {
   const { colors, tones } = useAppTheme();
-  const filledCount = total > 0 && value > 0 ? Math.ceil((TICK_COUNT * value) / total) : 0;
+  const filledCount = total > 0 && value > 0 ? Math.ceil((TICKS_PER_RING * value) / total) : 0;
 
   return (
     <View

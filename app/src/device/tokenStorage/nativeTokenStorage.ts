@@ -12,16 +12,18 @@ const TOKEN_KEY = 'sessionToken';
 const TOKEN_MARKER_KEY = 'session:hasStoredToken';
 
 // With the iOS default, background uploads could not read the token while the phone is locked.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const SECURE_STORE_OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
 
 export const nativeTokenStorage: TokenStorage = {
   async getToken() {
     const hasMarker = (await AsyncStorage.getItem(TOKEN_MARKER_KEY)) !== null;
-    return hasMarker ? SecureStore.getItemAsync(TOKEN_KEY, OPTIONS) : null;
+    return hasMarker ? SecureStore.getItemAsync(TOKEN_KEY, SECURE_STORE_OPTIONS) : null;
   },
   async setToken(token) {
-    await SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS);
+    await SecureStore.setItemAsync(TOKEN_KEY, token, SECURE_STORE_OPTIONS);
     await AsyncStorage.setItem(TOKEN_MARKER_KEY, 'true');
   },
-  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, SECURE_STORE_OPTIONS),
 };

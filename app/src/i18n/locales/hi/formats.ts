@@ -1,6 +1,6 @@
 import type * as en from '../en';
 
-const MONTHS = [
+const HINDI_MONTH_NAMES = [
   'जनवरी',
   'फ़रवरी',
   'मार्च',
@@ -16,9 +16,9 @@ const MONTHS = [
 ];
 
 export const formats: typeof en.formats = {
-  months: MONTHS,
+  months: HINDI_MONTH_NAMES,
   // Everyday Hindi does not abbreviate month names.
-  shortMonths: MONTHS,
+  shortMonths: HINDI_MONTH_NAMES,
   weekdays: ['रविवार', 'सोमवार', 'मंगलवार', 'बुधवार', 'गुरुवार', 'शुक्रवार', 'शनिवार'],
   shortWeekdays: ['रवि', 'सोम', 'मंगल', 'बुध', 'गुरु', 'शुक्र', 'शनि'],
   narrowWeekdays: ['र', 'सो', 'मं', 'बु', 'गु', 'शु', 'श'],

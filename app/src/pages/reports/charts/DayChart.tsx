@@ -11,8 +11,8 @@ import { useAppTheme } from '../../../theme';
 import { formatQuantity } from '../formatCells';
 import { REPORT_APPEARANCE } from '../reportAppearance';
 
-const CHART_HEIGHT = 84;
-const GRID_LINE_YS = [0.5, CHART_HEIGHT / 2, CHART_HEIGHT - 0.5];
+const DAY_CHART_HEIGHT = 84;
+const GRID_LINE_YS = [0.5, DAY_CHART_HEIGHT / 2, DAY_CHART_HEIGHT - 0.5];
 const MIN_BAR_HEIGHT = 2;
 const BAR_WIDTH_RATIO = 0.6;
 const DAYS_PER_WEEK = 7;
@@ -43,19 +43,19 @@ export function DayChart({ report }: { report: Report }): ReactElement | null {
           {peak}
         </AppText>
       </View>
-      <Svg width="100%" height={CHART_HEIGHT}>
+      <Svg width="100%" height={DAY_CHART_HEIGHT}>
         {GRID_LINE_YS.map((y) => (
           <Line key={y} x1={0} x2="100%" y1={y} y2={y} stroke={colors.outlineVariant} />
         ))}
         {dayTotals.map((total, index) => {
-          const height = Math.max(MIN_BAR_HEIGHT, (total / maxTotal) * CHART_HEIGHT);
+          const height = Math.max(MIN_BAR_HEIGHT, (total / maxTotal) * DAY_CHART_HEIGHT);
 
           return (
             total > 0 && (
               <Rect
                 key={index}
                 x={`${(index + (1 - BAR_WIDTH_RATIO) / 2) * slotPercent}%`}
-                y={CHART_HEIGHT - height}
+                y={DAY_CHART_HEIGHT - height}
                 width={`${BAR_WIDTH_RATIO * slotPercent}%`}
                 height={height}
                 rx={2.5}

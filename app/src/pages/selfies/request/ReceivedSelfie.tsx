@@ -11,7 +11,7 @@ import { useAppTheme } from '../../../theme';
 import { formatPosition } from '../formatPosition';
 import { photoFrameStyle } from '../photoFrameStyle';
 
-const MAP_HEIGHT = 180;
+const SELFIE_MAP_HEIGHT = 180;
 
 interface ReceivedSelfieProps {
   request: SelfieRequest;
@@ -50,7 +50,7 @@ export function ReceivedSelfie({ request, selfie }: ReceivedSelfieProps): ReactE
         label={t('selfies.result.photo', { name: staffName })}
         style={photoFrameStyle}
       />
-      <LocationMap markers={[marker]} height={MAP_HEIGHT} />
+      <LocationMap markers={[marker]} height={SELFIE_MAP_HEIGHT} />
       <GroupedList>
         <Row icon="location" title={t('selfies.result.place')} detail={formatPosition(t, selfie)} />
         <Row icon="camera" title={t('selfies.result.taken')} detail={takenAt} />
