@@ -44,7 +44,7 @@ export { WeekdaysField } from './forms/WeekdaysField';
 export { Card } from './layout/Card';
 export { Columns } from './layout/Columns';
 export { Screen, type ScreenProps } from './layout/Screen';
-export { StatCard } from './layout/StatCard';
+export { FigureCard } from './layout/FigureCard';
 export { Divider } from './lists/Divider';
 export { GroupedList } from './lists/GroupedList';
 export { ListScreen } from './lists/ListScreen';

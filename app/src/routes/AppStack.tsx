@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { AppParamList } from '../navigation';
 import { BusinessesScreen } from '../pages/account/BusinessesScreen';
 import { DeleteAccountScreen } from '../pages/account/deletion/DeleteAccountScreen';
-import { ProfileScreen } from '../pages/account/ProfileScreen';
+import { EditProfileScreen } from '../pages/account/EditProfileScreen';
 import { MyAdvancesScreen } from '../pages/advances/MyAdvancesScreen';
 import { MyAttendanceScreen } from '../pages/attendance/MyAttendanceScreen';
 import { AuditLogScreen } from '../pages/audit/AuditLogScreen';
@@ -147,7 +147,7 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="Businesses" component={BusinessesScreen} />
       <Stack.Screen name="CreateBusiness" component={CreateBusinessScreen} />
       <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
-      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Profile" component={EditProfileScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
 
       {/* Business and outlets */}

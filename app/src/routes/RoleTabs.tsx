@@ -30,7 +30,7 @@ interface TabDefinition {
 }
 
 /** In display order. */
-const TABS: TabDefinition[] = [
+const TAB_DEFINITIONS: TabDefinition[] = [
   { name: 'Today', icon: 'home', component: TodayScreen, roles: ['owner', 'manager'] },
   { name: 'Staff', icon: 'staff', component: StaffListScreen, roles: ['owner', 'manager'] },
   { name: 'Payroll', icon: 'wallet', component: PayrollScreen, roles: ['owner'] },
@@ -61,18 +61,20 @@ export function RoleTabs(): ReactElement {
 
   return (
     <Tab.Navigator tabBar={(props) => <FloatingTabBar {...props} />}>
-      {TABS.filter(({ roles }) => roles.includes(role)).map(({ name, icon, component }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={buildTabOptions({
-            title: t(`tabs.${name}`),
-            icon,
-            badgeCount: badgeCounts[name],
-          })}
-        />
-      ))}
+      {TAB_DEFINITIONS.filter(({ roles }) => roles.includes(role)).map(
+        ({ name, icon, component }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={buildTabOptions({
+              title: t(`tabs.${name}`),
+              icon,
+              badgeCount: badgeCounts[name],
+            })}
+          />
+        ),
+      )}
     </Tab.Navigator>
   );
 }

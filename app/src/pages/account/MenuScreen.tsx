@@ -7,7 +7,7 @@ import { useInbox } from '../../hooks/useInbox';
 import { useMembership } from '../../hooks/useMembership';
 import { useAppNavigation } from '../../navigation';
 import { AccountMenu } from './AccountMenu';
-import { MENU_SECTIONS } from './menuSections';
+import { FEATURE_MENUS } from './featureMenus';
 import { PrivacyMenu } from './PrivacyMenu';
 import { ProfileSummary } from './ProfileSummary';
 import { SettingsMenu } from './SettingsMenu';
@@ -27,7 +27,7 @@ export function MenuScreen(): ReactElement {
   return (
     <Screen title={t(role === 'staff' ? 'tabs.Me' : 'tabs.More')}>
       <ProfileSummary />
-      {MENU_SECTIONS.map((section) => (
+      {FEATURE_MENUS.map((section) => (
         <GroupedList key={section.titleKey} title={t(section.titleKey)}>
           {section.items
             .filter(({ roles }) => roles.includes(role))

@@ -2,7 +2,7 @@ import type { Trail } from '@dinbahi/domain/locations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Columns, StatCard } from '../../components';
+import { Banner, Columns, FigureCard } from '../../components';
 import { formatDistance } from '../../i18n';
 import { TrailMap } from './TrailMap';
 
@@ -14,11 +14,14 @@ export function TrailSummary({ trail }: { trail: Trail }): ReactElement {
     <>
       <TrailMap points={trail.points} />
       <Columns>
-        <StatCard
+        <FigureCard
           label={t('locations.trail.distance')}
           value={formatDistance(t, trail.distanceM)}
         />
-        <StatCard label={t('locations.trail.gaps', { count: gapCount })} value={String(gapCount)} />
+        <FigureCard
+          label={t('locations.trail.gaps', { count: gapCount })}
+          value={String(gapCount)}
+        />
       </Columns>
       {gapCount > 0 && <Banner message={t('locations.trail.gapHint')} />}
     </>

@@ -2,7 +2,7 @@ import { MINUTES_PER_HOUR } from '@dinbahi/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StatCard, TickRing } from '../../components';
+import { FigureCard, TickRing } from '../../components';
 import type { ScanDay } from '../../services/buildScanDay';
 
 /** Formats 335 as `5:35`. */
@@ -21,13 +21,13 @@ export function WorkedTimeCard({ day }: { day: ScanDay }): ReactElement {
       : t('home.ofDuration', { duration: formatHoursAndMinutes(shiftMin) });
 
   return (
-    <StatCard label={t('home.today')}>
+    <FigureCard label={t('home.today')}>
       <TickRing
         value={Math.min(day.workedMin, shiftMin)}
         total={shiftMin}
         label={formatHoursAndMinutes(day.workedMin)}
         caption={caption}
       />
-    </StatCard>
+    </FigureCard>
   );
 }

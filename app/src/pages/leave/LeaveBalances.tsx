@@ -2,7 +2,7 @@ import { isPaidLeaveOffered, type LeaveContext, listLeaveBalances } from '@dinba
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Columns, StatCard, TickRing } from '../../components';
+import { Banner, Columns, FigureCard, TickRing } from '../../components';
 import { useToday } from '../../hooks/useToday';
 
 export function LeaveBalances({ context }: { context: LeaveContext }): ReactElement {
@@ -19,7 +19,7 @@ export function LeaveBalances({ context }: { context: LeaveContext }): ReactElem
   return (
     <Columns>
       {balances.map(({ name, remainingDays, yearlyQuota }) => (
-        <StatCard key={name} label={t(`leave.names.${name}`)}>
+        <FigureCard key={name} label={t(`leave.names.${name}`)}>
           <TickRing
             value={remainingDays}
             total={yearlyQuota}
@@ -27,7 +27,7 @@ export function LeaveBalances({ context }: { context: LeaveContext }): ReactElem
             caption={t('leave.ofQuota', { quota: yearlyQuota })}
             size={92}
           />
-        </StatCard>
+        </FigureCard>
       ))}
     </Columns>
   );

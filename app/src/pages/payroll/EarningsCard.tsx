@@ -2,7 +2,7 @@ import { formatRupees } from '@dinbahi/domain/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, StatCard } from '../../components';
+import { IconTile, FigureCard } from '../../components';
 import { getQueryData } from '../../components/query';
 import { useMembership } from '../../hooks/useMembership';
 import { useAppNavigation } from '../../navigation';
@@ -14,12 +14,12 @@ export function EarningsCard(): ReactElement {
   const earnings = getQueryData(useGetEarningsQuery(useMembership().staffId));
 
   return (
-    <StatCard
+    <FigureCard
       label={t('payroll.earnings.title')}
       value={earnings && formatRupees(earnings.earnedPaise)}
       onPress={() => navigation.navigate('Earnings')}
     >
       <IconTile icon="wallet" tone="success" size={64} isRound />
-    </StatCard>
+    </FigureCard>
   );
 }

@@ -4,7 +4,7 @@ import type { ParseKeys } from 'i18next';
 import type { AppParamList } from '../../navigation';
 import type { IconName } from '../../theme';
 
-interface MenuItem {
+interface FeatureLink {
   /** A route that needs no parameters. */
   route: keyof AppParamList;
   icon: IconName;
@@ -18,7 +18,7 @@ const SUPERVISORS: Role[] = ['owner', 'manager'];
 const EMPLOYEES: Role[] = ['manager', 'staff'];
 
 /** In order of use: a manager opens this tab to scan twice a day. */
-export const MENU_SECTIONS: { titleKey: ParseKeys; items: MenuItem[] }[] = [
+export const FEATURE_MENUS: { titleKey: ParseKeys; items: FeatureLink[] }[] = [
   {
     titleKey: 'account.myWork',
     items: [

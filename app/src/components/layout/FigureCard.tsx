@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../display/AppText';
 import { Card } from './Card';
 
-interface StatCardProps {
+interface FigureCardProps {
   label: string;
   value?: string;
   onPress?: () => unknown;
@@ -13,7 +13,7 @@ interface StatCardProps {
 }
 
 /** A centred summary card. Cards in one `Columns` share a height. */
-export function StatCard({ label, value, onPress, children }: StatCardProps): ReactElement {
+export function FigureCard({ label, value, onPress, children }: FigureCardProps): ReactElement {
   const action = onPress && { label: value ? `${label}, ${value}` : label, onPress };
 
   return (

@@ -9,7 +9,7 @@ import { selectAccount } from '../../redux/authSlice';
 import { useAppSelector } from '../../redux/hooks';
 import { useUpdateProfileMutation } from '../../services/accountApi';
 
-export function ProfileScreen(): ReactElement {
+export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { role, staffName } = useMembership();
   const user = useAppSelector(selectAccount)?.user;
