@@ -12,7 +12,8 @@ import { monitorPageActivity } from './monitorPageActivity';
 import type { Scene, SceneContext } from './Scene';
 import type { Variant } from './variants';
 
-const ACTION_TIMEOUT_MS = 15_000;
+// Covers the slowest step: starting the PDF worker and mailing a month of payslips.
+const ACTION_TIMEOUT_MS = 45_000;
 const STARTUP_TIMEOUT_MS = 90_000;
 
 export interface Screenshot {
