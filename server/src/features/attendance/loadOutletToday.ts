@@ -7,7 +7,7 @@ import {
   type TodayEntry,
   type TodayGroup,
 } from '@dinbahi/domain/attendance';
-import { type LocalDate, padRange, toLocalDate } from '@dinbahi/domain/time';
+import { padRange, toLocalDate } from '@dinbahi/domain/time';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
