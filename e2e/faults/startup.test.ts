@@ -19,6 +19,13 @@ describe('npm start', () => {
     expect((await client.post('/auth/verify', { email, code })).status).toBe(200);
   });
 
+  it.each(['/privacy', '/public/deleteAccountForm.js'])('serves %s', async (path) => {
+    const deployment = await createDeployment();
+    const { anonymousClient } = await deployment.startProcess({}, NPM_START);
+
+    expect((await anonymousClient.get(path)).status).toBe(200);
+  });
+
   it('passes SIGTERM to the server', async () => {
     const deployment = await createDeployment();
     const server = await deployment.startProcess({}, NPM_START);
@@ -46,6 +53,7 @@ describe('a missing or wrong variable', () => {
     ['SMTP_URL', 'user:secret@127.0.0.1'],
     ['MAIL_FROM', undefined],
     ['MAIL_FROM', 'Dinbahi <no-reply@>'],
+    ['PRIVACY_CONTACT_EMAIL', undefined],
     ['PORT', 'http'],
   ])('names %s when it is %j', async (name, value) => {
     await expectStartupError(name, () => value);

@@ -21,7 +21,7 @@ export async function setup(project) {
   await runProgram('npm', ['run', 'build', '--workspace', 'server']);
 
   const releaseDirectory = await mkdtemp(path.join(tmpdir(), 'dinbahi-release-'));
-  for (const entry of ['package.json', 'server/package.json', 'server/dist']) {
+  for (const entry of ['package.json', 'server/package.json', 'server/dist', 'server/public']) {
     await cp(entry, path.join(releaseDirectory, entry), { recursive: true });
   }
   await linkDependencies(releaseDirectory);
