@@ -53,7 +53,6 @@ describe('a missing or wrong variable', () => {
     ['SMTP_URL', 'user:secret@127.0.0.1'],
     ['MAIL_FROM', undefined],
     ['MAIL_FROM', 'Dinbahi <no-reply@>'],
-    ['PRIVACY_CONTACT_EMAIL', undefined],
     ['PORT', 'http'],
   ])('names %s when it is %j', async (name, value) => {
     await expectStartupError(name, () => value);

@@ -6,7 +6,6 @@ const ENVIRONMENT = {
   DATABASE_URL: 'postgres://localhost/dinbahi',
   SMTP_URL: 'smtp://localhost:2525',
   MAIL_FROM: 'Dinbahi <no-reply@example.com>',
-  PRIVACY_CONTACT_EMAIL: 'privacy@example.com',
 };
 
 it('trusts no proxy by default', () => {
@@ -39,8 +38,18 @@ it.each(['dinbahi@localhost', '"Agrawal, Anil" <anil@example.com>', 'दिन�
   },
 );
 
-it.each([undefined, '"><b>@example.com'])('rejects PRIVACY_CONTACT_EMAIL=%s', (value) => {
-  expect(() => parseConfig({ ...ENVIRONMENT, PRIVACY_CONTACT_EMAIL: value })).toThrow(
-    /^PRIVACY_CONTACT_EMAIL is /,
+it("defaults PRIVACY_CONTACT_EMAIL to MAIL_FROM's address", () => {
+  expect(parseConfig(ENVIRONMENT).PRIVACY_CONTACT_EMAIL).toBe('no-reply@example.com');
+});
+
+it('uses PRIVACY_CONTACT_EMAIL when it is set', () => {
+  const config = parseConfig({ ...ENVIRONMENT, PRIVACY_CONTACT_EMAIL: 'help@example.com' });
+
+  expect(config.PRIVACY_CONTACT_EMAIL).toBe('help@example.com');
+});
+
+it('rejects markup in PRIVACY_CONTACT_EMAIL', () => {
+  expect(() => parseConfig({ ...ENVIRONMENT, PRIVACY_CONTACT_EMAIL: '<b>@example.com' })).toThrow(
+    /^PRIVACY_CONTACT_EMAIL is invalid/,
   );
 });

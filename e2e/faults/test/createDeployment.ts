@@ -34,7 +34,6 @@ export async function createDeployment({ isMigrated = true } = {}) {
     DATABASE_URL: addUrlParameter(database.url, 'application_name', APPLICATION_NAME),
     SMTP_URL: mailSink.smtpUrl,
     MAIL_FROM: 'Dinbahi <no-reply@example.com>',
-    PRIVACY_CONTACT_EMAIL: 'privacy@example.com',
     PORT: '0',
   };
 
