@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 
 import { startTestServer } from '../../test';
 import { PREPARE } from './preparedStatements';
-import { readSnapshot } from './readSnapshot';
+import { streamSnapshot } from './readSnapshot';
 
 const { db } = await startTestServer();
 
@@ -39,8 +39,8 @@ it.each([
   expect(await getSetting(db, name)).toBe(expectedValue);
 });
 
-it('does not time out an idle snapshot', async () => {
-  const timeout = await readSnapshot(db, (snapshot) =>
+it('does not time out an idle snapshot that is being streamed', async () => {
+  const timeout = await streamSnapshot(db, (snapshot) =>
     getSetting(snapshot, 'idle_in_transaction_session_timeout'),
   );
 
