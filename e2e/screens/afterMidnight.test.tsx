@@ -46,7 +46,7 @@ it('opens the daily report on the running workday', async () => {
 
   await phone.press(/^Daily attendance/);
 
-  expect(await phone.findByText('Wednesday, 30 September')).toBeOnTheScreen();
+  expect(await phone.findByText('Wed, 30 September')).toBeOnTheScreen();
 });
 
 it("opens a staff member's own calendar on the running workday", async () => {
