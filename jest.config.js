@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Keeps Node's fetch, which Expo's runtime would replace with a stub of its native module.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -42,4 +44,8 @@ module.exports = {
   projects: ['android', 'ios'].map(createProject),
   // Screen tests start a server process and make real requests.
   testTimeout: 120_000,
+  // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(4, availableParallelism()),
+  // A worker retains the modules of every test file that it has run.
+  workerIdleMemoryLimit: '1GB',
 };

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 // Behind UTC and with daylight saving, so code that uses the process's time zone fails.
@@ -26,6 +28,8 @@ const SERVER_OPTIONS = {
 
 export default defineConfig({
   test: {
+    // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(3, availableParallelism()),
     projects: [
       { test: { name: 'domain', include: DOMAIN_TESTS, env: { TZ: 'UTC' } } },
       {
