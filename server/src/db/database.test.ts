@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
 import { startTestServer } from '../../test';
-import { PREPARE } from './preparedStatements';
+import { prepareStatement } from './preparedStatements';
 import { streamSnapshot } from './readSnapshot';
 
 const { db } = await startTestServer();
@@ -15,15 +15,17 @@ it('returns dates as strings and bigints as numbers', async () => {
   expect(rows).toEqual([{ joinDate: '2026-06-10', dates: ['2026-06-10'], netPaise: 3000000000 }]);
 });
 
-it('prepares a marked query once, and no other query', async () => {
+it('prepares a named statement once, and no other query', async () => {
+  const selectSample = prepareStatement('select_sample', sql`select $1::int as sample`);
+
   const { rows } = await db.connection().execute(async (connection) => {
-    await sql`select ${1}::int as sample ${PREPARE}`.execute(connection);
-    await sql`select ${2}::int as sample ${PREPARE}`.execute(connection);
-    await sql`select ${3}::int as sample`.execute(connection);
+    await selectSample(connection, [1]);
+    await selectSample(connection, [2]);
+    await sql`select ${3}::int as other`.execute(connection);
     return sql`select statement from pg_prepared_statements`.execute(connection);
   });
 
-  expect(rows).toEqual([{ statement: 'select $1::int as sample /* prepare */' }]);
+  expect(rows).toEqual([{ statement: 'select $1::int as sample' }]);
 });
 
 async function getSetting(connection, name) {

@@ -1,21 +1,38 @@
-import { createHash } from 'node:crypto';
+import {
+  CompiledQuery,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type QueryResult,
+  type RawBuilder,
+} from 'kysely';
+import type { Pool, PoolClient } from 'pg';
 
-import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
-import type { Pool, PoolClient, QueryResult } from 'pg';
+import type { Database } from './database';
 
-const PREPARE_COMMENT = '/* prepare */';
+const statementNameByText = new Map<string, string>();
 
 /**
- * Ends a query (`.modifyEnd(PREPARE)`) that each connection should plan once and reuse. It is for
- * frequent key lookups whose SQL text is constant, where planning costs more than execution.
+ * Returns a function that runs `statement` with values for its `$1`, `$2` and so on. It is for the
+ * most frequent queries: Kysely compiles it once, and each connection plans it once.
  */
-export const PREPARE = sql.raw(PREPARE_COMMENT);
+export function prepareStatement<Row>(
+  name: string,
+  statement: RawBuilder<Row>,
+): (db: Database, values: unknown[]) => Promise<QueryResult<Row>> {
+  let text: string | undefined;
 
-function runQuery(client: PoolClient, text: string, values: unknown[]): Promise<QueryResult> {
-  const name = text.includes(PREPARE_COMMENT)
-    ? createHash('sha256').update(text).digest('base64url')
-    : undefined;
-  return client.query({ name, text, values });
+  return (db, values) => {
+    if (text === undefined) {
+      text = statement.compile(db).sql;
+      statementNameByText.set(text, name);
+    }
+
+    return db.executeQuery<Row>(CompiledQuery.raw(text, values));
+  };
+}
+
+function runQuery(client: PoolClient, text: string, values: unknown[]): Promise<unknown> {
+  return client.query({ name: statementNameByText.get(text), text, values });
 }
 
 /** pg prepares only the statements that have a name, and Kysely gives them none. */

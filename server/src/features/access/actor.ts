@@ -4,7 +4,7 @@ import type { Clock } from '@dinbahi/domain/time';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
-import { PREPARE } from '../../db/preparedStatements';
+import { prepareStatement } from '../../db/preparedStatements';
 import { selectBusinessDate, selectOutletIdOnDate } from './selectCurrentOutletId';
 import { hashSessionToken } from './sessionToken';
 
@@ -31,29 +31,30 @@ interface ActorRow extends ActorMembership, Pick<Actor, 'userId' | 'sessionId' |
   status: StaffStatus | null;
 }
 
-async function listActorRows({ db, clock }: AccessContext, token: string): Promise<ActorRow[]> {
-  const { rows } = await sql<ActorRow>`
+const selectActorRows = prepareStatement(
+  'select_actor_rows',
+  sql<ActorRow>`
     select
       sessions.id as session_id, sessions.user_id, sessions.scope_staff_id,
       staff.id as staff_id, staff.name as staff_name, staff.role, staff.is_field, staff.status,
       staff.business_id, businesses.name as business_name,
       businesses.time_zone, businesses.pay_cycle_day,
-      ${selectOutletIdOnDate(selectBusinessDate(clock.now()))} as outlet_id
+      ${selectOutletIdOnDate(selectBusinessDate(sql<Date>`$2`))} as outlet_id
     from sessions
     left join staff on staff.user_id = sessions.user_id
       and (sessions.scope_staff_id is null or sessions.scope_staff_id = staff.id)
     left join businesses on businesses.id = staff.business_id
-    where sessions.token_hash = ${hashSessionToken(token)}
+    where sessions.token_hash = $1
     order by staff.created_at, businesses.name, staff.id
-    ${PREPARE}
-  `.execute(db);
-
-  return rows;
-}
+  `,
+);
 
 /** Runs on every request, so it makes one query. Returns undefined for an invalid token. */
-export async function findActor(context: AccessContext, token: string): Promise<Actor | undefined> {
-  const rows = await listActorRows(context, token);
+export async function findActor(
+  { db, clock }: AccessContext,
+  token: string,
+): Promise<Actor | undefined> {
+  const { rows } = await selectActorRows(db, [hashSessionToken(token), clock.now()]);
   const [session] = rows;
 
   // A shared-code session ends when its staff record is linked to another user.

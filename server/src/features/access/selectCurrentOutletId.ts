@@ -18,7 +18,7 @@ export function selectOutletIdOnDate(
 }
 
 /** The date at `now` in the time zone of the enclosing query's `businesses` row. */
-export function selectBusinessDate(now: Date): RawBuilder<LocalDate> {
+export function selectBusinessDate(now: Date | Expression<Date>): RawBuilder<LocalDate> {
   return sql`(${now}::timestamptz at time zone businesses.time_zone)::date`;
 }
 

@@ -56,6 +56,6 @@ async function rebuildBatch(transaction: Database, filter: StaffDaysFilter): Pro
     .filter(({ date }) => isDateInRange(date, filter.range));
 
   await deleteSummaryRecords(transaction, filter);
-  await buildSummaryUpsert(summaries).execute(transaction);
+  await buildSummaryUpsert(JSON.stringify(summaries)).execute(transaction);
   await deleteOffDutyPings(transaction, filter);
 }

@@ -3,7 +3,6 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 import { matchIds, toEpochMs } from '../../db/expressions';
-import type { SummaryRecord } from './dayRecordQueries';
 import type { ValidPunch } from './deriveWorkdays';
 import type { StaffDaysFilter } from './loadStaffCalendars';
 
@@ -22,8 +21,9 @@ export function listValidPunches(
     .execute();
 }
 
+/** `recordsJson` holds an array of `SummaryRecord`. */
 export function buildSummaryUpsert(
-  records: SummaryRecord[],
+  recordsJson: string | RawBuilder<unknown>,
   condition: RawBuilder<unknown> = sql`true`,
 ): RawBuilder<unknown> {
   return sql`
@@ -31,7 +31,7 @@ export function buildSummaryUpsert(
       (staff_id, date, first_in, last_out, open_in, worked_min, gap_min, flags)
     select "staffId", date, to_timestamp("firstInMs" / 1000), to_timestamp("lastOutMs" / 1000),
       to_timestamp("openInMs" / 1000), "workedMin", "gapMin", flags
-    from json_to_recordset(${JSON.stringify(records)}) as record(
+    from json_to_recordset(${recordsJson}) as record(
       "staffId" uuid, date date, "firstInMs" float8, "lastOutMs" float8, "openInMs" float8,
       "workedMin" integer, "gapMin" integer, flags text[]
     )

@@ -2,7 +2,7 @@ import { SHARED_DEVICE_WINDOW_MS } from '@dinbahi/domain/attendance';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
-import { PREPARE } from '../../db/preparedStatements';
+import { prepareStatement } from '../../db/preparedStatements';
 import { createNotFoundError } from '../../http/ApiError';
 import { CALENDAR_SOURCE, type CalendarSource } from '../attendance/loadStaffCalendars';
 import { SCANNED_CHECKPOINT, type ScannedCheckpoint } from './checkpointStates';
@@ -24,20 +24,11 @@ export interface SyncState {
 }
 
 /** Every scan waits for this, so it is one prepared statement. No workday is as long as 3 days. */
-export async function loadSyncState(
-  db: Database,
-  { membership: { staffId }, punches }: PunchBatch,
-): Promise<SyncState> {
-  const punchKeys = punches.map(({ id, checkpointId, installationId, at }) => ({
-    id,
-    checkpointId,
-    installationId,
-    at: new Date(at),
-  }));
-
-  const { rows } = await sql<SyncState>`
+const selectSyncState = prepareStatement(
+  'select_sync_state',
+  sql<SyncState>`
     with batch as (
-      select * from json_to_recordset(${JSON.stringify(punchKeys)})
+      select * from json_to_recordset($1)
         as punch(id uuid, "checkpointId" uuid, "installationId" text, at timestamptz)
     ),
     stored as not materialized (
@@ -50,7 +41,7 @@ export async function loadSyncState(
     known as (select at, punch from stored where id = any(array(select id from batch))),
     bounds as (
       select min(at) as first_at, max(at) as last_at,
-        ${SHARED_DEVICE_WINDOW_MS} * interval '1 millisecond' as device_window
+        $2 * interval '1 millisecond' as device_window
       from (select at from batch union all select at from known) as instants
     )
     select
@@ -79,9 +70,26 @@ export async function loadSyncState(
         select from location_pings where staff_id = staff.id and at > first_at - interval '3 days'
       ) as has_nearby_pings
     from staff join businesses on businesses.id = staff.business_id, bounds
-    where staff.id = ${staffId}
-    ${PREPARE}
-  `.execute(db);
+    where staff.id = $3
+  `,
+);
+
+export async function loadSyncState(
+  db: Database,
+  { membership: { staffId }, punches }: PunchBatch,
+): Promise<SyncState> {
+  const punchKeys = punches.map(({ id, checkpointId, installationId, at }) => ({
+    id,
+    checkpointId,
+    installationId,
+    at: new Date(at),
+  }));
+
+  const { rows } = await selectSyncState(db, [
+    JSON.stringify(punchKeys),
+    SHARED_DEVICE_WINDOW_MS,
+    staffId,
+  ]);
 
   const [state] = rows;
   if (!state) {
